@@ -1,0 +1,65 @@
+import { z } from 'zod';
+
+export const RUN_COLORS = ['red', 'amber', 'dimWhite'] as const;
+export const ALERT_SOUNDS = ['chime', 'beep', 'bell'] as const;
+export const TEMPERATURE_UNITS = ['C', 'F'] as const;
+export const THEME_MODES = ['system', 'light', 'dark'] as const;
+export const ACCENTS = ['orange', 'green', 'blue', 'purple', 'pink'] as const;
+export const LANGUAGES = ['en', 'de', 'fr', 'es'] as const;
+
+export type RunColor = (typeof RUN_COLORS)[number];
+export type AlertSound = (typeof ALERT_SOUNDS)[number];
+export type TemperatureUnit = (typeof TEMPERATURE_UNITS)[number];
+export type ThemeMode = (typeof THEME_MODES)[number];
+export type Accent = (typeof ACCENTS)[number];
+export type Language = (typeof LANGUAGES)[number];
+
+/** A field that is absent from stored data takes its default. */
+export const preferencesSchema = z.object({
+  color: z.enum(RUN_COLORS).default('red'),
+  /** Percentage by which the Run palette is scaled. */
+  brightness: z.int().min(20).max(100).default(100),
+  fontScale: z.number().min(1).max(2).default(1),
+  sound: z.enum(ALERT_SOUNDS).default('chime'),
+  volume: z.int().min(0).max(100).default(80),
+  vibrate: z.boolean().default(true),
+  alertInSilent: z.boolean().default(true),
+  /** Off for users who do not want a locked screen to light up. */
+  notifyInBackground: z.boolean().default(true),
+  leadInSeconds: z.int().min(0).max(10).default(5),
+  unit: z.enum(TEMPERATURE_UNITS).default('C'),
+  language: z.enum(['system', ...LANGUAGES]).default('system'),
+  themeMode: z.enum(THEME_MODES).default('system'),
+  accent: z.enum(ACCENTS).default('orange'),
+
+  /** The steps that follow the developer on a B&W record without steps. */
+  defaultSteps: z
+    .object({
+      stopSeconds: z.int().min(5).max(7200),
+      fixSeconds: z.int().min(5).max(7200),
+      washSeconds: z.int().min(5).max(7200),
+    })
+    .default({ stopSeconds: 30, fixSeconds: 300, washSeconds: 600 }),
+
+  betweenSteps: z.enum(['continue', 'pour', 'wait']).default('continue'),
+  pourSeconds: z.int().min(5).max(60).default(15),
+  startDelaySeconds: z.int().min(0).max(60).default(0),
+  /** 0 turns the warning off. */
+  drainWarningSeconds: z.int().min(0).max(30).default(10),
+  inversionTicks: z.boolean().default(false),
+  volumeUnit: z.enum(['ml', 'flOz']).default('ml'),
+  /** `presetId` is null for a volume that the user typed. */
+  tank: z
+    .object({
+      presetId: z.string().nullable(),
+      volumeMl: z.number().positive(),
+      rollCount: z.int().min(1),
+    })
+    .nullable()
+    .default(null),
+  closedTankNoticeSeen: z.boolean().default(false),
+});
+
+export type Preferences = z.infer<typeof preferencesSchema>;
+
+export const DEFAULT_PREFERENCES: Preferences = preferencesSchema.parse({});
