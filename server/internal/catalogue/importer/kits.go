@@ -1,0 +1,147 @@
+package importer
+
+import (
+	"fmt"
+	"slices"
+	"strings"
+
+	"github.com/google/uuid"
+)
+
+const unstatedAgitationNote = "Agitation not stated by the source"
+
+// kit is a colour process as colour-processes.csv defines it.
+type kit struct {
+	ColourKit
+	// location is the file and line of the kit's first step.
+	location string
+	// overrides has one element per step.
+	overrides []stepOverride
+}
+
+// stepOverride selects the values that a step takes from the record.
+type stepOverride struct{ temperature, agitation bool }
+
+func (b *builder) addKitStep(r *row) {
+	process := r.getChoice("process", "c41", "e6")
+	name := b.getDeveloper(r, process).Name
+	b.getSourceID(r)
+	if b.kits[name] == nil {
+		b.kits[name] = &kit{
+			ColourKit: ColourKit{Developer: name, Process: process, PushPullTimes: []PushPullTime{}},
+			location:  r.location,
+		}
+	}
+	current := b.kits[name]
+
+	step := b.getKitStep(r)
+	if expectedOrder := len(current.Steps) + 1; step.Order != expectedOrder {
+		r.failf("order is %d, expected %d", step.Order, expectedOrder)
+	}
+	isDevelopStep := step.Kind == "develop"
+	if isDevelopStep && current.findDevelopStep() != nil {
+		r.failf("kit %q has a second develop step", name)
+	}
+	if isDevelopStep && (step.TempC == 0 || !step.UseAgitation) {
+		r.failf("a develop step requires temp_c and an agitation scheme")
+	}
+	followed := r.getChoice("follows_record", "", "temperature", "agitation")
+	current.Steps = append(current.Steps, step)
+	current.overrides = append(current.overrides, stepOverride{
+		temperature: isDevelopStep || followed == "temperature",
+		agitation:   isDevelopStep || followed == "agitation",
+	})
+}
+
+func (b *builder) getKitStep(r *row) Step {
+	step := Step{
+		Order:    r.getInt("order", 1, maxStepCount),
+		Name:     r.getName("step_name", maxStepNameLength),
+		Kind:     r.getChoice("kind", "presoak", "develop", "stop", "fix", "wash", "bleach", "stabilize", "other"),
+		Seconds:  r.getInt("seconds", minStepSeconds, maxSeconds),
+		TempC:    r.getOptionalTempC("temp_c"),
+		TempCMax: r.getOptionalTempC("temp_c_max"),
+		Note:     r.getText("notes"),
+	}
+	if r.has("temp_c_max") && (!r.has("temp_c") || step.TempCMax <= step.TempC) {
+		r.failf("temp_c_max %v must be greater than temp_c %q", step.TempCMax, r.getText("temp_c"))
+	}
+	slug := r.getText("agitation_scheme_id")
+	if slug != slugNone {
+		step.UseAgitation = true
+		step.AgitationSchemeID = b.getSchemeID(r)
+	}
+	if slug == slugUnspecified {
+		step.Note = strings.TrimPrefix(step.Note+"; "+unstatedAgitationNote, "; ")
+	}
+	return step
+}
+
+func (b *builder) addPushPullTime(r *row) {
+	current := b.getKit(r)
+	entry := PushPullTime{
+		Stops:             r.getInt("push_stops", -5, 5),
+		TempC:             r.getTempC("temp_c"),
+		Seconds:           r.getOptionalInt("seconds", minDevelopSeconds, maxSeconds),
+		DeltaSeconds:      r.getOptionalInt("delta_seconds", -maxSeconds, maxSeconds),
+		AgitationSchemeID: b.getSchemeID(r),
+		SourceID:          b.getSourceID(r),
+	}
+	if r.has("seconds") == r.has("delta_seconds") {
+		r.failf("exactly one of seconds and delta_seconds is required")
+	}
+	if r.err == nil {
+		current.PushPullTimes = append(current.PushPullTimes, entry)
+	}
+}
+
+func (b *builder) getKit(r *row) *kit {
+	current := b.kits[r.getText("developer")]
+	if current == nil {
+		r.failf("developer %q has no steps in colour-processes.csv", r.getText("developer"))
+	}
+	return current
+}
+
+// collectKits adds the kits to the snapshot in the order of developers.csv.
+func (b *builder) collectKits() error {
+	for _, entry := range b.snapshot.Reference.Developers {
+		current := b.kits[entry.Name]
+		if current == nil {
+			continue
+		}
+		if current.findDevelopStep() == nil {
+			return fmt.Errorf("%s: kit %q has no develop step", current.location, entry.Name)
+		}
+		current.Steps = numberSteps(deriveID(idNamespace, "kit", entry.Name), current.Steps)
+		b.snapshot.Reference.Kits = append(b.snapshot.Reference.Kits, current.ColourKit)
+	}
+	return nil
+}
+
+func (k *kit) findDevelopStep() *Step {
+	index := slices.IndexFunc(k.Steps, func(step Step) bool { return step.Kind == "develop" })
+	if index < 0 {
+		return nil
+	}
+	return &k.Steps[index]
+}
+
+// buildSteps returns the kit's steps with the values that follow record.
+func (k *kit) buildSteps(record Combination) []Step {
+	steps := slices.Clone(k.Steps)
+	for index, override := range k.overrides {
+		step := &steps[index]
+		if step.Kind == "develop" {
+			step.Seconds = record.BaseSeconds
+		}
+		if override.temperature {
+			step.TempC, step.TempCMax = record.BaseTempC, 0
+		}
+		if override.agitation {
+			// A step without a scheme uses the scheme of its record.
+			step.AgitationSchemeID = uuid.Nil
+		}
+	}
+	return steps
+}
