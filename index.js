@@ -1,0 +1,15 @@
+import { AppRegistry } from 'react-native';
+
+import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createNativeServices } from './src/services/device/native/createNativeServices';
+import { readAppConfig } from './src/services/device/native/readAppConfig';
+
+const services = createNativeServices();
+const config = readAppConfig();
+
+function Root() {
+  return <App services={services} config={config} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);

@@ -1,0 +1,11 @@
+import { NavigationBar } from '@zoontek/react-native-navigation-bar';
+import { StatusBar } from 'react-native';
+
+import type { SystemBars } from '../types';
+
+export const systemBars: SystemBars = {
+  setHidden(isHidden) {
+    StatusBar.setHidden(isHidden, 'fade');
+    NavigationBar.setHidden(isHidden);
+  },
+};
