@@ -8,6 +8,8 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+
+	"wetside/server/api"
 )
 
 // idNamespace is part of every catalogue id. Changing it detaches all saved
@@ -15,7 +17,7 @@ import (
 var idNamespace = uuid.MustParse("7d0c1a52-5b0e-4c57-9a41-0f6f3f1de2b8")
 
 // tablesUpdatedAt is a constant, so that equal tables give an equal snapshot.
-var tablesUpdatedAt = time.Date(2027, time.January, 1, 0, 0, 0, 0, time.UTC)
+var tablesUpdatedAt = api.Timestamp{Time: time.Date(2027, time.January, 1, 0, 0, 0, 0, time.UTC)}
 
 // Limits of a combination. They equal those of the API.
 const (
@@ -34,11 +36,11 @@ type builder struct {
 	snapshot   Snapshot
 	sourceIDs  map[string]bool
 	schemeIDs  map[string]uuid.UUID
-	films      map[filmKey]Film
+	films      map[filmKey]api.Film
 	developers map[string]developer
 	kits       map[string]*kit
 	times      map[recordKey][]developmentTime
-	records    map[uuid.UUID]Combination
+	records    map[uuid.UUID]api.Combination
 }
 
 // BuildSnapshot reads the CSV files in tables. The first row that breaks a
@@ -47,11 +49,11 @@ func BuildSnapshot(tables fs.FS) (Snapshot, error) {
 	b := &builder{
 		sourceIDs:  map[string]bool{},
 		schemeIDs:  map[string]uuid.UUID{},
-		films:      map[filmKey]Film{},
+		films:      map[filmKey]api.Film{},
 		developers: map[string]developer{},
 		kits:       map[string]*kit{},
 		times:      map[recordKey][]developmentTime{},
-		records:    map[uuid.UUID]Combination{},
+		records:    map[uuid.UUID]api.Combination{},
 	}
 	// A table refers only to the tables that precede it.
 	for _, table := range []struct {

@@ -8,10 +8,10 @@ import (
 	"testing"
 	"testing/fstest"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"wetside/server/api"
 	"wetside/server/data"
 )
 
@@ -50,31 +50,31 @@ func requireSnapshot(t *testing.T, tables fs.FS) Snapshot {
 }
 
 // findRecords returns the records with the given "film|EI|developer|dilution".
-func findRecords(t *testing.T, snapshot Snapshot, label string) []Combination {
+func findRecords(t *testing.T, snapshot Snapshot, label string) []api.Combination {
 	t.Helper()
-	records := slices.DeleteFunc(slices.Clone(snapshot.Items), func(record Combination) bool {
+	records := slices.DeleteFunc(slices.Clone(snapshot.Items), func(record api.Combination) bool {
 		return fmt.Sprintf("%s|%d|%s|%s", record.Film, record.Ei, record.Developer, record.Dilution) != label
 	})
 	require.NotEmpty(t, records, label)
 	return records
 }
 
-func findRecord(t *testing.T, snapshot Snapshot, label string, baseTempC float64) Combination {
+func findRecord(t *testing.T, snapshot Snapshot, label string, baseTempC float64) api.Combination {
 	t.Helper()
 	records := findRecords(t, snapshot, label)
-	index := slices.IndexFunc(records, func(record Combination) bool { return record.BaseTempC == baseTempC })
+	index := slices.IndexFunc(records, func(record api.Combination) bool { return record.BaseTempC == baseTempC })
 	require.GreaterOrEqual(t, index, 0, "%s has no record at %v °C", label, baseTempC)
 	return records[index]
 }
 
-func findScheme(t *testing.T, snapshot Snapshot, slug string) Scheme {
+func findScheme(t *testing.T, snapshot Snapshot, slug string) api.CatalogueScheme {
 	t.Helper()
-	index := slices.IndexFunc(snapshot.Reference.Schemes, func(scheme Scheme) bool { return scheme.Slug == slug })
+	index := slices.IndexFunc(snapshot.Reference.Schemes, func(scheme api.CatalogueScheme) bool { return scheme.Slug == slug })
 	require.GreaterOrEqual(t, index, 0, slug)
 	return snapshot.Reference.Schemes[index]
 }
 
-func describeSteps(steps []Step) []string {
+func describeSteps(steps []api.Step) []string {
 	descriptions := make([]string, len(steps))
 	for index, step := range steps {
 		descriptions[index] = fmt.Sprintf("%d %s %d", step.Order, step.Kind, step.Seconds)
@@ -121,8 +121,8 @@ func TestBuildSnapshot(t *testing.T) {
 	})
 
 	t.Run("roll stands for 35mm and 120", func(t *testing.T) {
-		assert.Equal(t, "35mm", hp5.Format)
-		assert.Equal(t, []string{"35mm", "120"}, hp5.ApplicableFormats)
+		assert.EqualValues(t, "35mm", hp5.Format)
+		assert.Equal(t, []api.FilmFormat{"35mm", "120"}, hp5.ApplicableFormats)
 	})
 
 	t.Run("the small-tank record precedes the rotary record", func(t *testing.T) {
@@ -134,7 +134,7 @@ func TestBuildSnapshot(t *testing.T) {
 	t.Run("a range keeps its lower bound as the time", func(t *testing.T) {
 		record := findRecord(t, snapshot, "Ektachrome E100|100|Kodak E-6|stock", 38)
 		assert.Equal(t, 360, record.BaseSeconds)
-		assert.Equal(t, 420, record.Publication.SecondsMax)
+		assert.Equal(t, 420, *record.Publication.SecondsMax)
 	})
 
 	t.Run("counted inversions take 2.5 s each, rounded up", func(t *testing.T) {
@@ -146,7 +146,7 @@ func TestBuildSnapshot(t *testing.T) {
 	})
 
 	t.Run("unspecified agitation takes Ilford's scheme and is labelled", func(t *testing.T) {
-		index := slices.IndexFunc(snapshot.Items, func(record Combination) bool { return !record.Publication.AgitationStated })
+		index := slices.IndexFunc(snapshot.Items, func(record api.Combination) bool { return !record.Publication.AgitationStated })
 		require.GreaterOrEqual(t, index, 0)
 		assert.Equal(t, findScheme(t, snapshot, "ilford").ID, snapshot.Items[index].AgitationSchemeID)
 	})
@@ -167,9 +167,9 @@ func TestBuildSnapshot(t *testing.T) {
 		record := findRecord(t, snapshot, "Portra 400|400|CineStill Cs41|stock", 27)
 		presoak, blix := record.Steps[0], record.Steps[2]
 		assert.Equal(t, findScheme(t, snapshot, "cinestill-22-27c").ID, record.AgitationSchemeID)
-		assert.InDelta(t, 27, presoak.TempC, 0)
+		assert.InDelta(t, 27, *presoak.TempC, 0)
 		assert.True(t, blix.UseAgitation)
-		assert.Equal(t, uuid.Nil, blix.AgitationSchemeID)
+		assert.Nil(t, blix.AgitationSchemeID)
 	})
 
 	t.Run("Df96 is develop and wash without compensation", func(t *testing.T) {
@@ -187,9 +187,9 @@ func TestBuildSnapshot(t *testing.T) {
 	})
 
 	t.Run("a kit carries its push and pull times", func(t *testing.T) {
-		index := slices.IndexFunc(snapshot.Reference.Kits, func(kit ColourKit) bool { return kit.Developer == "Kodak E-6" })
+		index := slices.IndexFunc(snapshot.Reference.Kits, func(kit api.ColourKit) bool { return kit.Developer == "Kodak E-6" })
 		require.GreaterOrEqual(t, index, 0)
-		assert.Equal(t, -180, snapshot.Reference.Kits[index].PushPullTimes[0].DeltaSeconds)
+		assert.Equal(t, -180, *snapshot.Reference.Kits[index].PushPullTimes[0].DeltaSeconds)
 	})
 
 	t.Run("a corrected time keeps the record's id", func(t *testing.T) {

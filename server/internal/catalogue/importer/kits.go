@@ -5,14 +5,14 @@ import (
 	"slices"
 	"strings"
 
-	"github.com/google/uuid"
+	"wetside/server/api"
 )
 
 const unstatedAgitationNote = "Agitation not stated by the source"
 
 // kit is a colour process as colour-processes.csv defines it.
 type kit struct {
-	ColourKit
+	api.ColourKit
 	// location is the file and line of the kit's first step.
 	location string
 	// overrides has one element per step.
@@ -23,12 +23,12 @@ type kit struct {
 type stepOverride struct{ temperature, agitation bool }
 
 func (b *builder) addKitStep(r *row) {
-	process := r.getChoice("process", "c41", "e6")
+	process := api.Process(r.getChoice("process", "c41", "e6"))
 	name := b.getDeveloper(r, process).Name
 	b.getSourceID(r)
 	if b.kits[name] == nil {
 		b.kits[name] = &kit{
-			ColourKit: ColourKit{Developer: name, Process: process, PushPullTimes: []PushPullTime{}},
+			ColourKit: api.ColourKit{Developer: name, Process: process, PushPullTimes: []api.PushPullTime{}},
 			location:  r.location,
 		}
 	}
@@ -38,11 +38,11 @@ func (b *builder) addKitStep(r *row) {
 	if expectedOrder := len(current.Steps) + 1; step.Order != expectedOrder {
 		r.failf("order is %d, expected %d", step.Order, expectedOrder)
 	}
-	isDevelopStep := step.Kind == "develop"
+	isDevelopStep := step.Kind == api.StepKindDevelop
 	if isDevelopStep && current.findDevelopStep() != nil {
 		r.failf("kit %q has a second develop step", name)
 	}
-	if isDevelopStep && (step.TempC == 0 || !step.UseAgitation) {
+	if isDevelopStep && (step.TempC == nil || !step.UseAgitation) {
 		r.failf("a develop step requires temp_c and an agitation scheme")
 	}
 	followed := r.getChoice("follows_record", "", "temperature", "agitation")
@@ -53,34 +53,34 @@ func (b *builder) addKitStep(r *row) {
 	})
 }
 
-func (b *builder) getKitStep(r *row) Step {
-	step := Step{
+func (b *builder) getKitStep(r *row) api.Step {
+	step := api.Step{
 		Order:    r.getInt("order", 1, maxStepCount),
 		Name:     r.getName("step_name", maxStepNameLength),
-		Kind:     r.getChoice("kind", "presoak", "develop", "stop", "fix", "wash", "bleach", "stabilize", "other"),
+		Kind:     getEnum[api.StepKind](r, "kind"),
 		Seconds:  r.getInt("seconds", minStepSeconds, maxSeconds),
 		TempC:    r.getOptionalTempC("temp_c"),
 		TempCMax: r.getOptionalTempC("temp_c_max"),
-		Note:     r.getText("notes"),
+		Note:     r.getOptionalText("notes"),
 	}
-	if r.has("temp_c_max") && (!r.has("temp_c") || step.TempCMax <= step.TempC) {
-		r.failf("temp_c_max %v must be greater than temp_c %q", step.TempCMax, r.getText("temp_c"))
+	if step.TempCMax != nil && (step.TempC == nil || *step.TempCMax <= *step.TempC) {
+		r.failf("temp_c_max %v must be greater than temp_c %q", *step.TempCMax, r.getText("temp_c"))
 	}
 	slug := r.getText("agitation_scheme_id")
 	if slug != slugNone {
 		step.UseAgitation = true
-		step.AgitationSchemeID = b.getSchemeID(r)
+		step.AgitationSchemeID = new(b.getSchemeID(r))
 	}
 	if slug == slugUnspecified {
-		step.Note = strings.TrimPrefix(step.Note+"; "+unstatedAgitationNote, "; ")
+		step.Note = new(strings.TrimPrefix(r.getText("notes")+"; "+unstatedAgitationNote, "; "))
 	}
 	return step
 }
 
 func (b *builder) addPushPullTime(r *row) {
 	current := b.getKit(r)
-	entry := PushPullTime{
-		Stops:             r.getInt("push_stops", -5, 5),
+	entry := api.PushPullTime{
+		Stops:             float64(r.getInt("push_stops", -5, 5)),
 		TempC:             r.getTempC("temp_c"),
 		Seconds:           r.getOptionalInt("seconds", minDevelopSeconds, maxSeconds),
 		DeltaSeconds:      r.getOptionalInt("delta_seconds", -maxSeconds, maxSeconds),
@@ -119,8 +119,8 @@ func (b *builder) collectKits() error {
 	return nil
 }
 
-func (k *kit) findDevelopStep() *Step {
-	index := slices.IndexFunc(k.Steps, func(step Step) bool { return step.Kind == "develop" })
+func (k *kit) findDevelopStep() *api.Step {
+	index := slices.IndexFunc(k.Steps, func(step api.Step) bool { return step.Kind == api.StepKindDevelop })
 	if index < 0 {
 		return nil
 	}
@@ -128,19 +128,19 @@ func (k *kit) findDevelopStep() *Step {
 }
 
 // buildSteps returns the kit's steps with the values that follow record.
-func (k *kit) buildSteps(record Combination) []Step {
+func (k *kit) buildSteps(record api.Combination) []api.Step {
 	steps := slices.Clone(k.Steps)
 	for index, override := range k.overrides {
 		step := &steps[index]
-		if step.Kind == "develop" {
+		if step.Kind == api.StepKindDevelop {
 			step.Seconds = record.BaseSeconds
 		}
 		if override.temperature {
-			step.TempC, step.TempCMax = record.BaseTempC, 0
+			step.TempC, step.TempCMax = &record.BaseTempC, nil
 		}
 		if override.agitation {
 			// A step without a scheme uses the scheme of its record.
-			step.AgitationSchemeID = uuid.Nil
+			step.AgitationSchemeID = nil
 		}
 	}
 	return steps

@@ -8,6 +8,8 @@ import (
 	"strconv"
 
 	"github.com/google/uuid"
+
+	"wetside/server/api"
 )
 
 const blackAndWhiteBaseTempC = 20
@@ -20,7 +22,7 @@ const (
 )
 
 // formatGroups maps a format of the tables to the formats that it stands for.
-var formatGroups = map[string][]string{
+var formatGroups = map[string][]api.FilmFormat{
 	"roll": {"35mm", "120"},
 	"any":  {"35mm", "120", "sheet", "other"},
 }
@@ -40,7 +42,7 @@ type recordKey struct {
 type developmentTime struct {
 	tempC     float64
 	seconds   int
-	published PublishedTime
+	published api.PublishedTime
 }
 
 func (k recordKey) deriveID() uuid.UUID {
@@ -49,7 +51,7 @@ func (k recordKey) deriveID() uuid.UUID {
 }
 
 // getRecord returns the key of a row and its record without times and steps.
-func (b *builder) getRecord(r *row, process, dilution string) (recordKey, Combination) {
+func (b *builder) getRecord(r *row, process api.Process, dilution string) (recordKey, api.Combination) {
 	film := b.getFilm(r, process)
 	key := recordKey{
 		film:       filmKey{film.Manufacturer, film.Name},
@@ -59,21 +61,21 @@ func (b *builder) getRecord(r *row, process, dilution string) (recordKey, Combin
 		dilution:   dilution,
 		schemeSlug: r.getText("agitation_scheme_id"),
 	}
-	record := Combination{
+	record := api.Combination{
 		ID:                key.deriveID(),
-		Source:            "catalogue",
+		Source:            api.SourceCatalogue,
 		Film:              film.Name,
 		Manufacturer:      film.Manufacturer,
-		Format:            key.format,
+		Format:            api.FilmFormat(key.format),
 		Ei:                key.ei,
 		Developer:         key.developer,
 		Dilution:          dilution,
 		Process:           process,
 		AgitationSchemeID: b.getSchemeID(r),
-		Variations:        []Variation{},
-		Steps:             []Step{},
+		Variations:        []api.Variation{},
+		Steps:             []api.Step{},
 		UpdatedAt:         tablesUpdatedAt,
-		Publication:       Publication{ByManufacturer: true, AgitationStated: key.schemeSlug != slugUnspecified},
+		Publication:       &api.Publication{ByManufacturer: true, AgitationStated: key.schemeSlug != slugUnspecified},
 	}
 	if formats, isGroup := formatGroups[key.format]; isGroup {
 		record.Format, record.ApplicableFormats = formats[0], formats
@@ -82,21 +84,21 @@ func (b *builder) getRecord(r *row, process, dilution string) (recordKey, Combin
 }
 
 func (b *builder) addDevelopmentTime(r *row) {
-	key, record := b.getRecord(r, getProcess(r), r.getName("dilution", maxDilutionLength))
+	key, record := b.getRecord(r, getEnum[api.Process](r, "process"), r.getName("dilution", maxDilutionLength))
 	record.Publication.Rotary = r.getBool("is_rotary")
-	if record.Process != "bw" {
+	if record.Process != api.ProcessBw {
 		b.getKit(r)
 	}
 	seconds := r.getInt("seconds", minDevelopSeconds, maxSeconds)
 	entry := developmentTime{
 		tempC:   r.getTempC("temp_c"),
 		seconds: seconds,
-		published: PublishedTime{
-			SourceID:   b.getSourceID(r),
-			Page:       r.getText("source_page"),
+		published: api.PublishedTime{
+			SourceID:   new(b.getSourceID(r)),
+			Page:       r.getOptionalText("source_page"),
 			SecondsMax: r.getOptionalInt("seconds_max", seconds+1, maxSeconds),
-			Notes:      r.getText("notes"),
-			Caution:    r.getText("caution"),
+			Notes:      r.getOptionalText("notes"),
+			Caution:    r.getOptionalText("caution"),
 		},
 	}
 	if slices.ContainsFunc(b.times[key], func(other developmentTime) bool { return other.tempC == entry.tempC }) {
@@ -110,19 +112,20 @@ func (b *builder) addDevelopmentTime(r *row) {
 }
 
 func (b *builder) addTwoBathRecord(r *row) {
-	_, record := b.getRecord(r, "bw", "stock")
+	_, record := b.getRecord(r, api.ProcessBw, "stock")
 	if _, isRepeated := b.records[record.ID]; isRepeated {
 		r.failf("film, format, ei, developer and agitation_scheme_id repeat an earlier row")
 	}
 	record.BaseTempC = r.getTempC("temp_c")
 	record.BaseSeconds = r.getInt("bath_a_seconds", minDevelopSeconds, maxSeconds)
-	record.Publication.PublishedTime = PublishedTime{SourceID: b.getSourceID(r), Notes: r.getText("notes")}
-	record.Steps = numberSteps(record.ID, []Step{
-		{Name: "Bath A", Kind: "develop", Seconds: record.BaseSeconds, UseAgitation: true},
-		{Name: "Bath B", Kind: "other", Seconds: r.getInt("bath_b_seconds", minStepSeconds, maxSeconds), UseAgitation: true},
-		{Name: "Water rinse", Kind: "wash", Seconds: defaultStopSeconds, UseAgitation: true},
-		{Name: "Fix", Kind: "fix", Seconds: defaultFixSeconds, UseAgitation: true},
-		{Name: "Wash", Kind: "wash", Seconds: defaultWashSeconds},
+	record.Publication.SourceID = new(b.getSourceID(r))
+	record.Publication.Notes = r.getOptionalText("notes")
+	record.Steps = numberSteps(record.ID, []api.Step{
+		{Name: "Bath A", Kind: api.StepKindDevelop, Seconds: record.BaseSeconds, UseAgitation: true},
+		{Name: "Bath B", Kind: api.StepKindOther, Seconds: r.getInt("bath_b_seconds", minStepSeconds, maxSeconds), UseAgitation: true},
+		{Name: "Water rinse", Kind: api.StepKindWash, Seconds: defaultStopSeconds, UseAgitation: true},
+		{Name: "Fix", Kind: api.StepKindFix, Seconds: defaultFixSeconds, UseAgitation: true},
+		{Name: "Wash", Kind: api.StepKindWash, Seconds: defaultWashSeconds},
 	})
 	b.records[record.ID] = record
 }
@@ -132,7 +135,7 @@ func (b *builder) collectRecords() {
 	for key, times := range b.times {
 		record := b.records[key.deriveID()]
 		if colourKit := b.kits[key.developer]; colourKit != nil {
-			setTimes(&record, times, colourKit.findDevelopStep().TempC)
+			setTimes(&record, times, *colourKit.findDevelopStep().TempC)
 			record.Steps = numberSteps(record.ID, colourKit.buildSteps(record))
 		} else {
 			setTimes(&record, times, blackAndWhiteBaseTempC)
@@ -149,34 +152,38 @@ func (b *builder) collectRecords() {
 
 // setTimes makes the time nearest to preferredTempC the base, the lower
 // temperature on a tie, and the other times variations.
-func setTimes(record *Combination, times []developmentTime, preferredTempC float64) {
+func setTimes(record *api.Combination, times []developmentTime, preferredTempC float64) {
 	slices.SortFunc(times, func(a, b developmentTime) int { return cmp.Compare(a.tempC, b.tempC) })
 	base := slices.MinFunc(times, func(a, b developmentTime) int {
 		return cmp.Compare(math.Abs(a.tempC-preferredTempC), math.Abs(b.tempC-preferredTempC))
 	})
 	record.BaseTempC, record.BaseSeconds = base.tempC, base.seconds
-	record.Publication.PublishedTime = base.published
+	record.Publication.SourceID = base.published.SourceID
+	record.Publication.Page = base.published.Page
+	record.Publication.SecondsMax = base.published.SecondsMax
+	record.Publication.Notes = base.published.Notes
+	record.Publication.Caution = base.published.Caution
 	for _, entry := range times {
 		if entry.tempC != base.tempC {
-			record.Variations = append(record.Variations, Variation{
+			record.Variations = append(record.Variations, api.Variation{
 				ID:        deriveID(record.ID, "variation", strconv.FormatFloat(entry.tempC, 'f', 1, 64)),
 				TempC:     entry.tempC,
 				Seconds:   entry.seconds,
-				Published: entry.published,
+				Published: &entry.published,
 			})
 		}
 	}
 }
 
-func buildMonobathSteps(record Combination) []Step {
-	return numberSteps(record.ID, []Step{
-		{Name: "Monobath", Kind: "develop", Seconds: record.BaseSeconds, UseAgitation: true},
-		{Name: "Wash", Kind: "wash", Seconds: defaultWashSeconds},
+func buildMonobathSteps(record api.Combination) []api.Step {
+	return numberSteps(record.ID, []api.Step{
+		{Name: "Monobath", Kind: api.StepKindDevelop, Seconds: record.BaseSeconds, UseAgitation: true},
+		{Name: "Wash", Kind: api.StepKindWash, Seconds: defaultWashSeconds},
 	})
 }
 
 // numberSteps sets the order and id of each step in place.
-func numberSteps(parentID uuid.UUID, steps []Step) []Step {
+func numberSteps(parentID uuid.UUID, steps []api.Step) []api.Step {
 	for index := range steps {
 		steps[index].Order = index + 1
 		steps[index].ID = deriveID(parentID, "step", strconv.Itoa(index+1))
@@ -185,7 +192,7 @@ func numberSteps(parentID uuid.UUID, steps []Step) []Step {
 }
 
 // compareRecords lists a small-tank record before its rotary counterpart.
-func compareRecords(a, b Combination) int {
+func compareRecords(a, b api.Combination) int {
 	rotaryRank := map[bool]int{false: 0, true: 1}
 	return cmp.Or(
 		cmp.Compare(a.Manufacturer, b.Manufacturer),

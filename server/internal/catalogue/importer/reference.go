@@ -6,6 +6,8 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
+
+	"wetside/server/api"
 )
 
 // Rows of agitation.csv that are markers and define no scheme.
@@ -22,19 +24,19 @@ const secondsPerInversion = 2.5
 type filmKey struct{ manufacturer, name string }
 
 type developer struct {
-	Developer
+	api.Developer
 	isMonobath bool
 }
 
 func (b *builder) addSource(r *row) {
-	source := SourceDocument{
+	source := api.SourceDocument{
 		ID:                   r.getText("source_id"),
 		Publisher:            r.getName("publisher", maxNameLength),
 		Title:                r.getText("title"),
 		Edition:              r.getText("edition"),
-		TranscribedBy:        r.getText("transcribed_by"),
-		TranscriptionLicence: r.getText("transcription_licence"),
-		URL:                  r.getText("original_url"),
+		TranscribedBy:        r.getOptionalText("transcribed_by"),
+		TranscriptionLicence: r.getOptionalText("transcription_licence"),
+		URL:                  r.getOptionalText("original_url"),
 	}
 	if source.ID == "" || b.sourceIDs[source.ID] {
 		r.failf("source_id %q is empty or repeated", source.ID)
@@ -52,45 +54,45 @@ func (b *builder) addScheme(r *row) {
 		r.failf("id %q is repeated", slug)
 	}
 	b.getSourceID(r)
-	scheme := Scheme{
+	scheme := api.CatalogueScheme{
 		ID:              deriveID(idNamespace, "scheme", slug),
 		Slug:            slug,
-		Name:            r.getName("name", maxStepNameLength),
+		Name:            r.getName("name", maxNameLength),
 		InitialSeconds:  r.getInt("initial_seconds", 0, 120),
 		IntervalSeconds: r.getInt("interval_seconds", 0, 600),
-		CustomEvents:    []struct{}{},
+		CustomEvents:    []api.AgitationEvent{},
 		InversionCount:  getInversionCount(r),
 		UpdatedAt:       tablesUpdatedAt,
 	}
-	if r.has("seconds_per_interval") || scheme.InversionCount == 0 {
+	if r.has("seconds_per_interval") || scheme.InversionCount == nil {
 		scheme.AgitateSeconds = r.getInt("seconds_per_interval", 0, 60)
 	} else {
-		scheme.AgitateSeconds = int(math.Ceil(float64(scheme.InversionCount) * secondsPerInversion))
+		scheme.AgitateSeconds = int(math.Ceil(float64(*scheme.InversionCount) * secondsPerInversion))
 	}
 	b.schemeIDs[slug] = scheme.ID
 	b.snapshot.Reference.Schemes = append(b.snapshot.Reference.Schemes, scheme)
 }
 
 // getInversionCount returns the count, the upper bound of a range such as
-// "2-3", or 0 for an empty cell.
-func getInversionCount(r *row) int {
+// "2-3", or nil for an empty cell.
+func getInversionCount(r *row) *int {
 	text := r.getText("inversions_per_interval")
 	if text == "" {
-		return 0
+		return nil
 	}
 	count, err := strconv.Atoi(text[strings.Index(text, "-")+1:])
 	if err != nil || count < 1 {
 		r.failf("inversions_per_interval %q must be a positive integer or a range", text)
 	}
-	return count
+	return &count
 }
 
 func (b *builder) addFilm(r *row) {
-	film := Film{
+	film := api.Film{
 		Name:         r.getName("film", maxNameLength),
 		Manufacturer: r.getName("manufacturer", maxNameLength),
 		BoxIso:       r.getOptionalInt("box_iso", 1, maxEI),
-		Process:      getProcess(r),
+		Process:      getEnum[api.Process](r, "process"),
 		Aliases:      r.getList("aliases"),
 	}
 	key := filmKey{film.Manufacturer, film.Name}
@@ -102,10 +104,10 @@ func (b *builder) addFilm(r *row) {
 }
 
 func (b *builder) addDeveloper(r *row) {
-	entry := Developer{
+	entry := api.Developer{
 		Name:         r.getName("developer", maxNameLength),
 		Manufacturer: r.getName("manufacturer", maxNameLength),
-		Process:      getProcess(r),
+		Process:      getEnum[api.Process](r, "process"),
 		Aliases:      r.getList("aliases"),
 	}
 	if _, isRepeated := b.developers[entry.Name]; isRepeated {
@@ -113,10 +115,6 @@ func (b *builder) addDeveloper(r *row) {
 	}
 	b.developers[entry.Name] = developer{entry, r.getBool("is_monobath")}
 	b.snapshot.Reference.Developers = append(b.snapshot.Reference.Developers, entry)
-}
-
-func getProcess(r *row) string {
-	return r.getChoice("process", "bw", "c41", "e6")
 }
 
 func (b *builder) getSourceID(r *row) string {
@@ -140,7 +138,7 @@ func (b *builder) getSchemeID(r *row) uuid.UUID {
 }
 
 // getFilm also checks that the film is made for process.
-func (b *builder) getFilm(r *row, process string) Film {
+func (b *builder) getFilm(r *row, process api.Process) api.Film {
 	key := filmKey{r.getText("manufacturer"), r.getText("film")}
 	film, isKnown := b.films[key]
 	if !isKnown || film.Process != process {
@@ -150,7 +148,7 @@ func (b *builder) getFilm(r *row, process string) Film {
 }
 
 // getDeveloper also checks that the developer is made for process.
-func (b *builder) getDeveloper(r *row, process string) developer {
+func (b *builder) getDeveloper(r *row, process api.Process) developer {
 	entry, isKnown := b.developers[r.getText("developer")]
 	if !isKnown || entry.Process != process {
 		r.failf("developer %q is not in developers.csv with process %q", r.getText("developer"), process)

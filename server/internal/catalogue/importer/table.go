@@ -71,6 +71,13 @@ func (r *row) has(column string) bool {
 	return r.getText(column) != ""
 }
 
+func (r *row) getOptionalText(column string) *string {
+	if !r.has(column) {
+		return nil
+	}
+	return new(r.getText(column))
+}
+
 func (r *row) getName(column string, maxLength int) string {
 	name := r.getText(column)
 	if name == "" || utf8.RuneCountInString(name) > maxLength {
@@ -85,6 +92,18 @@ func (r *row) getChoice(column string, choices ...string) string {
 		r.failf("%s %q is not one of %q", column, choice, choices)
 	}
 	return choice
+}
+
+// getEnum reads one value of an enumeration of the API.
+func getEnum[T interface {
+	~string
+	Valid() bool
+}](r *row, column string) T {
+	value := T(r.getText(column))
+	if !value.Valid() {
+		r.failf("%s %q is unknown", column, value)
+	}
+	return value
 }
 
 func (r *row) getBool(column string) bool {
@@ -111,12 +130,11 @@ func (r *row) getInt(column string, minimum, maximum int) int {
 	return value
 }
 
-// getOptionalInt returns 0 for an empty cell.
-func (r *row) getOptionalInt(column string, minimum, maximum int) int {
+func (r *row) getOptionalInt(column string, minimum, maximum int) *int {
 	if !r.has(column) {
-		return 0
+		return nil
 	}
-	return r.getInt(column, minimum, maximum)
+	return new(r.getInt(column, minimum, maximum))
 }
 
 func (r *row) getTempC(column string) float64 {
@@ -128,10 +146,9 @@ func (r *row) getTempC(column string) float64 {
 	return value
 }
 
-// getOptionalTempC returns 0 for an empty cell.
-func (r *row) getOptionalTempC(column string) float64 {
+func (r *row) getOptionalTempC(column string) *float64 {
 	if !r.has(column) {
-		return 0
+		return nil
 	}
-	return r.getTempC(column)
+	return new(r.getTempC(column))
 }
