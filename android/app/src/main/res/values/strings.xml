@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Wetside</string>
+    <string name="app_name" translatable="false">Wetside</string>
 </resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#FBA94C</color>
+</resources>
