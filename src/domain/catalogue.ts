@@ -10,8 +10,6 @@ export interface PublishedTime {
   secondsMax?: number;
   notes?: string;
   caution?: string;
-  /** Set when this temperature has its own agitation, as in Cs41. */
-  agitationSchemeId?: string;
 }
 
 /** The `PublishedTime` of a record's base time, plus record-level facts. */

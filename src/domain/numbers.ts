@@ -1,0 +1,21 @@
+const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
+
+/** Parses a number written with a decimal point or a decimal comma. */
+export function parseDecimal(text: string): number | null {
+  const normalized = text.trim().replace('−', '-');
+  return DECIMAL_PATTERN.test(normalized)
+    ? Number(normalized.replace(',', '.'))
+    : null;
+}
+
+export function roundToTenth(value: number): number {
+  return Math.round(value * 10) / 10;
+}
+
+export function clamp(value: number, min: number, max: number): number {
+  return Math.min(Math.max(value, min), max);
+}
+
+export function sum(values: number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}
