@@ -1,3 +1,4 @@
+import type { AxiosAdapter } from 'axios';
 import type { AlertSound } from '../../domain/preferences';
 
 export type Unsubscribe = () => void;
@@ -20,6 +21,22 @@ export interface AppLifecycle {
 export interface Connectivity {
   /** Calls `listener` with the current state, then on every change. */
   subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
+}
+
+export interface SocketHandlers {
+  onOpen(): void;
+  onMessage(text: string): void;
+  onClose(): void;
+}
+
+export interface Socket {
+  send(text: string): void;
+  close(): void;
+}
+
+export interface Network {
+  sendRequest: AxiosAdapter;
+  openSocket(url: string, handlers: SocketHandlers): Socket;
 }
 
 export interface KeyValueStorage {
@@ -177,6 +194,7 @@ export interface DeviceServices {
   clock: Clock;
   appLifecycle: AppLifecycle;
   connectivity: Connectivity;
+  network: Network;
   storage: KeyValueStorage;
   secureStorage: SecureStorage;
   notifications: Notifications;

@@ -1,0 +1,11 @@
+import { deviceStateFeature } from './deviceStateFeature';
+import { restorePersonalRecords } from './personal/personalThunks';
+import { preferencesFeature } from './preferences/preferencesFeature';
+import type { Feature } from './types';
+
+/** Features are restored concurrently, then started in this order. */
+export const FEATURES: Feature[] = [
+  deviceStateFeature,
+  preferencesFeature,
+  { restore: restorePersonalRecords },
+];
