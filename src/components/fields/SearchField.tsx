@@ -1,0 +1,61 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SHADOWS } from '../../theme/metrics';
+import { createStylesHook } from '../../theme/theme';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { Input } from './Input';
+
+const MAX_QUERY_LENGTH = 100;
+
+interface SearchFieldProps {
+  placeholder: string;
+  value: string;
+  onChangeText: (query: string) => void;
+}
+
+export function SearchField({
+  placeholder,
+  value,
+  onChangeText,
+}: SearchFieldProps) {
+  const { t } = useTranslation();
+  return (
+    <Input
+      role="searchbox"
+      aria-label={placeholder}
+      placeholder={placeholder}
+      value={value}
+      onChangeText={onChangeText}
+      autoCapitalize="none"
+      autoCorrect={false}
+      maxLength={MAX_QUERY_LENGTH}
+      returnKeyType="search"
+      frameStyle={useStyles().frame}
+      leading={<Icon icon={Search} size={20} color="secondaryText" />}
+      trailing={
+        value !== '' && (
+          <IconButton
+            icon={X}
+            variant="plain"
+            label={t('common.clearSearch')}
+            onPress={() => onChangeText('')}
+          />
+        )
+      }
+    />
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) =>
+  StyleSheet.create({
+    frame: {
+      gap: 10,
+      paddingRight: 4,
+      borderColor: colors.surface,
+      boxShadow: SHADOWS.card,
+    },
+  }),
+);

@@ -1,0 +1,51 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { StatusBar } from 'react-native';
+import { ToastHost } from '../components/overlays/toast';
+import { DarkroomThemeProvider } from '../components/ThemeProviders';
+import { useTheme } from '../theme/theme';
+import { RootNavigator } from './RootNavigator';
+import type { RootStackParamList } from './routes';
+
+/** The navigators, and the layers that are drawn above every screen. */
+export function AppNavigation() {
+  const { colors, scheme } = useTheme();
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  const [isRunShown, setIsRunShown] = useState(false);
+  const trackRoute = () =>
+    setIsRunShown(navigationRef.getCurrentRoute()?.name === 'Run');
+
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colors, scheme],
+  );
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      onReady={trackRoute}
+      onStateChange={trackRoute}
+    >
+      <StatusBar
+        barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
+      />
+      <RootNavigator />
+      {isRunShown ? (
+        <DarkroomThemeProvider>
+          <ToastHost />
+        </DarkroomThemeProvider>
+      ) : (
+        <ToastHost />
+      )}
+    </NavigationContainer>
+  );
+}
