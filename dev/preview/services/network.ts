@@ -1,0 +1,29 @@
+import { createNetwork } from '../../../src/services/device/network';
+import type { Network, Socket } from '../../../src/services/device/types';
+import type { createFakeConnectivity } from '../../../src/testing/fakes/deviceState';
+import { UNREACHABLE_NETWORK } from '../../../src/testing/fakes/network';
+
+/** The browser's network, cut whenever `connectivity` is offline. */
+export function createPreviewNetwork(
+  connectivity: ReturnType<typeof createFakeConnectivity>,
+): Network {
+  const browserNetwork = createNetwork();
+  const getNetwork = () =>
+    connectivity.isConnected() ? browserNetwork : UNREACHABLE_NETWORK;
+  const sockets: Socket[] = [];
+
+  connectivity.subscribe(isConnected => {
+    if (!isConnected) {
+      sockets.splice(0).forEach(socket => socket.close());
+    }
+  });
+
+  return {
+    sendRequest: config => getNetwork().sendRequest(config),
+    openSocket(url, handlers) {
+      const socket = getNetwork().openSocket(url, handlers);
+      sockets.push(socket);
+      return socket;
+    },
+  };
+}
