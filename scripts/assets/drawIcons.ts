@@ -6,9 +6,17 @@ import path from 'node:path';
 import { chromium, type Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 
-import { CANVAS_SIZE, FILM_EDGE_PATH, LOGO_PATH, SMALL_LOGO_PATH } from './logo';
+import {
+  CANVAS_SIZE,
+  FILM_EDGE_PATH,
+  LOGO_PATH,
+  SMALL_LOGO_PATH,
+} from './logo';
 
-const DRAWABLE_DIRECTORY = path.join(__dirname, '../../android/app/src/main/res/drawable');
+const DRAWABLE_DIRECTORY = path.join(
+  __dirname,
+  '../../android/app/src/main/res/drawable',
+);
 const ASSET_CATALOG = path.join(__dirname, '../../ios/Wetside/Images.xcassets');
 
 /** The central square that a launcher shows of the adaptive icon's canvas. */
@@ -29,8 +37,17 @@ const BACKGROUND: Layer = {
   topY: 24,
   bottomY: 100,
 };
-const FILM_EDGE: Layer = { ...BACKGROUND, pathData: FILM_EDGE_PATH, colors: ['#5A2A10', '#9A3412'] };
-const LOGO: Layer = { pathData: LOGO_PATH, colors: ['#FFC978', '#F47A1F'], topY: 28, bottomY: 82 };
+const FILM_EDGE: Layer = {
+  ...BACKGROUND,
+  pathData: FILM_EDGE_PATH,
+  colors: ['#5A2A10', '#9A3412'],
+};
+const LOGO: Layer = {
+  pathData: LOGO_PATH,
+  colors: ['#FFC978', '#F47A1F'],
+  topY: 28,
+  bottomY: 82,
+};
 const WHITE: Layer['colors'] = ['#FFFFFF', '#FFFFFF'];
 
 function buildVectorPath({ pathData, colors, topY, bottomY }: Layer): string {
@@ -48,7 +65,12 @@ function buildVectorPath({ pathData, colors, topY, bottomY }: Layer): string {
         </path>`;
 }
 
-function writeVectorDrawable(name: string, layers: Layer[], sizeDp: number, cropSize = CANVAS_SIZE) {
+function writeVectorDrawable(
+  name: string,
+  layers: Layer[],
+  sizeDp: number,
+  cropSize = CANVAS_SIZE,
+) {
   const offset = (cropSize - CANVAS_SIZE) / 2;
   writeFileSync(
     path.join(DRAWABLE_DIRECTORY, `${name}.xml`),
@@ -79,31 +101,70 @@ function buildSvg(layers: Layer[]): string {
   return `<svg style="position:fixed;inset:0" viewBox="${origin} ${origin} ${ICON_CROP_SIZE} ${ICON_CROP_SIZE}">${shapes.join('')}</svg>`;
 }
 
-async function writeCatalogImage(page: Page, fileName: string, layers: Layer[], sizePixels: number) {
+async function writeCatalogImage(
+  page: Page,
+  fileName: string,
+  layers: Layer[],
+  sizePixels: number,
+) {
   await page.setViewportSize({ width: sizePixels, height: sizePixels });
   await page.setContent(buildSvg(layers));
   const image = PNG.sync.read(await page.screenshot({ omitBackground: true }));
   // The App Store rejects an opaque icon that has an alpha channel.
   const [rgb, rgba] = [2, 6] as const;
   const colorType = layers.includes(BACKGROUND) ? rgb : rgba;
-  writeFileSync(path.join(ASSET_CATALOG, fileName), PNG.sync.write(image, { colorType }));
+  writeFileSync(
+    path.join(ASSET_CATALOG, fileName),
+    PNG.sync.write(image, { colorType }),
+  );
 }
 
 async function drawIcons() {
-  writeVectorDrawable('ic_launcher_background', [BACKGROUND, FILM_EDGE], CANVAS_SIZE);
+  writeVectorDrawable(
+    'ic_launcher_background',
+    [BACKGROUND, FILM_EDGE],
+    CANVAS_SIZE,
+  );
   // The margin matches the iOS icon's inside a launcher's 72-unit mask.
   writeVectorDrawable('ic_launcher_foreground', [LOGO], CANVAS_SIZE, 120);
   writeVectorDrawable('splash_logo', [LOGO], 288, 136);
-  writeVectorDrawable('ic_notification', [{ ...LOGO, pathData: SMALL_LOGO_PATH, colors: WHITE }], 24, 64);
+  writeVectorDrawable(
+    'ic_notification',
+    [{ ...LOGO, pathData: SMALL_LOGO_PATH, colors: WHITE }],
+    24,
+    64,
+  );
 
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch({
+    executablePath: process.env.CHROMIUM_PATH,
+  });
   try {
     const page = await browser.newPage();
-    await writeCatalogImage(page, 'AppIcon.appiconset/icon.png', [BACKGROUND, FILM_EDGE, LOGO], 1024);
-    await writeCatalogImage(page, 'AppIcon.appiconset/icon-dark.png', [FILM_EDGE, LOGO], 1024);
-    await writeCatalogImage(page, 'AppIcon.appiconset/icon-tinted.png', [{ ...LOGO, colors: ['#FFFFFF', '#B0B0B0'] }], 1024);
+    await writeCatalogImage(
+      page,
+      'AppIcon.appiconset/icon.png',
+      [BACKGROUND, FILM_EDGE, LOGO],
+      1024,
+    );
+    await writeCatalogImage(
+      page,
+      'AppIcon.appiconset/icon-dark.png',
+      [FILM_EDGE, LOGO],
+      1024,
+    );
+    await writeCatalogImage(
+      page,
+      'AppIcon.appiconset/icon-tinted.png',
+      [{ ...LOGO, colors: ['#FFFFFF', '#B0B0B0'] }],
+      1024,
+    );
     for (const scale of [2, 3]) {
-      await writeCatalogImage(page, `SplashLogo.imageset/logo@${scale}x.png`, [LOGO], SPLASH_LOGO_POINTS * scale);
+      await writeCatalogImage(
+        page,
+        `SplashLogo.imageset/logo@${scale}x.png`,
+        [LOGO],
+        SPLASH_LOGO_POINTS * scale,
+      );
     }
   } finally {
     await browser.close();

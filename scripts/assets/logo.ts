@@ -24,7 +24,8 @@ function formatDialPoint(x: number, y: number, angleDegrees: number): string {
 
 function buildDialMark(angleDegrees: number): string {
   const [halfWidth, outerY, innerY, radius] = [1.15, -18, -14, 0.9];
-  const formatPoint = (x: number, y: number) => formatDialPoint(x, y, angleDegrees);
+  const formatPoint = (x: number, y: number) =>
+    formatDialPoint(x, y, angleDegrees);
   const corner = `A${radius},${radius} 0 0 1`;
   return [
     `M${formatPoint(halfWidth - radius, outerY)}`,
@@ -39,9 +40,14 @@ function buildDialMark(angleDegrees: number): string {
 }
 
 /** Both hands as one outline, because overlapping shapes cancel under even-odd. */
-function buildHands(halfWidth: number, longLength: number, shortLength: number): string {
+function buildHands(
+  halfWidth: number,
+  longLength: number,
+  shortLength: number,
+): string {
   const openingDegrees = 120;
-  const innerCornerDistance = halfWidth / Math.sin((openingDegrees * Math.PI) / 360);
+  const innerCornerDistance =
+    halfWidth / Math.sin((openingDegrees * Math.PI) / 360);
   const arc = `A${halfWidth},${halfWidth} 0 0 1`;
   return [
     `M${formatDialPoint(-halfWidth, -longLength, 0)}`,
@@ -61,7 +67,11 @@ function buildEdgePerforation(x: number, y: number): string {
 
 /** The two rows of perforations that make the icon's background a film strip. */
 export const FILM_EDGE_PATH = [23, 85]
-  .flatMap(x => Array.from({ length: 11 }, (_, index) => buildEdgePerforation(x, 9 + index * 9)))
+  .flatMap(x =>
+    Array.from({ length: 11 }, (_, index) =>
+      buildEdgePerforation(x, 9 + index * 9),
+    ),
+  )
   .join(' ');
 
 /** Path data for the even-odd fill rule. */
