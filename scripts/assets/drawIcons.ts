@@ -6,6 +6,7 @@ import path from 'node:path';
 import { chromium, type Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 
+import { findChromium } from '../../e2e/support/chromium';
 import {
   CANVAS_SIZE,
   FILM_EDGE_PATH,
@@ -19,7 +20,7 @@ const DRAWABLE_DIRECTORY = path.join(
 );
 const ASSET_CATALOG = path.join(__dirname, '../../ios/Wetside/Images.xcassets');
 
-/** The central square that a launcher shows of the adaptive icon's canvas. */
+/** The central square of the canvas that the iOS images show. */
 const ICON_CROP_SIZE = 76;
 const SPLASH_LOGO_POINTS = 160;
 
@@ -125,7 +126,7 @@ async function drawIcons() {
     [BACKGROUND, FILM_EDGE],
     CANVAS_SIZE,
   );
-  // The margin matches the iOS icon's inside a launcher's 72-unit mask.
+  // A wider viewport shrinks the logo to leave a margin inside a round mask.
   writeVectorDrawable('ic_launcher_foreground', [LOGO], CANVAS_SIZE, 120);
   writeVectorDrawable('splash_logo', [LOGO], 288, 136);
   writeVectorDrawable(
@@ -136,7 +137,7 @@ async function drawIcons() {
   );
 
   const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH,
+    executablePath: findChromium(),
   });
   try {
     const page = await browser.newPage();

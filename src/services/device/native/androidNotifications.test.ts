@@ -149,12 +149,10 @@ describe('permission', () => {
     blockedChannelId = '',
   }) {
     jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
-    jest
-      .spyOn(notifee, 'getNotificationSettings')
-      .mockResolvedValue({
-        authorizationStatus,
-        android: { alarm },
-      } as NotificationSettings);
+    jest.spyOn(notifee, 'getNotificationSettings').mockResolvedValue({
+      authorizationStatus,
+      android: { alarm },
+    } as NotificationSettings);
     jest
       .spyOn(notifee, 'isChannelBlocked')
       .mockImplementation(async id => id === blockedChannelId);

@@ -22,12 +22,10 @@ test.each([
   const listener = jest.fn();
   createConnectivity().subscribe(listener);
 
-  jest
-    .mocked(NetInfo.addEventListener)
-    .mock.lastCall?.[0]({
-      isConnected,
-      isInternetReachable: false,
-    } as NetInfoState);
+  jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0]({
+    isConnected,
+    isInternetReachable: false,
+  } as NetInfoState);
 
   expect(listener).toHaveBeenCalledWith(expected);
 });

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 
+import { createNetwork } from '../network';
 import type { DeviceServices } from '../types';
 import { createAndroidNotifications } from './androidNotifications';
 import { appLifecycle } from './appLifecycle';
@@ -26,6 +27,7 @@ export function createNativeServices(): DeviceServices {
     clock,
     appLifecycle,
     connectivity: createConnectivity(),
+    network: createNetwork(),
     storage: createStorage('wetside'),
     secureStorage: createSecureStorage(
       createInstallationFlag(flagStorage, 'tokenWritten'),

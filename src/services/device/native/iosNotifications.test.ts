@@ -88,11 +88,9 @@ test.each([
   ['PROVISIONAL', 'denied'],
   ['AUTHORIZED', 'granted'],
 ] as const)('the status %s is the permission %s', async (status, expected) => {
-  jest
-    .spyOn(notifee, 'getNotificationSettings')
-    .mockResolvedValue({
-      authorizationStatus: AuthorizationStatus[status],
-    } as NotificationSettings);
+  jest.spyOn(notifee, 'getNotificationSettings').mockResolvedValue({
+    authorizationStatus: AuthorizationStatus[status],
+  } as NotificationSettings);
 
   expect(await iosNotifications.getPermission(CUE)).toBe(expected);
 });
