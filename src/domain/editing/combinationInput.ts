@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { FILM_FORMATS, PROCESSES, STEP_KINDS } from '../combination';
+import { INPUT_LIMITS } from './limits';
+import { createIntegerRule, createTextRule, temperatureRule } from './rules';
+import { findVariationError, resolveVariations } from './variations';
+
+export const variationInputSchema = z.object({
+  id: z.string(),
+  tempC: temperatureRule,
+  seconds: createIntegerRule('variationSeconds'),
+  computed: z.boolean(),
+});
+
+export const stepInputSchema = z.object({
+  id: z.string(),
+  name: createTextRule('stepName'),
+  kind: z.enum(STEP_KINDS),
+  seconds: createIntegerRule('stepSeconds'),
+  useAgitation: z.boolean(),
+  agitationSchemeId: z.string().optional(),
+  tempC: temperatureRule.optional(),
+  tempCMax: temperatureRule.optional(),
+  note: createTextRule('stepNote').optional(),
+});
+
+/** Every field that a user can edit. It also accepts a whole `Combination`. */
+export const combinationInputSchema = z
+  .object({
+    film: createTextRule('film'),
+    manufacturer: createTextRule('manufacturer'),
+    format: z.enum(FILM_FORMATS),
+    ei: createIntegerRule('ei'),
+    developer: createTextRule('developer'),
+    dilution: createTextRule('dilution'),
+    process: z.enum(PROCESSES),
+    baseSeconds: createIntegerRule('baseSeconds'),
+    baseTempC: temperatureRule,
+    temperatureCompensated: z.boolean(),
+    agitationSchemeId: z.string(),
+    notes: createTextRule('notes'),
+    variations: z
+      .array(variationInputSchema)
+      .max(INPUT_LIMITS.variations.max, 'variations'),
+    steps: z
+      .array(stepInputSchema)
+      .max(INPUT_LIMITS.steps.max, 'steps')
+      .refine(
+        steps => steps.filter(step => step.kind === 'develop').length === 1,
+        'oneDevelopStep',
+      ),
+  })
+  .superRefine((input, context) => {
+    const variations = resolveVariations(input, input.variations);
+    for (const variation of variations) {
+      const message = findVariationError(input, variations, variation);
+      if (message) {
+        context.addIssue({ code: 'custom', path: ['variations'], message });
+      }
+    }
+  });
+
+export type StepInput = z.output<typeof stepInputSchema>;
+export type CombinationInput = z.output<typeof combinationInputSchema>;
+
+type NumberFieldName = 'ei' | 'baseSeconds' | 'baseTempC';
+
+/** A `CombinationInput` before validation, in which a number can be missing. */
+export type CombinationValues = Omit<CombinationInput, NumberFieldName> &
+  Record<NumberFieldName, number | null>;
