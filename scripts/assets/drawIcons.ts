@@ -1,4 +1,4 @@
-// Writes the icons and splash logos of both native projects.
+// Writes the icons and splash logos of both native projects, and the in-app logo.
 // Usage: npx tsx scripts/assets/drawIcons.ts
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
@@ -19,6 +19,10 @@ const DRAWABLE_DIRECTORY = path.join(
   '../../android/app/src/main/res/drawable',
 );
 const ASSET_CATALOG = path.join(__dirname, '../../ios/Wetside/Images.xcassets');
+const IN_APP_LOGO_PATH = path.join(
+  __dirname,
+  '../../src/assets/images/logo.png',
+);
 
 /** The central square of the canvas that the iOS images show. */
 const ICON_CROP_SIZE = 76;
@@ -102,9 +106,9 @@ function buildSvg(layers: Layer[]): string {
   return `<svg style="position:fixed;inset:0" viewBox="${origin} ${origin} ${ICON_CROP_SIZE} ${ICON_CROP_SIZE}">${shapes.join('')}</svg>`;
 }
 
-async function writeCatalogImage(
+async function writePng(
   page: Page,
-  fileName: string,
+  outputPath: string,
   layers: Layer[],
   sizePixels: number,
 ) {
@@ -114,10 +118,7 @@ async function writeCatalogImage(
   // The App Store rejects an opaque icon that has an alpha channel.
   const [rgb, rgba] = [2, 6] as const;
   const colorType = layers.includes(BACKGROUND) ? rgb : rgba;
-  writeFileSync(
-    path.join(ASSET_CATALOG, fileName),
-    PNG.sync.write(image, { colorType }),
-  );
+  writeFileSync(outputPath, PNG.sync.write(image, { colorType }));
 }
 
 async function drawIcons() {
@@ -141,28 +142,29 @@ async function drawIcons() {
   });
   try {
     const page = await browser.newPage();
-    await writeCatalogImage(
+    await writePng(
       page,
-      'AppIcon.appiconset/icon.png',
+      `${ASSET_CATALOG}/AppIcon.appiconset/icon.png`,
       [BACKGROUND, FILM_EDGE, LOGO],
       1024,
     );
-    await writeCatalogImage(
+    await writePng(
       page,
-      'AppIcon.appiconset/icon-dark.png',
+      `${ASSET_CATALOG}/AppIcon.appiconset/icon-dark.png`,
       [FILM_EDGE, LOGO],
       1024,
     );
-    await writeCatalogImage(
+    await writePng(
       page,
-      'AppIcon.appiconset/icon-tinted.png',
+      `${ASSET_CATALOG}/AppIcon.appiconset/icon-tinted.png`,
       [{ ...LOGO, colors: ['#FFFFFF', '#B0B0B0'] }],
       1024,
     );
+    await writePng(page, IN_APP_LOGO_PATH, [BACKGROUND, FILM_EDGE, LOGO], 264);
     for (const scale of [2, 3]) {
-      await writeCatalogImage(
+      await writePng(
         page,
-        `SplashLogo.imageset/logo@${scale}x.png`,
+        `${ASSET_CATALOG}/SplashLogo.imageset/logo@${scale}x.png`,
         [LOGO],
         SPLASH_LOGO_POINTS * scale,
       );

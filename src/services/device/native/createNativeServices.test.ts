@@ -31,6 +31,7 @@ jest.mock('react-native-localize', () => ({
   getLocales: () => [{ languageCode: 'de' }, { languageCode: 'en' }],
 }));
 jest.mock('react-native-sound', () => ({}));
+jest.mock('../network', () => ({ createNetwork: jest.fn() }));
 
 const SHARE_LINK = 'https://wetside.example/c/1';
 
