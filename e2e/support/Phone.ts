@@ -102,6 +102,12 @@ export class Phone {
     );
   }
 
+  async failStorageWrites(): Promise<void> {
+    await this.page.evaluate(() => {
+      window.previewServices.storage.faults.failWrites = true;
+    });
+  }
+
   async setConnected(isConnected: boolean): Promise<void> {
     await this.page.evaluate(
       value => window.previewServices.connectivity.setConnected(value),

@@ -16,7 +16,7 @@ export function formatDuration(seconds: number): string {
   return `${Math.floor(duration.asHours())}:${duration.format('mm:ss')}`;
 }
 
-const CLOCK_PATTERN = /^(?:(\d+):(?=[0-5]\d:))?(\d+):([0-5]\d)$/;
+const CLOCK_PATTERN = /^(?:(\d{1,3}):(?=[0-5]\d:))?(\d{1,5}):([0-5]\d)$/;
 
 /** Parses `9:45`, `1:15:00` or decimal minutes (`9.75`) to whole seconds. */
 export function parseDuration(text: string): number | null {

@@ -1,4 +1,5 @@
-const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
+/** At most nine whole digits, so that the result is always exact and finite. */
+const DECIMAL_PATTERN = /^[+-]?(\d{1,9}([.,]\d*)?|[.,]\d+)$/;
 
 /** Parses a number written with a decimal point or a decimal comma. */
 export function parseDecimal(text: string): number | null {

@@ -14,6 +14,14 @@ export type ThemeMode = (typeof THEME_MODES)[number];
 export type Accent = (typeof ACCENTS)[number];
 export type Language = (typeof LANGUAGES)[number];
 
+const stepSecondsSchema = z.int().min(5).max(7200);
+
+export const defaultStepTimesSchema = z.object({
+  stopSeconds: stepSecondsSchema,
+  fixSeconds: stepSecondsSchema,
+  washSeconds: stepSecondsSchema,
+});
+
 /** A field that is absent from stored data takes its default. */
 export const preferencesSchema = z.object({
   color: z.enum(RUN_COLORS).default('red'),
@@ -33,13 +41,11 @@ export const preferencesSchema = z.object({
   accent: z.enum(ACCENTS).default('orange'),
 
   /** The steps that follow the developer on a B&W record without steps. */
-  defaultSteps: z
-    .object({
-      stopSeconds: z.int().min(5).max(7200),
-      fixSeconds: z.int().min(5).max(7200),
-      washSeconds: z.int().min(5).max(7200),
-    })
-    .default({ stopSeconds: 30, fixSeconds: 300, washSeconds: 600 }),
+  defaultSteps: defaultStepTimesSchema.default({
+    stopSeconds: 30,
+    fixSeconds: 300,
+    washSeconds: 600,
+  }),
 
   betweenSteps: z.enum(['continue', 'pour', 'wait']).default('continue'),
   pourSeconds: z.int().min(5).max(60).default(15),

@@ -98,8 +98,8 @@ export function convertToCelsius(value: number, unit: TemperatureUnit): number {
 }
 
 /**
- * Converts a stored temperature for display. A whole °F value is preferred
- * when it is stored as `tempC`, so that 71 °F does not return as 71.1 °F.
+ * Converts a stored temperature for display. A whole or half °F value is
+ * preferred when it is stored as `tempC`, so 71 °F does not return as 71.1 °F.
  */
 export function convertFromCelsius(
   tempC: number,
@@ -109,8 +109,8 @@ export function convertFromCelsius(
     return tempC;
   }
   const fahrenheit = (tempC * 9) / 5 + 32;
-  const whole = Math.round(fahrenheit);
-  return convertToCelsius(whole, 'F') === tempC
-    ? whole
+  const nearestHalf = Math.round(fahrenheit * 2) / 2;
+  return convertToCelsius(nearestHalf, 'F') === tempC
+    ? nearestHalf
     : roundToTenth(fahrenheit);
 }

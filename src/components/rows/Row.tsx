@@ -13,6 +13,8 @@ export interface RowProps {
   icon?: IconComponent;
   /** Shown after the label, or below it at large font scales. */
   value?: string;
+  /** Takes the place of `value`. */
+  control?: ReactNode;
   isDestructive?: boolean;
   trailing?: ReactNode;
 }
@@ -23,6 +25,7 @@ export function Row({
   description,
   icon,
   value,
+  control,
   isDestructive = false,
   trailing,
 }: RowProps) {
@@ -55,6 +58,7 @@ export function Row({
               {value}
             </AppText>
           )}
+          {control}
         </View>
         {description !== undefined && (
           <AppText variant="caption" color="secondaryText">
@@ -106,6 +110,7 @@ const useStyles = createStylesHook(({ colors }) =>
       alignItems: 'center',
       justifyContent: 'space-between',
       columnGap: 12,
+      rowGap: 2,
     },
     shrinking: { flexShrink: 1 },
   }),
