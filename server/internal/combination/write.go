@@ -1,0 +1,118 @@
+package combination
+
+import (
+	"errors"
+	"fmt"
+	"strconv"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"wetside/server/api"
+	"wetside/server/internal/apierror"
+	"wetside/server/internal/search"
+)
+
+// ErrNotOwner rejects a write to a row of the catalogue or of another member.
+var ErrNotOwner = apierror.New(api.ErrorCodeForbidden, "id belongs to another owner")
+
+// indexedRecord adds the columns that only the community's queries use.
+type indexedRecord struct {
+	Record       Record `gorm:"embedded"`
+	FilmKey      string
+	DeveloperKey string
+	DilutionKey  string
+	SearchTerms  string
+}
+
+func (indexedRecord) TableName() string { return Record{}.TableName() }
+
+// Save creates or replaces records with their variations and steps. It leaves
+// sharing, ratings and photos as they are, and returns ErrNotOwner if an id is
+// stored with another owner.
+func Save(tx *gorm.DB, records ...Record) error {
+	if len(records) == 0 {
+		return nil
+	}
+	if err := upsertOwned(tx, Record{}.TableName(), convertAll(records, buildIndexedRecord)); err != nil {
+		return err
+	}
+
+	var variations []Variation
+	var steps []Step
+	for _, record := range records {
+		for index, variation := range record.Variations {
+			variation.CombinationID, variation.Position = record.ID, index
+			variations = append(variations, variation)
+		}
+		for _, step := range record.Steps {
+			step.CombinationID = record.ID
+			steps = append(steps, step)
+		}
+	}
+	ids := convertAll(records, func(record Record) uuid.UUID { return record.ID })
+	if err := replaceChildren(tx, ids, variations); err != nil {
+		return fmt.Errorf("replace variations: %w", err)
+	}
+	if err := replaceChildren(tx, ids, steps); err != nil {
+		return fmt.Errorf("replace steps: %w", err)
+	}
+	return nil
+}
+
+// SaveTombstone replaces a record by a tombstone with the given version: it is
+// unshared, and its text, variations, steps and photos are removed.
+func SaveTombstone(tx *gorm.DB, version Version) error {
+	version.Deleted = true
+	// Unsharing comes first because a constraint forbids a shared tombstone.
+	err := tx.Exec(`UPDATE combinations SET shared = false WHERE id = ? AND owner_id = ? AND shared`, version.ID, version.OwnerID).Error
+	if err != nil {
+		return err
+	}
+	if err := Save(tx, Record{Version: version, Format: api.FilmFormatOther, Process: api.ProcessBw}); err != nil {
+		return err
+	}
+	return replaceChildren[Photo](tx, []uuid.UUID{version.ID}, nil)
+}
+
+// SaveSchemes creates or replaces schemes. It returns ErrNotOwner if an id is
+// stored with another owner.
+func SaveSchemes(tx *gorm.DB, schemes ...Scheme) error {
+	return upsertOwned(tx, Scheme{}.TableName(), schemes)
+}
+
+func buildIndexedRecord(record Record) indexedRecord {
+	return indexedRecord{
+		Record:       record,
+		FilmKey:      search.BuildNameKey(record.Film),
+		DeveloperKey: search.BuildNameKey(record.Developer),
+		DilutionKey:  search.BuildDilutionKey(record.Dilution),
+		SearchTerms:  search.BuildTerms(record.Dilution, record.Film, record.Manufacturer, record.Developer, strconv.Itoa(record.EI)),
+	}
+}
+
+// upsertOwned checks the owner in the statement itself, so the check also holds
+// when two members create the same id at once.
+func upsertOwned[Row any](tx *gorm.DB, table string, rows []Row) error {
+	sameOwner := clause.Expr{SQL: table + ".owner_id IS NOT DISTINCT FROM excluded.owner_id"}
+	upsert := tx.Omit(clause.Associations).Clauses(clause.OnConflict{
+		Columns:   []clause.Column{{Name: "id"}},
+		UpdateAll: true,
+		Where:     clause.Where{Exprs: []clause.Expression{sameOwner}},
+	}).Create(rows)
+	switch {
+	case upsert.Error != nil && !errors.Is(upsert.Error, gorm.ErrEmptySlice):
+		return fmt.Errorf("upsert %s: %w", table, upsert.Error)
+	case upsert.RowsAffected < int64(len(rows)):
+		return ErrNotOwner
+	}
+	return nil
+}
+
+func replaceChildren[Child any](tx *gorm.DB, combinationIDs []uuid.UUID, children []Child) error {
+	if err := tx.Where("combination_id IN ?", combinationIDs).Delete(new(Child)).Error; err != nil || len(children) == 0 {
+		return err
+	}
+	return tx.Create(children).Error
+}

@@ -1,0 +1,185 @@
+package router
+
+import (
+	"cmp"
+	"context"
+	"errors"
+	"net/http"
+	"slices"
+	"strconv"
+	"strings"
+	"time"
+	"unicode/utf8"
+
+	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/getkin/kin-openapi/openapi3filter"
+	"github.com/gin-gonic/gin"
+	"github.com/google/uuid"
+
+	"wetside/server/api"
+	"wetside/server/internal/apierror"
+)
+
+// bodyField is the path of an error that concerns the body as a whole.
+const bodyField = "body"
+
+var fieldCodeByKeyword = map[string]api.FieldErrorCode{
+	"required":    api.FieldErrorCodeRequired,
+	"minLength":   api.FieldErrorCodeTooShort,
+	"maxLength":   api.FieldErrorCodeTooLong,
+	"minimum":     api.FieldErrorCodeTooSmall,
+	"maximum":     api.FieldErrorCodeTooLarge,
+	"minItems":    api.FieldErrorCodeTooFew,
+	"maxItems":    api.FieldErrorCodeTooMany,
+	"uniqueItems": api.FieldErrorCodeDuplicate,
+}
+
+// formatValidators use the parsers that later bind the values.
+var formatValidators = openapi3.WithStringFormatValidators(map[string]openapi3.StringFormatValidator{
+	"uuid": openapi3.NewCallbackValidator(func(value string) error {
+		id, err := uuid.Parse(value)
+		if err == nil && id == uuid.Nil {
+			return errors.New("the nil UUID is reserved")
+		}
+		return err
+	}),
+	"date-time": openapi3.NewCallbackValidator(func(value string) error {
+		var instant time.Time
+		if err := instant.UnmarshalText([]byte(value)); err != nil {
+			return err
+		}
+		if instant.Before(time.UnixMilli(0)) {
+			return errors.New("time is before 1970")
+		}
+		return nil
+	}),
+})
+
+// newValidator checks a request against its operation and limits its duration.
+func newValidator(operations operationTable) gin.HandlerFunc {
+	return func(c *gin.Context) {
+		operation := operations.find(c)
+		if operation.route != nil {
+			if err := validateRequest(c, operation); err != nil {
+				apierror.Write(c, err)
+				return
+			}
+		}
+		timeout := defaultTimeout
+		if operation.isUpload {
+			timeout = UploadTimeout
+		}
+		ctx, cancel := context.WithTimeout(c.Request.Context(), timeout)
+		defer cancel()
+		c.Request = c.Request.WithContext(ctx)
+		c.Next()
+	}
+}
+
+func validateRequest(c *gin.Context, operation operation) error {
+	request := c.Request
+	if request.ContentLength > operation.maxBodyBytes {
+		return &http.MaxBytesError{Limit: operation.maxBodyBytes}
+	}
+	request.Body = http.MaxBytesReader(c.Writer, request.Body, operation.maxBodyBytes)
+
+	fields := apierror.Fields{}
+	normalizeQuery(request, fields)
+	pathParams := map[string]string{}
+	for _, param := range c.Params {
+		pathParams[param.Key] = param.Value
+	}
+	err := openapi3filter.ValidateRequest(request.Context(), &openapi3filter.RequestValidationInput{
+		Request:    request,
+		PathParams: pathParams,
+		Route:      operation.route,
+		Options: &openapi3filter.Options{
+			MultiError:         true,
+			ExcludeRequestBody: operation.isUpload,
+			// Handlers get the validated value. Decoding the body again would
+			// let an unvalidated "FILM" overwrite "film".
+			KeepValidatedValue: true,
+			// newAccessControl has checked the session.
+			AuthenticationFunc:      openapi3filter.NoopAuthenticationFunc,
+			SchemaValidationOptions: []openapi3.SchemaValidationOption{formatValidators},
+		},
+	})
+	if tooLarge, ok := errors.AsType[*http.MaxBytesError](err); ok {
+		return tooLarge
+	}
+	if err != nil {
+		collectFieldErrors(err, nil, fields)
+	}
+	if body, ok := request.Body.(interface{ ValidatedValue() any }); ok {
+		collectUnstorableText(body.ValidatedValue(), nil, fields)
+	}
+	if len(fields) > 0 {
+		return apierror.NewInvalid(fields)
+	}
+	return nil
+}
+
+// normalizeQuery drops empty parameters, as in "?film=&ei=".
+func normalizeQuery(request *http.Request, fields apierror.Fields) {
+	query := request.URL.Query()
+	for name := range query {
+		if query.Get(name) == "" {
+			query.Del(name)
+		}
+		collectUnstorableText(query.Get(name), []string{name}, fields)
+	}
+	request.URL.RawQuery = query.Encode()
+}
+
+// collectFieldErrors walks the validator's error tree. path locates the value
+// that err is about.
+func collectFieldErrors(err error, path []string, fields apierror.Fields) {
+	switch node := err.(type) { //nolint:errorlint // Each level of the tree is visited in turn.
+	case openapi3.MultiError:
+		for _, child := range node {
+			collectFieldErrors(child, path, fields)
+		}
+	case *openapi3filter.RequestError:
+		if node.Parameter != nil {
+			path = []string{node.Parameter.Name}
+		}
+		collectFieldErrors(node.Err, path, fields)
+	case *openapi3.SchemaError:
+		path = slices.Concat(path, node.JSONPointer())
+		if node.SchemaField == "allOf" {
+			collectFieldErrors(node.Origin, path, fields)
+		} else {
+			addFieldError(fields, path, fieldCodeByKeyword[node.SchemaField])
+		}
+	case interface{ Unwrap() []error }:
+		collectFieldErrors(openapi3.MultiError(node.Unwrap()), path, fields)
+	case interface{ Unwrap() error }:
+		collectFieldErrors(node.Unwrap(), path, fields)
+	default:
+		addFieldError(fields, path, api.FieldErrorCodeInvalid)
+	}
+}
+
+// collectUnstorableText finds the strings that PostgreSQL would reject.
+func collectUnstorableText(value any, path []string, fields apierror.Fields) {
+	switch node := value.(type) {
+	case string:
+		if strings.ContainsRune(node, 0) || !utf8.ValidString(node) {
+			addFieldError(fields, path, api.FieldErrorCodeInvalid)
+		}
+	case []any:
+		for index, item := range node {
+			collectUnstorableText(item, append(path, strconv.Itoa(index)), fields)
+		}
+	case map[string]any:
+		for name, item := range node {
+			collectUnstorableText(item, append(path, name), fields)
+		}
+	}
+}
+
+// addFieldError keeps the first error of a field. An empty code means invalid.
+func addFieldError(fields apierror.Fields, path []string, code api.FieldErrorCode) {
+	name := cmp.Or(strings.Join(path, "."), bodyField)
+	fields[name] = cmp.Or(fields[name], code, api.FieldErrorCodeInvalid)
+}
