@@ -1,5 +1,11 @@
 import { z } from 'zod';
 
+export const tankSchema = z.object({
+  /** Null for a volume that the user typed. */
+  presetId: z.string().nullable(),
+  volumeMl: z.number().positive(),
+});
+
 /** Everything chosen in Timer setup: enough to log a run and to repeat it. */
 export const runSettingsSchema = z.object({
   tempC: z.number(),
@@ -14,13 +20,7 @@ export const runSettingsSchema = z.object({
       seconds: z.int().positive(),
     }),
   ),
-  /** `presetId` is null for a volume that the user typed. */
-  tank: z
-    .object({
-      presetId: z.string().nullable(),
-      volumeMl: z.number().positive(),
-    })
-    .nullable(),
+  tank: tankSchema.nullable(),
   rollCount: z.int().positive(),
   /** `name` keeps a log entry readable after the batch is deleted. */
   batch: z.object({ id: z.string(), name: z.string() }).nullable(),
@@ -39,7 +39,7 @@ export const runSettingsSchema = z.object({
 
 export type RunSettings = z.infer<typeof runSettingsSchema>;
 export type Adjustments = RunSettings['adjustments'];
-export type Tank = NonNullable<RunSettings['tank']>;
+export type Tank = z.infer<typeof tankSchema>;
 
 export const NO_ADJUSTMENTS: Adjustments = {
   rotary: false,

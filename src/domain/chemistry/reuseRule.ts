@@ -1,0 +1,75 @@
+import { z } from 'zod';
+import { sum } from '../numbers';
+import type { StepContent } from '../steps';
+
+export const BATHS = ['develop', 'colourDeveloper', 'bleach', 'fix'] as const;
+
+export type Bath = (typeof BATHS)[number];
+
+const extensionSchema = z.object({
+  bath: z.enum(BATHS),
+  /** `percent` is of the time in fresh chemistry, so it does not compound. */
+  unit: z.enum(['percent', 'seconds']),
+  /** What each stage adds to the previous one. The last value repeats. */
+  increments: z.array(z.number().nonnegative()).min(1),
+});
+
+/** Roll counts hold for `volumeMl` and scale with the volume of a batch. */
+export const reuseRuleSchema = z.object({
+  volumeMl: z.number().positive(),
+  /** Null when the maker states none. */
+  capacityRolls: z.int().positive().nullable(),
+  /** The times grow once per this many developed rolls. */
+  rollsPerStage: z.int().positive(),
+  extensions: z.array(extensionSchema),
+});
+
+export type ReuseRule = z.infer<typeof reuseRuleSchema>;
+export type Extension = z.infer<typeof extensionSchema>;
+
+/** The chemistry that a rule is applied to. */
+interface RuleUsage {
+  rule: ReuseRule;
+  volumeMl: number;
+  developedRollCount: number;
+}
+
+export function getBath(step: StepContent): Bath | undefined {
+  // E-6's colour developer has no kind of its own.
+  if (step.kind === 'other' && /^colou?r /i.test(step.name)) {
+    return 'colourDeveloper';
+  }
+  return BATHS.find(bath => bath === step.kind);
+}
+
+/** Returns the rolls that `volumeMl` can develop, or null without a limit. */
+export function computeCapacity({
+  rule,
+  volumeMl,
+}: Omit<RuleUsage, 'developedRollCount'>): number | null {
+  return rule.capacityRolls === null
+    ? null
+    : Math.max(1, Math.floor((rule.capacityRolls * volumeMl) / rule.volumeMl));
+}
+
+/** Past the capacity no time is published, so the last stage is kept. */
+function computeStage(usage: RuleUsage): number {
+  const { rule, volumeMl, developedRollCount } = usage;
+  const capacity = computeCapacity(usage) ?? Infinity;
+  const rollCount = Math.min(developedRollCount, capacity - 1);
+  return Math.floor(
+    (rollCount * rule.volumeMl) / (volumeMl * rule.rollsPerStage),
+  );
+}
+
+/** Returns the total extension for the next roll, in the extension's unit. */
+export function computeExtensionAmount(
+  usage: RuleUsage,
+  { increments }: Extension,
+): number {
+  const stage = computeStage(usage);
+  const repeatCount = Math.max(0, stage - increments.length);
+  return (
+    sum(increments.slice(0, stage)) + repeatCount * (increments.at(-1) ?? 0)
+  );
+}
