@@ -1,0 +1,6 @@
+/** Of several records with one id, the last wins. */
+export function indexById<T extends { id: string }>(
+  records: T[],
+): Record<string, T> {
+  return Object.fromEntries(records.map(record => [record.id, record]));
+}

@@ -1,0 +1,68 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { AgitationScheme } from '../../domain/agitationScheme';
+import type { Combination } from '../../domain/combination';
+import { indexById } from '../../domain/indexById';
+import { selectCatalogueReference } from '../slices/catalogueSlice';
+import { selectPersonalCombinations } from '../slices/personalSlice';
+import type { RootState } from '../types';
+
+export const selectSavedCombinations = createSelector(
+  (state: RootState) => state.library.savedById,
+  savedById => Object.values(savedById),
+);
+
+export function selectIsSaved(state: RootState, id: string): boolean {
+  return id in state.library.savedById;
+}
+
+/**
+ * Returns undefined for a deleted record, and for an unsaved catalogue record
+ * while the catalogue status is `loading`.
+ */
+export function selectCombinationById(
+  state: RootState,
+  id: string,
+): Combination | undefined {
+  const combination =
+    state.personal.combinations[id] ??
+    state.catalogue.recordsById[id] ??
+    state.library.savedById[id]?.combination;
+  return combination?.deleted ? undefined : combination;
+}
+
+/** Includes deleted personal schemes, which a record may still refer to. */
+export const selectSchemesById = createSelector(
+  selectSavedCombinations,
+  selectCatalogueReference,
+  (state: RootState) => state.personal.schemes,
+  (saved, reference, personalSchemes): Record<string, AgitationScheme> => ({
+    ...indexById(saved.flatMap(({ schemes }) => schemes)),
+    ...indexById(reference.schemes),
+    ...personalSchemes,
+  }),
+);
+
+export function selectSchemeById(
+  state: RootState,
+  id: string,
+): AgitationScheme | undefined {
+  return selectSchemesById(state)[id];
+}
+
+/** Personal and saved records; the most recently edited or saved is first. */
+export const selectLibraryCombinations = createSelector(
+  selectPersonalCombinations,
+  selectSavedCombinations,
+  (state: RootState) => state.personal.combinations,
+  (personal, saved, personalById) =>
+    [
+      ...personal.map(combination => ({
+        combination,
+        savedAt: combination.updatedAt,
+      })),
+      // A saved community record may be the user's own, restored by a sign-in.
+      ...saved.filter(({ combination }) => !(combination.id in personalById)),
+    ]
+      .sort((a, b) => (a.savedAt < b.savedAt ? 1 : -1))
+      .map(({ combination }) => combination),
+);

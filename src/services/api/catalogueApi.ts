@@ -1,0 +1,31 @@
+import { isAxiosError } from 'axios';
+import type { ApiClient } from './client';
+import type { components } from './schema.generated';
+
+export type CatalogueChanges = components['schemas']['CatalogueChanges'] & {
+  /** True when `items` is the whole catalogue rather than a delta. */
+  isComplete: boolean;
+};
+
+/** Fetches the whole catalogue when `cursor` is null or no longer valid. */
+export async function fetchCatalogueChanges(
+  api: ApiClient,
+  cursor: string | null,
+): Promise<CatalogueChanges> {
+  try {
+    const { data } = await api.get<components['schemas']['CatalogueChanges']>(
+      '/catalogue',
+      { params: { since: cursor ?? undefined } },
+    );
+    return { ...data, isComplete: cursor === null };
+  } catch (error) {
+    if (
+      cursor !== null &&
+      isAxiosError(error) &&
+      error.response?.data?.code === 'invalid_cursor'
+    ) {
+      return fetchCatalogueChanges(api, null);
+    }
+    throw error;
+  }
+}
