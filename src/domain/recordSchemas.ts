@@ -20,24 +20,23 @@ export const agitationPatternSchema = z.object({
   ),
 });
 
-export const agitationSchemeSchema: z.ZodType<AgitationScheme> =
-  agitationPatternSchema.extend({
-    id: z.string(),
-    ownerId: z.string().nullable(),
-    name: z.string(),
-    inversionCount: z.number().optional(),
-    updatedAt: z.string(),
-    deleted: z.boolean(),
-  });
+export const agitationSchemeSchema = agitationPatternSchema.extend({
+  id: z.string(),
+  ownerId: z.string().nullable(),
+  name: z.string(),
+  inversionCount: z.number().optional(),
+  updatedAt: z.string(),
+  deleted: z.boolean(),
+}) satisfies z.ZodType<AgitationScheme>;
 
-const variationSchema = z.object({
+export const variationSchema = z.object({
   id: z.string(),
   tempC: z.number(),
   seconds: z.number().positive(),
   computed: z.boolean(),
 });
 
-const stepSchema = z.object({
+export const stepSchema = z.object({
   id: z.string(),
   order: z.number(),
   name: z.string(),
@@ -51,7 +50,7 @@ const stepSchema = z.object({
 });
 
 /** A personal or community record. Catalogue-only fields are dropped. */
-export const combinationSchema: z.ZodType<Combination> = z.object({
+export const combinationSchema = z.object({
   id: z.string(),
   ownerId: z.string().nullable(),
   source: z.enum(SOURCES),
@@ -76,4 +75,4 @@ export const combinationSchema: z.ZodType<Combination> = z.object({
   updatedAt: z.string(),
   deleted: z.boolean(),
   authorName: z.string().optional(),
-});
+}) satisfies z.ZodType<Combination>;

@@ -1,4 +1,6 @@
+import { catalogueFeature } from './catalogue/catalogueFeature';
 import { deviceStateFeature } from './deviceStateFeature';
+import { libraryFeature } from './library/libraryFeature';
 import { restorePersonalRecords } from './personal/personalThunks';
 import { preferencesFeature } from './preferences/preferencesFeature';
 import type { Feature } from './types';
@@ -7,5 +9,7 @@ import type { Feature } from './types';
 export const FEATURES: Feature[] = [
   deviceStateFeature,
   preferencesFeature,
+  libraryFeature,
+  catalogueFeature,
   { restore: restorePersonalRecords },
 ];
