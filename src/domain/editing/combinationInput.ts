@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { FILM_FORMATS, PROCESSES, STEP_KINDS } from '../combination';
 import { INPUT_LIMITS } from './limits';
 import { createIntegerRule, createTextRule, temperatureRule } from './rules';
-import { findVariationError, resolveVariations } from './variations';
+import { findVariationErrors, recomputeVariations } from './variations';
 
-export const variationInputSchema = z.object({
+const variationInputSchema = z.object({
   id: z.string(),
   tempC: temperatureRule,
   seconds: createIntegerRule('variationSeconds'),
@@ -50,20 +50,26 @@ export const combinationInputSchema = z
       ),
   })
   .superRefine((input, context) => {
-    const variations = resolveVariations(input, input.variations);
+    const variations = recomputeVariations(input, input.variations);
     for (const variation of variations) {
-      const message = findVariationError(input, variations, variation);
-      if (message) {
+      const errors = findVariationErrors(input, variations, variation);
+      for (const message of Object.values(errors)) {
         context.addIssue({ code: 'custom', path: ['variations'], message });
       }
     }
   });
 
-export type StepInput = z.output<typeof stepInputSchema>;
 export type CombinationInput = z.output<typeof combinationInputSchema>;
 
-type NumberFieldName = 'ei' | 'baseSeconds' | 'baseTempC';
+/** The fields before validation. A number is null while its field is empty. */
+export type CombinationValues = z.input<typeof combinationInputSchema>;
+export type StepValues = z.input<typeof stepInputSchema>;
 
-/** A `CombinationInput` before validation, in which a number can be missing. */
-export type CombinationValues = Omit<CombinationInput, NumberFieldName> &
-  Record<NumberFieldName, number | null>;
+/** Validates the computed variations with the times that the base now gives. */
+export const combinationFormSchema = z
+  .custom<CombinationValues>()
+  .transform(values => ({
+    ...values,
+    variations: recomputeVariations(values, values.variations),
+  }))
+  .pipe(combinationInputSchema);

@@ -1,9 +1,9 @@
 import type { Combination } from '../combination';
 import { resolveSteps, type StepContent } from '../steps';
-import type { CombinationValues, StepInput } from './combinationInput';
+import type { CombinationValues, StepValues } from './combinationInput';
 import type { EditingContext } from './createCombination';
 
-function toStepInput(step: StepContent, id: string): StepInput {
+export function toStepValues(step: StepContent, id: string): StepValues {
   return {
     id,
     name: step.name,
@@ -44,7 +44,7 @@ export function extractCombinationValues(
       computed,
     })),
     steps: resolveSteps(record, defaultSteps).map((step, index) =>
-      toStepInput(step, record.steps[index]?.id ?? createId()),
+      toStepValues(step, record.steps[index]?.id ?? createId()),
     ),
   };
 }

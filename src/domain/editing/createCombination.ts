@@ -4,10 +4,10 @@ import {
   type CombinationInput,
   combinationInputSchema,
   type CombinationValues,
-  type StepInput,
+  type StepValues,
 } from './combinationInput';
 import { INPUT_LIMITS } from './limits';
-import { resolveVariations } from './variations';
+import { recomputeVariations } from './variations';
 
 /** The catalogue's Ilford scheme, which is also the server's default. */
 export const DEFAULT_SCHEME_ID = '287845bb-a7c1-5f4d-b0f4-0d739f2d4f7b';
@@ -27,7 +27,7 @@ export interface EditingContext {
 export function buildInitialSteps(
   process: Process,
   { createId, defaultSteps }: EditingContext,
-): StepInput[] {
+): StepValues[] {
   // `applyCombinationInput` replaces the develop step's time with the base time.
   return buildDefaultSteps(INPUT_LIMITS.baseSeconds.min, defaultSteps)
     .filter(step => process === 'bw' || step.kind === 'develop')
@@ -87,7 +87,9 @@ export function applyCombinationInput(
     ...input,
     temperatureCompensated:
       input.process === 'bw' && input.temperatureCompensated,
-    variations: resolveVariations(input, input.variations),
+    variations: recomputeVariations(input, input.variations).sort(
+      (a, b) => a.tempC - b.tempC,
+    ),
     steps: input.steps.map((step, index) => ({
       ...step,
       order: index + 1,

@@ -1,3 +1,4 @@
+import { load } from 'js-yaml';
 import { INPUT_LIMITS, type LimitName } from './limits';
 
 interface ApiSchema {
@@ -13,14 +14,10 @@ interface ApiSchema {
 const { readFileSync } = jest.requireActual<{
   readFileSync: (path: string, encoding: 'utf8') => string;
 }>('node:fs');
-const { load } = jest.requireActual<{
-  load: (text: string) => {
+const { schemas } = (
+  load(readFileSync('server/api/openapi.yaml', 'utf8')) as {
     components: { schemas: Record<string, ApiSchema> };
-  };
-}>('js-yaml');
-
-const { schemas } = load(
-  readFileSync('server/api/openapi.yaml', 'utf8'),
+  }
 ).components;
 
 const API_SCHEMAS: Record<LimitName, ApiSchema | undefined> = {

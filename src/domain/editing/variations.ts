@@ -1,4 +1,4 @@
-import type { Combination, Variation } from '../combination';
+import type { Combination } from '../combination';
 import {
   canCompensateTemperature,
   computeCompensatedSeconds,
@@ -15,53 +15,61 @@ export interface VariationBase extends Pick<
   baseTempC: number | null;
 }
 
-/** Returns null when `base` is incomplete or cannot be compensated. */
+export interface VariationValues {
+  id: string;
+  tempC: number | null;
+  seconds: number | null;
+  computed: boolean;
+}
+
+/** Returns null when a value is missing or `base` cannot be compensated. */
 export function computeVariationSeconds(
   base: VariationBase,
-  tempC: number,
+  tempC: number | null,
 ): number | null {
   const { baseSeconds, baseTempC } = base;
   return canCompensateTemperature(base) &&
     baseSeconds !== null &&
-    baseTempC !== null
+    baseTempC !== null &&
+    tempC !== null &&
+    isWithinLimit('tempC', tempC) &&
+    isWithinLimit('tempC', baseTempC)
     ? computeCompensatedSeconds(baseSeconds, baseTempC, tempC)
     : null;
 }
 
-/** Recomputes the computed variations, and sorts all by temperature. */
-export function resolveVariations(
+/** Gives each computed variation the time that follows from `base`. */
+export function recomputeVariations<T extends VariationValues>(
   base: VariationBase,
-  variations: Variation[],
-): Variation[] {
-  return variations
-    .map(variation => ({
-      ...variation,
-      seconds:
-        (variation.computed
-          ? computeVariationSeconds(base, variation.tempC)
-          : null) ?? variation.seconds,
-    }))
-    .sort((a, b) => a.tempC - b.tempC);
+  variations: T[],
+): T[] {
+  return variations.map(variation => {
+    const seconds = computeVariationSeconds(base, variation.tempC);
+    return variation.computed && seconds !== null
+      ? { ...variation, seconds }
+      : variation;
+  });
 }
 
-/** Checks a resolved `variation` against `base` and the record's `variations`. */
-export function findVariationError(
+/** Checks a recomputed `variation` against `base` and the other `variations`. */
+export function findVariationErrors(
   base: VariationBase,
-  variations: Variation[],
-  variation: Variation,
-): InputErrorKey | undefined {
-  const isDuplicate =
-    variation.tempC === base.baseTempC ||
-    variations.some(
-      other => other.id !== variation.id && other.tempC === variation.tempC,
-    );
-  if (isDuplicate) {
-    return 'duplicateTemperature';
+  variations: VariationValues[],
+  { id, tempC, seconds, computed }: VariationValues,
+): { tempC?: InputErrorKey; seconds?: InputErrorKey } {
+  const errors: ReturnType<typeof findVariationErrors> = {};
+  if (tempC === null || !isWithinLimit('tempC', tempC)) {
+    errors.tempC = 'tempC';
+  } else if (
+    tempC === base.baseTempC ||
+    variations.some(other => other.id !== id && other.tempC === tempC)
+  ) {
+    errors.tempC = 'duplicateTemperature';
   }
-  if (variation.computed && !canCompensateTemperature(base)) {
-    return 'notComputable';
+  if (computed && !canCompensateTemperature(base)) {
+    errors.seconds = 'notComputable';
+  } else if (seconds === null || !isWithinLimit('variationSeconds', seconds)) {
+    errors.seconds = 'variationSeconds';
   }
-  return isWithinLimit('variationSeconds', variation.seconds)
-    ? undefined
-    : 'variationSeconds';
+  return errors;
 }
