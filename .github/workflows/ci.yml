@@ -28,5 +28,8 @@ jobs:
           go-version-file: server/go.mod
           cache-dependency-path: server/go.sum
 
+      - name: Set up micromamba, which installs ktlint
+        uses: mamba-org/setup-micromamba@v2
+
       - name: Run every check
         run: .ci/run
