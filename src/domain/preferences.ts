@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { tankSchema } from './setup/runSettings';
 
 export const RUN_COLORS = ['red', 'amber', 'dimWhite'] as const;
 export const ALERT_SOUNDS = ['chime', 'beep', 'bell'] as const;
@@ -54,15 +55,9 @@ export const preferencesSchema = z.object({
   drainWarningSeconds: z.int().min(0).max(30).default(10),
   inversionTicks: z.boolean().default(false),
   volumeUnit: z.enum(['ml', 'flOz']).default('ml'),
-  /** `presetId` is null for a volume that the user typed. */
-  tank: z
-    .object({
-      presetId: z.string().nullable(),
-      volumeMl: z.number().positive(),
-      rollCount: z.int().min(1),
-    })
-    .nullable()
-    .default(null),
+  tank: tankSchema.nullable().default(null),
+  rollCount: z.int().min(1).default(1),
+  countedWash: z.boolean().default(false),
   closedTankNoticeSeen: z.boolean().default(false),
 });
 

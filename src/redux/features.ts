@@ -1,8 +1,10 @@
 import { catalogueFeature } from './catalogue/catalogueFeature';
+import { batchesFeature } from './batches/batchesFeature';
 import { deviceStateFeature } from './deviceStateFeature';
 import { libraryFeature } from './library/libraryFeature';
 import { restorePersonalRecords } from './personal/personalThunks';
 import { preferencesFeature } from './preferences/preferencesFeature';
+import { setupFeature } from './setup/setupFeature';
 import type { Feature } from './types';
 
 /** Features are restored concurrently, then started in this order. */
@@ -12,4 +14,6 @@ export const FEATURES: Feature[] = [
   libraryFeature,
   catalogueFeature,
   { restore: restorePersonalRecords },
+  setupFeature,
+  batchesFeature,
 ];

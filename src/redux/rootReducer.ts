@@ -2,13 +2,17 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { appSlice } from './slices/appSlice';
 import { catalogueSlice } from './slices/catalogueSlice';
 import { librarySlice } from './slices/librarySlice';
+import { batchesSlice } from './slices/batchesSlice';
 import { personalSlice } from './slices/personalSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
+import { setupSlice } from './slices/setupSlice';
 
 export const rootReducer = combineSlices(
   appSlice,
   catalogueSlice,
   librarySlice,
+  batchesSlice,
   personalSlice,
   preferencesSlice,
+  setupSlice,
 );
