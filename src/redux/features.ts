@@ -1,6 +1,7 @@
 import { catalogueFeature } from './catalogue/catalogueFeature';
 import { batchesFeature } from './batches/batchesFeature';
 import { deviceStateFeature } from './deviceStateFeature';
+import { editorFeature } from './editor/editorFeature';
 import { libraryFeature } from './library/libraryFeature';
 import { restorePersonalRecords } from './personal/personalThunks';
 import { preferencesFeature } from './preferences/preferencesFeature';
@@ -11,6 +12,7 @@ import type { Feature } from './types';
 export const FEATURES: Feature[] = [
   deviceStateFeature,
   preferencesFeature,
+  editorFeature,
   libraryFeature,
   catalogueFeature,
   { restore: restorePersonalRecords },

@@ -1,6 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { appSlice } from './slices/appSlice';
 import { catalogueSlice } from './slices/catalogueSlice';
+import { editorSlice } from './slices/editorSlice';
 import { librarySlice } from './slices/librarySlice';
 import { batchesSlice } from './slices/batchesSlice';
 import { personalSlice } from './slices/personalSlice';
@@ -10,6 +11,7 @@ import { setupSlice } from './slices/setupSlice';
 export const rootReducer = combineSlices(
   appSlice,
   catalogueSlice,
+  editorSlice,
   librarySlice,
   batchesSlice,
   personalSlice,
