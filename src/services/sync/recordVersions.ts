@@ -1,0 +1,63 @@
+import type { AgitationScheme } from '../../domain/agitationScheme';
+import type { Combination } from '../../domain/combination';
+
+type Versioned = Pick<Combination | AgitationScheme, 'updatedAt'>;
+
+/** The server-owned fields of a combination that the server does not have. */
+export const UNPUBLISHED_FIELDS = {
+  shared: false,
+  ratingAvg: 0,
+  ratingCount: 0,
+  useCount: 0,
+};
+
+/** Returns the fields that only the server changes. */
+export function pickServerFields(combination: Combination) {
+  const { shared, ratingAvg, ratingCount, useCount } = combination;
+  return { shared, ratingAvg, ratingCount, useCount };
+}
+
+/** An edit is later than the version it replaces, whatever `nowMs` is. */
+export function computeUpdatedAt(
+  previous: Versioned | undefined,
+  nowMs: number,
+): string {
+  const earliestMs = previous ? Date.parse(previous.updatedAt) + 1 : nowMs;
+  return new Date(Math.max(nowMs, earliestMs)).toISOString();
+}
+
+export function isLaterVersion(version: Versioned, other: Versioned): boolean {
+  return Date.parse(version.updatedAt) > Date.parse(other.updatedAt);
+}
+
+/** Returns what to store when the server's version wins, if anything. */
+export function acceptRemoteCombination(
+  local: Combination | undefined,
+  remote: Combination,
+): Combination | undefined {
+  if (!remote.deleted) {
+    return remote;
+  }
+  if (!local) {
+    return undefined;
+  }
+  // This phone's own deletion keeps the children, which Undo restores.
+  const children = local.deleted ? {} : { variations: [], steps: [] };
+  return {
+    ...local,
+    ...children,
+    shared: false,
+    deleted: true,
+    updatedAt: remote.updatedAt,
+  };
+}
+
+/** A deleted scheme keeps its pattern for the records that still use it. */
+export function acceptRemoteScheme(
+  local: AgitationScheme | undefined,
+  remote: AgitationScheme,
+): AgitationScheme {
+  return remote.deleted && local
+    ? { ...local, deleted: true, updatedAt: remote.updatedAt }
+    : remote;
+}
