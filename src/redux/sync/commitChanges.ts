@@ -3,7 +3,11 @@ import {
   combinationRecord,
   schemeRecord,
 } from '../../services/storage/personalRecords';
-import { buildEntry, buildKey } from '../../services/storage/recordType';
+import {
+  buildEntry,
+  buildKey,
+  type StorageEntry,
+} from '../../services/storage/recordType';
 import {
   checkpointRecord,
   queueEntryRecord,
@@ -16,15 +20,20 @@ import {
 import { type SyncStateChanges, syncStateStored } from '../slices/syncSlice';
 import type { AppThunk, RootState } from '../types';
 
-export type Changes = PersonalRecords & SyncStateChanges;
+interface Changes extends PersonalRecords, SyncStateChanges {
+  /** Other stored values for the same batch. The caller puts them in the store. */
+  extraEntries?: StorageEntry[];
+}
 
 function listStorageEntries({
   combinations = [],
   schemes = [],
   queuedEntries = [],
   checkpoints = [],
+  extraEntries = [],
 }: Changes) {
   return [
+    ...extraEntries,
     ...combinations.map(record =>
       buildEntry(combinationRecord, record, record.id),
     ),

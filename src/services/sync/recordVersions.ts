@@ -41,11 +41,10 @@ export function acceptRemoteCombination(
   if (!local) {
     return undefined;
   }
-  // This phone's own deletion keeps the children, which Undo restores.
-  const children = local.deleted ? {} : { variations: [], steps: [] };
   return {
     ...local,
-    ...children,
+    variations: [],
+    steps: [],
     shared: false,
     deleted: true,
     updatedAt: remote.updatedAt,
