@@ -92,6 +92,9 @@ func classify(err error) *Error {
 	if tooLarge, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		return New(api.ErrorCodeBodyTooLarge, "request body exceeds "+strconv.FormatInt(tooLarge.Limit, 10)+" bytes")
 	}
+	if database.IsDeletedParentError(err) {
+		return New(api.ErrorCodeNotFound, "the account or record was deleted during the request")
+	}
 	if _, isNetworkError := errors.AsType[net.Error](err); isNetworkError || database.IsConnectionError(err) {
 		return New(api.ErrorCodeUnavailable, "a service that the request needs is unavailable")
 	}

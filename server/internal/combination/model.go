@@ -72,6 +72,11 @@ func (r Record) IsPublic() bool {
 	return r.Shared || (r.IsCatalogue() && !r.Deleted)
 }
 
+// IsVisibleTo reports whether viewerID may read the record.
+func (r Record) IsVisibleTo(viewerID uuid.UUID) bool {
+	return r.IsPublic() || (r.IsOwnedBy(viewerID) && !r.Deleted)
+}
+
 // ComputeRatingAverage returns the mean of the votes, or 0 without any.
 func (r Record) ComputeRatingAverage() float64 {
 	if r.RatingCount == 0 {

@@ -6,11 +6,9 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"wetside/server/api"
 	"wetside/server/internal/apierror"
-	"wetside/server/internal/revision"
 )
 
 // ErrNotFound also answers a request for another member's private record, so
@@ -36,30 +34,6 @@ func GetWithoutChildren(tx *gorm.DB, id uuid.UUID) (Record, error) {
 		return Record{}, ErrNotFound
 	}
 	return record, err
-}
-
-// MarkChanged gives the record a new revision, so that the next pull includes
-// it, and locks it until tx ends. It returns the record without its children.
-// Call it before changing anything that is served with a record.
-func MarkChanged(tx *gorm.DB, id uuid.UUID) (Record, error) {
-	var scopes []uuid.UUID
-	err := tx.Raw(`SELECT coalesce(owner_id, ?) FROM combinations WHERE id = ?`, revision.CatalogueScope, id).Scan(&scopes).Error
-	if err != nil {
-		return Record{}, err
-	}
-	if len(scopes) == 0 {
-		return Record{}, ErrNotFound
-	}
-	next, err := revision.Next(tx, scopes[0])
-	if err != nil {
-		return Record{}, err
-	}
-	var record Record
-	update := tx.Model(&record).Clauses(clause.Returning{}).Where("id = ?", id).Update("revision", next)
-	if update.Error == nil && update.RowsAffected == 0 {
-		return Record{}, ErrNotFound
-	}
-	return record, update.Error
 }
 
 // ListReferencedSchemes returns the schemes that records need in order to run.

@@ -30,6 +30,7 @@ const (
 	maxTransactionAttempts = 3
 
 	deadlockState         = "40P01"
+	foreignKeyState       = "23503"
 	connectionStateClass  = "08"
 	interventionStateCode = "57P"
 )
@@ -118,6 +119,12 @@ func IsConnectionError(err error) bool {
 		errors.Is(err, io.ErrUnexpectedEOF) ||
 		strings.HasPrefix(state, connectionStateClass) ||
 		strings.HasPrefix(state, interventionStateCode)
+}
+
+// IsDeletedParentError reports whether err means that a row's parent, such as
+// its user or its record, was deleted while the row was being written.
+func IsDeletedParentError(err error) bool {
+	return getState(err) == foreignKeyState
 }
 
 func getState(err error) string {
