@@ -1,3 +1,4 @@
+import { accountFeature } from './account/accountFeature';
 import { catalogueFeature } from './catalogue/catalogueFeature';
 import { batchesFeature } from './batches/batchesFeature';
 import { deviceStateFeature } from './deviceStateFeature';
@@ -6,6 +7,8 @@ import { libraryFeature } from './library/libraryFeature';
 import { restorePersonalRecords } from './personal/personalThunks';
 import { preferencesFeature } from './preferences/preferencesFeature';
 import { setupFeature } from './setup/setupFeature';
+import { liveUpdatesFeature } from './sync/liveUpdatesFeature';
+import { syncFeature } from './sync/syncFeature';
 import type { Feature } from './types';
 
 /** Features are restored concurrently, then started in this order. */
@@ -13,6 +16,9 @@ export const FEATURES: Feature[] = [
   deviceStateFeature,
   preferencesFeature,
   editorFeature,
+  accountFeature,
+  syncFeature,
+  liveUpdatesFeature,
   libraryFeature,
   catalogueFeature,
   { restore: restorePersonalRecords },

@@ -1,4 +1,5 @@
 import { combineSlices } from '@reduxjs/toolkit';
+import { accountSlice } from './slices/accountSlice';
 import { appSlice } from './slices/appSlice';
 import { catalogueSlice } from './slices/catalogueSlice';
 import { editorSlice } from './slices/editorSlice';
@@ -7,8 +8,10 @@ import { batchesSlice } from './slices/batchesSlice';
 import { personalSlice } from './slices/personalSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
 import { setupSlice } from './slices/setupSlice';
+import { syncSlice } from './slices/syncSlice';
 
 export const rootReducer = combineSlices(
+  accountSlice,
   appSlice,
   catalogueSlice,
   editorSlice,
@@ -17,4 +20,5 @@ export const rootReducer = combineSlices(
   personalSlice,
   preferencesSlice,
   setupSlice,
+  syncSlice,
 );

@@ -1,12 +1,21 @@
-import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import {
+  configureStore,
+  createAction,
+  createListenerMiddleware,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import type { AppConfig } from '../config';
 import { createApiClient } from '../services/api/client';
 import type { DeviceServices } from '../services/device/types';
 import { createDatabase } from '../services/storage/database';
+import { expireSession } from './account/sessionThunks';
 import { FEATURES } from './features';
 import { rootReducer } from './rootReducer';
+import { selectSession } from './slices/accountSlice';
 import { startupStatusChanged, unreadableRecordFound } from './slices/appSlice';
 import type { AppDispatch, Dependencies, RootState } from './types';
+
+const storeReset = createAction('store/reset');
 
 export type AppRuntime = ReturnType<typeof createAppRuntime>;
 
@@ -15,10 +24,14 @@ export function createAppRuntime(services: DeviceServices, config: AppConfig) {
   const dependencies: Dependencies = {
     services,
     config,
-    api: createApiClient(config.apiUrl, services.network),
+    api: createApiClient(config.apiUrl, services.network, {
+      getSession: () => selectSession(store.getState()),
+      onUnauthorized: () => store.dispatch(expireSession()),
+    }),
     database: createDatabase(services.storage, {
       onUnreadable: key => store.dispatch(unreadableRecordFound(key)),
     }),
+    eraseLocalData,
   };
   const listeners = createListenerMiddleware<
     RootState,
@@ -28,7 +41,8 @@ export function createAppRuntime(services: DeviceServices, config: AppConfig) {
     extra: dependencies,
   });
   const store = configureStore({
-    reducer: rootReducer,
+    reducer: (state: RootState | undefined, action: UnknownAction) =>
+      rootReducer(storeReset.match(action) ? undefined : state, action),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: dependencies },
@@ -76,6 +90,16 @@ export function createAppRuntime(services: DeviceServices, config: AppConfig) {
     listeners.clearListeners();
     cleanUps.forEach(cleanUp => cleanUp());
     cleanUps = [];
+  }
+
+  async function eraseLocalData(): Promise<void> {
+    stop();
+    try {
+      await dependencies.database.clear();
+      store.dispatch(storeReset());
+    } finally {
+      await start();
+    }
   }
 
   return { store, start, stop };

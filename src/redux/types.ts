@@ -16,6 +16,8 @@ export interface Dependencies {
   config: AppConfig;
   database: Database;
   api: ApiClient;
+  /** Removes everything stored, and restarts the app as on a first launch. */
+  eraseLocalData: () => Promise<void>;
 }
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -20,8 +20,8 @@ export function createPreviewNetwork(
 
   return {
     sendRequest: config => getNetwork().sendRequest(config),
-    openSocket(url, handlers) {
-      const socket = getNetwork().openSocket(url, handlers);
+    openSocket(...args) {
+      const socket = getNetwork().openSocket(...args);
       sockets.push(socket);
       return socket;
     },

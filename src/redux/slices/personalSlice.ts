@@ -1,10 +1,12 @@
 import {
   createSelector,
   createSlice,
+  isAnyOf,
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import type { AgitationScheme } from '../../domain/agitationScheme';
 import type { Combination } from '../../domain/combination';
+import { ratingEventReceived, runCounted } from '../sync/syncActions';
 
 export interface PersonalRecords {
   combinations?: Combination[];
@@ -38,6 +40,16 @@ export const personalSlice = createSlice({
       }
     },
   },
+  extraReducers: builder =>
+    builder.addMatcher(
+      isAnyOf(ratingEventReceived, runCounted),
+      (state, { payload: { combinationId, ...statistics } }) => {
+        const combination = state.combinations[combinationId];
+        if (combination) {
+          Object.assign(combination, statistics);
+        }
+      },
+    ),
   selectors: {
     selectPersonalCombinations: createSelector(
       (state: PersonalState) => state.combinations,

@@ -1,4 +1,4 @@
-import { isAxiosError } from 'axios';
+import { hasErrorCode } from './apiError';
 import type { ApiClient } from './client';
 import type { components } from './schema.generated';
 
@@ -19,11 +19,7 @@ export async function fetchCatalogueChanges(
     );
     return { ...data, isComplete: cursor === null };
   } catch (error) {
-    if (
-      cursor !== null &&
-      isAxiosError(error) &&
-      error.response?.data?.code === 'invalid_cursor'
-    ) {
+    if (cursor !== null && hasErrorCode(error, 'invalid_cursor')) {
       return fetchCatalogueChanges(api, null);
     }
     throw error;

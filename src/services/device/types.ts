@@ -36,7 +36,11 @@ export interface Socket {
 
 export interface Network {
   sendRequest: AxiosAdapter;
-  openSocket(url: string, handlers: SocketHandlers): Socket;
+  openSocket(
+    url: string,
+    handlers: SocketHandlers,
+    protocols?: string[],
+  ): Socket;
 }
 
 export interface KeyValueStorage {

@@ -21,6 +21,21 @@ export interface Database {
   /** Writes all entries or none. */
   write(entries: StorageEntry[]): Promise<void>;
   remove(keys: string[]): Promise<void>;
+  /** Removes every stored value, after the writes and tasks called earlier. */
+  clear(): Promise<void>;
+  /** Runs `task` after every earlier task, for a read-modify-write. Not reentrant. */
+  runExclusive<Result>(task: () => Promise<Result>): Promise<Result>;
+}
+
+/** Returns a function that runs its tasks one at a time, in call order. */
+function createTaskQueue() {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return <Result>(task: () => Promise<Result>): Promise<Result> => {
+    const result = lastTask.then(task);
+    // The caller receives the rejection; later tasks still run.
+    lastTask = result.catch(() => undefined);
+    return result;
+  };
 }
 
 /**
@@ -31,14 +46,8 @@ export function createDatabase(
   storage: KeyValueStorage,
   observer?: DatabaseObserver,
 ): Database {
-  let lastMutation: Promise<unknown> = Promise.resolve();
-
-  function enqueueMutation(mutate: () => Promise<void>): Promise<void> {
-    const mutation = lastMutation.then(mutate);
-    // The caller receives the rejection; later mutations still run.
-    lastMutation = mutation.catch(() => undefined);
-    return mutation;
-  }
+  const enqueueMutation = createTaskQueue();
+  const runExclusive = createTaskQueue();
 
   function write(entries: StorageEntry[]): Promise<void> {
     const values = Object.fromEntries(
@@ -78,5 +87,12 @@ export function createDatabase(
     },
     write,
     remove: keys => enqueueMutation(() => storage.removeMany(keys)),
+    clear: () =>
+      runExclusive(() =>
+        enqueueMutation(async () =>
+          storage.removeMany(await storage.getAllKeys()),
+        ),
+      ),
+    runExclusive,
   };
 }
