@@ -1,0 +1,92 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import { listNotifiedCues } from '../../domain/timer/notificationWindow';
+import { preferencesChanged } from '../slices/preferencesSlice';
+import { schedulingCompleted, sessionStarted } from '../slices/timerSlice';
+import type { FeatureContext, RootState } from '../types';
+import {
+  enqueueNotificationTask,
+  MIN_LEAD_MS,
+  type NotificationTarget,
+  reconcileNotifications,
+} from './reconcileNotifications';
+import { readNotificationPermission } from './timerThunks';
+
+function selectTarget({
+  timer,
+  preferences,
+  app,
+}: RootState): NotificationTarget {
+  const isAllowed =
+    preferences.notifyInBackground && timer.permission === 'granted';
+  return {
+    session: isAllowed ? timer.session : null,
+    options: preferences,
+    isAppActive: app.isActive,
+  };
+}
+
+function hasTargetChanged(state: RootState, previous: RootState): boolean {
+  return (
+    state.timer.session?.progress !== previous.timer.session?.progress ||
+    state.timer.permission !== previous.timer.permission ||
+    state.app.isActive !== previous.app.isActive ||
+    state.preferences !== previous.preferences
+  );
+}
+
+/** Keeps the permission and the scheduled notifications up to date. */
+export function startNotificationSync(context: FeatureContext): void {
+  const { dispatch, getState, startListening, services } = context;
+  const { notifications, clock } = services;
+  let cancelWakeUp = () => {};
+  let latestRequestId = 0;
+
+  /** Wakes shortly before the next cue to hand it over, and at it to refill. */
+  function scheduleWakeUp(): void {
+    cancelWakeUp();
+    const { session, isAppActive } = selectTarget(getState());
+    const nowMs = clock.getNowMs();
+    const dueMs = (session && isAppActive ? listNotifiedCues(session, nowMs) : [])
+      .flatMap(cue => [cue.atMs - MIN_LEAD_MS, cue.atMs])
+      .reduce((min, atMs) => (atMs > nowMs ? Math.min(min, atMs) : min), Infinity);
+    if (dueMs !== Infinity) {
+      cancelWakeUp = clock.scheduleTimeout(syncNotifications, dueMs - nowMs);
+    }
+  }
+
+  async function syncNotifications(): Promise<void> {
+    scheduleWakeUp();
+    const requestId = ++latestRequestId;
+    const isOutdated = () => requestId !== latestRequestId;
+    const result = await enqueueNotificationTask(notifications, async () =>
+      isOutdated()
+        ? null
+        : reconcileNotifications(services, selectTarget(getState()), isOutdated),
+    ).catch(() => ({ hasFailed: true }));
+    if (result && !isOutdated()) {
+      dispatch(schedulingCompleted(result));
+    }
+  }
+
+  startListening({
+    predicate: (_action, state, previous) => hasTargetChanged(state, previous),
+    effect: syncNotifications,
+  });
+  startListening({
+    predicate: (action, state, previous) =>
+      isAnyOf(sessionStarted, preferencesChanged)(action) ||
+      (state.app.isActive && !previous.app.isActive),
+    effect: () => dispatch(readNotificationPermission()),
+  });
+  context.onStop(() => {
+    cancelWakeUp();
+    latestRequestId += 1;
+  });
+
+  // After a forced stop Android still lists notifications whose alarms are
+  // gone, so every launch schedules them all again.
+  enqueueNotificationTask(notifications, async () =>
+    notifications.cancel(await notifications.getScheduledIds()),
+  ).catch(() => dispatch(schedulingCompleted({ hasFailed: true })));
+  dispatch(readNotificationPermission());
+}

@@ -1,0 +1,131 @@
+import {
+  listNotifiedCues,
+  selectCueWindow,
+} from '../../domain/timer/notificationWindow';
+import type { TimerSession } from '../../domain/timer/session';
+import { advanceSession } from '../../domain/timer/transitions';
+import type {
+  AlertOptions,
+  DeviceServices,
+  Notifications,
+  ScheduledNotification,
+} from '../../services/device/types';
+import {
+  buildCountdownNotification,
+  buildCueNotification,
+  parseCueTimeMs,
+} from './notificationContent';
+
+/**
+ * The platforms cannot be relied on to schedule a nearer notification. It is
+ * also how long before a foreground cue Android's notification is cancelled.
+ */
+export const MIN_LEAD_MS = 2000;
+
+type Services = Pick<DeviceServices, 'notifications' | 'clock'>;
+
+export interface NotificationTarget {
+  /** Null when nothing may be scheduled. */
+  session: TimerSession | null;
+  options: AlertOptions;
+  isAppActive: boolean;
+}
+
+const queues = new WeakMap<Notifications, Promise<unknown>>();
+
+/** Runs one `task` at a time, for the app and its background handler alike. */
+export function enqueueNotificationTask<Result>(
+  notifications: Notifications,
+  task: () => Promise<Result>,
+): Promise<Result> {
+  const result = Promise.resolve(queues.get(notifications)).then(task);
+  // The caller receives the rejection; later tasks still run.
+  queues.set(
+    notifications,
+    result.catch(() => undefined),
+  );
+  return result;
+}
+
+function listExpectedNotifications(
+  { notifications: { capabilities } }: Services,
+  { session, options, isAppActive }: NotificationTarget,
+  nowMs: number,
+): ScheduledNotification[] {
+  if (!session) {
+    return [];
+  }
+  // The app plays an imminent cue itself, and Android would sound it too.
+  const handoverMs =
+    isAppActive && capabilities.soundsInForeground ? MIN_LEAD_MS : 0;
+  const cues = listNotifiedCues(session, nowMs + handoverMs);
+  return selectCueWindow(cues, capabilities.pendingLimit).map(cue =>
+    buildCueNotification(session, cue, cues[cues.indexOf(cue) + 1], options),
+  );
+}
+
+/** In the background an imminent cue is postponed: late is better than lost. */
+async function scheduleNotification(
+  { notifications, clock }: Services,
+  notification: ScheduledNotification,
+  isAppActive: boolean,
+): Promise<void> {
+  const earliestMs = clock.getNowMs() + MIN_LEAD_MS;
+  if (notification.atMs >= earliestMs) {
+    await notifications.schedule(notification);
+  } else if (!isAppActive) {
+    await notifications.schedule({ ...notification, atMs: earliestMs });
+  }
+}
+
+function updateCountdown(
+  { notifications, clock }: Services,
+  session: TimerSession | null,
+): Promise<void> {
+  const countdown =
+    session &&
+    buildCountdownNotification(advanceSession(session, clock.getNowMs()));
+  return countdown
+    ? notifications.showCountdown(countdown)
+    : notifications.hideCountdown();
+}
+
+/**
+ * Makes the pending notifications and the countdown match `target`. Stops early
+ * once `isOutdated` returns true. A refused notification does not stop the
+ * others; it sets `hasFailed`.
+ */
+export async function reconcileNotifications(
+  services: Services,
+  target: NotificationTarget,
+  isOutdated: () => boolean = () => false,
+): Promise<{ hasFailed: boolean }> {
+  const { notifications, clock } = services;
+  const pendingIds = await notifications.getScheduledIds();
+  const nowMs = clock.getNowMs();
+  const expected = listExpectedNotifications(services, target, nowMs);
+  const expectedIds = new Set(expected.map(({ id }) => id));
+  const isAwaitingDelivery = (id: string) => {
+    const delayMs = nowMs - parseCueTimeMs(id);
+    return target.session !== null && delayMs >= 0 && delayMs <= MIN_LEAD_MS;
+  };
+
+  await notifications.cancel(
+    pendingIds.filter(id => !expectedIds.has(id) && !isAwaitingDelivery(id)),
+  );
+  let hasFailed = false;
+  for (const notification of expected) {
+    if (isOutdated()) {
+      break;
+    }
+    if (!pendingIds.includes(notification.id)) {
+      try {
+        await scheduleNotification(services, notification, target.isAppActive);
+      } catch {
+        hasFailed = true;
+      }
+    }
+  }
+  await updateCountdown(services, target.session);
+  return { hasFailed };
+}

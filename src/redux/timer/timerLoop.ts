@@ -1,0 +1,166 @@
+import { createAction, createSelector } from '@reduxjs/toolkit';
+import { clamp } from '../../domain/numbers';
+import type { TimerCommand } from '../../domain/timer/commands';
+import { compareImportance, listCues } from '../../domain/timer/cues';
+import {
+  getPhaseStartMs,
+  isActiveSession,
+} from '../../domain/timer/session';
+import { advanceSession } from '../../domain/timer/transitions';
+import { activityChanged } from '../slices/appSlice';
+import {
+  commandApplied,
+  selectSession,
+  sessionStarted,
+  systemTimeChanged,
+  timeReached,
+} from '../slices/timerSlice';
+import type { FeatureContext, RootState } from '../types';
+import { playAlert } from './timerThunks';
+
+/** The longest sleep, and so the longest that a clock change goes unnoticed. */
+const MAX_SLEEP_MS = 1000;
+/** A larger difference between the two clocks is a change of the system time. */
+const MAX_CLOCK_DRIFT_MS = 500;
+/** A cue that is later than this would mislead, so it is dropped. */
+const MAX_CUE_DELAY_MS = 2000;
+
+/** The user pressed a control. The loop applies it at the corrected time. */
+export const commandRequested = createAction<TimerCommand>(
+  'timer/commandRequested',
+);
+
+const selectCues = createSelector(
+  [
+    selectSession,
+    (state: RootState) => state.preferences.leadInSeconds,
+    (state: RootState) => state.preferences.inversionTicks,
+  ],
+  (session, leadInSeconds, inversionTicks) =>
+    session ? listCues(session, { leadInSeconds, inversionTicks }) : [],
+);
+
+/** Returns the index of the step that starts running exactly at `atMs`. */
+function findStepStartingAt(state: RootState, atMs: number): number | null {
+  const progress = selectSession(state)?.progress;
+  return progress?.state === 'running' &&
+    progress.phase === 'step' &&
+    getPhaseStartMs(progress) === atMs
+    ? progress.stepIndex
+    : null;
+}
+
+/**
+ * While the app is in the foreground, plays each cue, applies each transition
+ * and follows changes of the system time. In the background, notifications
+ * take over.
+ */
+export function startTimerLoop(context: FeatureContext): void {
+  const { dispatch, getState, startListening, services } = context;
+  const { clock } = services;
+  let cancelWakeUp = () => {};
+  /** Every cue up to this time has been played or dropped. */
+  let cursorMs = 0;
+  /** The wall clock minus the monotonic clock, at the last reading. */
+  let clockOffsetMs = 0;
+
+  function resetCursor(nowMs: number): void {
+    cursorMs = nowMs;
+    clockOffsetMs = clock.getNowMs() - clock.getMonotonicMs();
+  }
+
+  function followSystemTime(nowMs: number): void {
+    const driftMs = Math.round(nowMs - clock.getMonotonicMs() - clockOffsetMs);
+    if (Math.abs(driftMs) > MAX_CLOCK_DRIFT_MS) {
+      cursorMs += driftMs;
+      dispatch(systemTimeChanged({ offsetMs: driftMs }));
+    }
+  }
+
+  /** Plays the most important cue after `afterMs`, up to `nowMs`. */
+  function playDueCue(afterMs: number, nowMs: number): void {
+    const earliestMs = Math.max(afterMs, nowMs - MAX_CUE_DELAY_MS);
+    const [cue] = selectCues(getState())
+      .filter(({ atMs }) => atMs > earliestMs && atMs <= nowMs)
+      .sort(compareImportance);
+    if (cue) {
+      dispatch(playAlert(cue.kind));
+    }
+  }
+
+  function applyDueTransitions(nowMs: number): void {
+    const session = selectSession(getState());
+    if (session && advanceSession(session, nowMs) !== session) {
+      dispatch(timeReached({ nowMs }));
+    }
+  }
+
+  /** Brings the session up to the present, and returns the present. */
+  function catchUp(): number {
+    const nowMs = clock.getNowMs();
+    followSystemTime(nowMs);
+    playDueCue(cursorMs, nowMs);
+    // A slightly corrected clock must not play the same cue again.
+    resetCursor(Math.max(cursorMs, nowMs));
+    applyDueTransitions(nowMs);
+    return nowMs;
+  }
+
+  function scheduleWakeUp(): void {
+    cancelWakeUp();
+    const state = getState();
+    const session = selectSession(state);
+    const undoExpiresAtMs = session?.undo?.expiresAtMs;
+    if (!state.app.isActive || !(undoExpiresAtMs || isActiveSession(session))) {
+      return;
+    }
+    const nextCue = selectCues(state).find(cue => cue.atMs > cursorMs);
+    const dueMs = Math.min(
+      nextCue?.atMs ?? Infinity,
+      undoExpiresAtMs ?? Infinity,
+    );
+    cancelWakeUp = clock.scheduleTimeout(
+      () => {
+        catchUp();
+        scheduleWakeUp();
+      },
+      clamp(dueMs - clock.getNowMs(), 0, MAX_SLEEP_MS),
+    );
+  }
+
+  /** Cues that fell due in the background belonged to the notifications. */
+  function resumeLoop(): void {
+    resetCursor(clock.getNowMs());
+    applyDueTransitions(cursorMs);
+    scheduleWakeUp();
+  }
+
+  startListening({
+    actionCreator: activityChanged,
+    effect: ({ payload: isActive }) =>
+      isActive ? resumeLoop() : cancelWakeUp(),
+  });
+  startListening({
+    actionCreator: sessionStarted,
+    effect: ({ payload: { startedAtMs } }) => {
+      resetCursor(startedAtMs);
+      playDueCue(startedAtMs - 1, startedAtMs);
+      scheduleWakeUp();
+    },
+  });
+  startListening({
+    actionCreator: commandRequested,
+    effect: ({ payload: command }) => {
+      const nowMs = catchUp();
+      const cuedStepIndex = findStepStartingAt(getState(), nowMs);
+      dispatch(commandApplied({ command, nowMs }));
+      const stepIndex = findStepStartingAt(getState(), nowMs);
+      if (stepIndex !== null && stepIndex !== cuedStepIndex) {
+        playDueCue(nowMs - 1, nowMs);
+      }
+      scheduleWakeUp();
+    },
+  });
+  context.onStop(() => cancelWakeUp());
+  resumeLoop();
+}
