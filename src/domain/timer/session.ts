@@ -7,8 +7,6 @@ import {
   type RunStep,
 } from './runPlan';
 
-export const MAX_NOTE_LENGTH = 500;
-
 /** In a start delay, a pour or a wait, `stepIndex` is the step that follows. */
 const progressSchema = z.discriminatedUnion('state', [
   z.object({

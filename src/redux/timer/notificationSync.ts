@@ -46,9 +46,14 @@ export function startNotificationSync(context: FeatureContext): void {
     cancelWakeUp();
     const { session, isAppActive } = selectTarget(getState());
     const nowMs = clock.getNowMs();
-    const dueMs = (session && isAppActive ? listNotifiedCues(session, nowMs) : [])
+    const dueMs = (
+      session && isAppActive ? listNotifiedCues(session, nowMs) : []
+    )
       .flatMap(cue => [cue.atMs - MIN_LEAD_MS, cue.atMs])
-      .reduce((min, atMs) => (atMs > nowMs ? Math.min(min, atMs) : min), Infinity);
+      .reduce(
+        (min, atMs) => (atMs > nowMs ? Math.min(min, atMs) : min),
+        Infinity,
+      );
     if (dueMs !== Infinity) {
       cancelWakeUp = clock.scheduleTimeout(syncNotifications, dueMs - nowMs);
     }
@@ -61,7 +66,11 @@ export function startNotificationSync(context: FeatureContext): void {
     const result = await enqueueNotificationTask(notifications, async () =>
       isOutdated()
         ? null
-        : reconcileNotifications(services, selectTarget(getState()), isOutdated),
+        : reconcileNotifications(
+            services,
+            selectTarget(getState()),
+            isOutdated,
+          ),
     ).catch(() => ({ hasFailed: true }));
     if (result && !isOutdated()) {
       dispatch(schedulingCompleted(result));

@@ -6,11 +6,3 @@ import type { FinishedRun } from '../../domain/timer/runPlan';
  * later launches, so a listener must be idempotent on `sessionId`.
  */
 export const runFinished = createAction<FinishedRun>('timer/runFinished');
-
-/**
- * The user left Done with a note. `run` is included because the listener of
- * `runFinished` may not have stored it yet.
- */
-export const runNoteSaved = createAction<{ run: FinishedRun; note: string }>(
-  'timer/runNoteSaved',
-);

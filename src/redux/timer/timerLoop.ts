@@ -2,10 +2,7 @@ import { createAction, createSelector } from '@reduxjs/toolkit';
 import { clamp } from '../../domain/numbers';
 import type { TimerCommand } from '../../domain/timer/commands';
 import { compareImportance, listCues } from '../../domain/timer/cues';
-import {
-  getPhaseStartMs,
-  isActiveSession,
-} from '../../domain/timer/session';
+import { getPhaseStartMs, isActiveSession } from '../../domain/timer/session';
 import { advanceSession } from '../../domain/timer/transitions';
 import { activityChanged } from '../slices/appSlice';
 import {

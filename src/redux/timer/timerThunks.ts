@@ -3,6 +3,7 @@ import { summarizeSession } from '../../domain/timer/session';
 import { createSession } from '../../domain/timer/transitions';
 import type { CueKind } from '../../services/device/types';
 import { createId } from '../../services/ids';
+import { runNoteChanged } from '../log/logEvents';
 import {
   permissionRead,
   selectSession,
@@ -11,7 +12,7 @@ import {
   timeReached,
 } from '../slices/timerSlice';
 import type { AppThunk } from '../types';
-import { runFinished, runNoteSaved } from './runEvents';
+import { runFinished } from './runEvents';
 
 /** Discards a run in progress. A finished run is handed on with its note. */
 export function closeRun(): AppThunk {
@@ -26,7 +27,7 @@ export function closeRun(): AppThunk {
       }
       const note = session.note.trim();
       if (note !== '') {
-        dispatch(runNoteSaved({ run, note }));
+        dispatch(runNoteChanged({ run, note }));
       }
     }
     dispatch(sessionClosed());
@@ -40,7 +41,9 @@ export function startRun(plan: RunPlan): AppThunk {
       dispatch(closeRun());
     }
     dispatch(
-      sessionStarted(createSession(createId(), plan, services.clock.getNowMs())),
+      sessionStarted(
+        createSession(createId(), plan, services.clock.getNowMs()),
+      ),
     );
   };
 }

@@ -30,7 +30,10 @@ export function useAlertProblem(): AlertProblem | null {
     return {
       cause: 'turnedOff',
       message: t('run.alerts.turnedOff'),
-      fix: { label: t('run.alerts.turnOn'), onPress: () => setIsTurnedOn(true) },
+      fix: {
+        label: t('run.alerts.turnOn'),
+        onPress: () => setIsTurnedOn(true),
+      },
     };
   }
   if (permission !== null && permission !== 'granted') {
