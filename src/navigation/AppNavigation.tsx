@@ -7,14 +7,21 @@ import { useMemo, useState } from 'react';
 import { StatusBar } from 'react-native';
 import { ToastHost } from '../components/overlays/toast';
 import { DarkroomThemeProvider } from '../components/ThemeProviders';
+import { useAppSelector } from '../hooks/useAppStore';
+import { selectSession } from '../redux/slices/timerSlice';
 import { useTheme } from '../theme/theme';
 import { RootNavigator } from './RootNavigator';
 import type { RootStackParamList } from './routes';
+
+const RUN_STATE = { index: 1, routes: [{ name: 'Tabs' }, { name: 'Run' }] };
 
 /** The navigators, and the layers that are drawn above every screen. */
 export function AppNavigation() {
   const { colors, scheme } = useTheme();
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  const hasSession = useAppSelector(state => selectSession(state) !== null);
+  // A relaunch opens Run at once: a bright screen must not show first.
+  const [initialState] = useState(hasSession ? RUN_STATE : undefined);
   const [isRunShown, setIsRunShown] = useState(false);
   const trackRoute = () =>
     setIsRunShown(navigationRef.getCurrentRoute()?.name === 'Run');
@@ -31,6 +38,7 @@ export function AppNavigation() {
   return (
     <NavigationContainer
       ref={navigationRef}
+      initialState={initialState}
       theme={navigationTheme}
       onReady={trackRoute}
       onStateChange={trackRoute}

@@ -9,12 +9,14 @@ import { preferencesFeature } from './preferences/preferencesFeature';
 import { setupFeature } from './setup/setupFeature';
 import { liveUpdatesFeature } from './sync/liveUpdatesFeature';
 import { syncFeature } from './sync/syncFeature';
+import { timerFeature } from './timer/timerFeature';
 import type { Feature } from './types';
 
 /** Features are restored concurrently, then started in this order. */
 export const FEATURES: Feature[] = [
   deviceStateFeature,
   preferencesFeature,
+  timerFeature,
   editorFeature,
   accountFeature,
   syncFeature,

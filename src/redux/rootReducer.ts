@@ -9,10 +9,12 @@ import { personalSlice } from './slices/personalSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
 import { setupSlice } from './slices/setupSlice';
 import { syncSlice } from './slices/syncSlice';
+import { timerSlice } from './slices/timerSlice';
 
 export const rootReducer = combineSlices(
   accountSlice,
   appSlice,
+  timerSlice,
   catalogueSlice,
   editorSlice,
   librarySlice,
