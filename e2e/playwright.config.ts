@@ -20,7 +20,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--disable-lcd-text'],
+      args: ['--disable-lcd-text', '--font-render-hinting=none'],
     },
   },
   projects: [

@@ -16,6 +16,7 @@ import { Touchable } from '../components/Touchable';
 import { RunBar } from '../screens/Run/RunBar';
 import { RADII, SHADOWS } from '../theme/metrics';
 import { createStylesHook } from '../theme/theme';
+import { TabBarFade } from './TabBarFade';
 
 const TABS = [
   { name: 'Library', icon: Film },
@@ -34,6 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, 12) }]}
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
     >
+      <TabBarFade />
       <StorageNotices />
       <RunBar />
       <View role="tablist" style={styles.bar}>
@@ -69,8 +71,9 @@ const useStyles = createStylesHook(({ colors, scheme }) =>
   StyleSheet.create({
     container: {
       position: 'absolute',
-      left: 15,
-      right: 15,
+      left: 0,
+      right: 0,
+      paddingHorizontal: 15,
       bottom: 0,
       gap: 8,
       pointerEvents: 'box-none',
