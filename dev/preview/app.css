@@ -46,3 +46,8 @@ textarea {
   display: flex !important;
   visibility: hidden;
 }
+
+/* The row under the picker shows its value. */
+select {
+  opacity: 0 !important;
+}

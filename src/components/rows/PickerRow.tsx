@@ -87,6 +87,5 @@ const styles = StyleSheet.create({
     width: '100%',
     height: '100%',
     opacity: 0.01,
-    backgroundColor: 'transparent',
   },
 });
