@@ -1,5 +1,6 @@
 import type { AgitationScheme } from '../../domain/agitationScheme';
 import type { Combination } from '../../domain/combination';
+import { listSchemeIds } from '../../domain/editing/schemeReferences';
 import { buildEntry, buildKey } from '../../services/storage/recordType';
 import {
   type SavedCombination,
@@ -16,11 +17,9 @@ function selectSchemesOf(
   state: RootState,
   combination: Combination,
 ): AgitationScheme[] {
-  const schemeIds = new Set([
-    combination.agitationSchemeId,
-    ...combination.steps.flatMap(step => step.agitationSchemeId ?? []),
-  ]);
-  return [...schemeIds].flatMap(id => selectSchemeById(state, id) ?? []);
+  return listSchemeIds(combination).flatMap(
+    id => selectSchemeById(state, id) ?? [],
+  );
 }
 
 export function restoreSavedCombinations(): AppThunk<Promise<void>> {
