@@ -50,6 +50,18 @@ export function createFormatters({
     return dayjs(date).locale(dateLocale).format('ll');
   }
 
+  function formatMonth(date: string | number): string {
+    return dayjs(date).locale(dateLocale).format('MMMM YYYY');
+  }
+
+  /** The token `dd` gives a two-letter abbreviation. */
+  function formatWeekday(
+    date: string | number,
+    token: 'dddd' | 'dd' = 'dddd',
+  ): string {
+    return dayjs(date).locale(dateLocale).format(token);
+  }
+
   function formatTimeOfDay(date: string | number): string {
     return dayjs(date).format(uses24HourClock ? 'HH:mm' : 'h:mm A');
   }
@@ -59,6 +71,8 @@ export function createFormatters({
     formatTemperature,
     formatTemperatureRange,
     formatDate,
+    formatMonth,
+    formatWeekday,
     formatTimeOfDay,
   };
 }
