@@ -1,6 +1,9 @@
 import type { Batch } from '../../domain/chemistry/batch';
-import { batchRecord } from '../../services/storage/batchRecord';
-import { buildEntry, buildKey } from '../../services/storage/recordType';
+import {
+  batchRecord,
+  buildBatchEntry,
+} from '../../services/storage/batchRecord';
+import { buildKey } from '../../services/storage/recordType';
 import { batchesStored, batchRemoved } from '../slices/batchesSlice';
 import type { AppThunk } from '../types';
 
@@ -10,9 +13,7 @@ import type { AppThunk } from '../types';
  */
 export function storeBatches(batches: Batch[]): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { database }) => {
-    await database.write(
-      batches.map(batch => buildEntry(batchRecord, batch, batch.id)),
-    );
+    await database.write(batches.map(buildBatchEntry));
     dispatch(batchesStored(batches));
   };
 }

@@ -1,6 +1,9 @@
 import { countSession } from '../../domain/chemistry/batch';
 import type { FinishedRun } from '../../domain/timer/runPlan';
-import { batchRecord } from '../../services/storage/batchRecord';
+import {
+  batchRecord,
+  buildBatchEntry,
+} from '../../services/storage/batchRecord';
 import {
   documentSaveFailed,
   documentSaveRecovered,
@@ -13,13 +16,12 @@ import {
 } from '../slices/batchesSlice';
 import { runFinished } from '../timer/runEvents';
 import type { AppThunk, Feature } from '../types';
-import { storeBatches } from './batchThunks';
 
 /** Writes the batches as the store has them, and reports a failure for a retry. */
 function persistBatches(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { database }) => {
     try {
-      await dispatch(storeBatches(selectBatches(getState())));
+      await database.write(selectBatches(getState()).map(buildBatchEntry));
       dispatch(documentSaveRecovered(batchRecord.name));
     } catch {
       dispatch(documentSaveFailed(batchRecord.name));

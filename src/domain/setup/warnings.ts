@@ -1,0 +1,50 @@
+import { hasCapacityFor } from '../chemistry/batch';
+import { findPublishedRule } from '../chemistry/publishedRules';
+import { canCompensateTemperature, isInReliableRange } from '../temperature';
+import { getDevelopStep, type PreparedRun } from './prepareRun';
+
+/** A shorter B&W time risks uneven development. */
+const SHORT_TIME_SECONDS = 300;
+
+const WARNING_CONDITIONS = {
+  outsideReliableRange: ({ input, plan }) =>
+    input.combination.process === 'bw' && !isInReliableRange(plan.tempC),
+  shortTime: run =>
+    canCompensateTemperature(run.input.combination) &&
+    getDevelopStep(run).seconds < SHORT_TIME_SECONDS,
+  schemeMissing: ({ steps, plan }) =>
+    !plan.settings.adjustments.rotary &&
+    steps.some(step => step.useAgitation && !step.scheme),
+  pushUnavailable: ({ input, plan }) =>
+    input.settings.adjustments.pushStops !==
+    plan.settings.adjustments.pushStops,
+  batchUnavailable: ({ input, batch }) =>
+    input.settings.batch !== null && !batch,
+  batchOverCapacity: ({ batch, plan }) =>
+    !!batch && !hasCapacityFor(batch, plan.settings.rollCount),
+  batchTooSmall: ({ batch, plan }) =>
+    !!batch && batch.volumeMl < (plan.settings.tank?.volumeMl ?? 0),
+  usedBatchPushed: ({ batch, plan }) =>
+    !!batch &&
+    batch.developedRollCount > 0 &&
+    plan.settings.adjustments.pushStops > 0 &&
+    !!findPublishedRule(batch)?.notes?.includes('notForPush'),
+} satisfies Record<string, (run: PreparedRun) => boolean>;
+
+export type SetupWarning = keyof typeof WARNING_CONDITIONS;
+
+export function listWarnings(run: PreparedRun): SetupWarning[] {
+  const warnings = Object.keys(WARNING_CONDITIONS) as SetupWarning[];
+  return warnings.filter(warning => WARNING_CONDITIONS[warning](run));
+}
+
+/** An estimate inherits the caution of every time that it may rest on. */
+export function listCautions({ input, developTime }: PreparedRun): string[] {
+  const { publication, variations } = input.combination;
+  const publishedTimes =
+    developTime.origin === 'estimate'
+      ? variations.map(variation => variation.published)
+      : [developTime.published];
+  const cautions = [publication, ...publishedTimes].map(time => time?.caution);
+  return [...new Set(cautions)].filter(caution => caution !== undefined);
+}

@@ -1,0 +1,53 @@
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { FilmTile } from '../../components/combination/FilmTile';
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import { formatDeveloper } from '../../domain/combinationLabels';
+import {
+  getDevelopStep,
+  type PreparedRun,
+} from '../../domain/setup/prepareRun';
+import { describeAgitation } from '../../i18n/labels';
+
+interface CombinationCardProps {
+  run: PreparedRun;
+  onPress: () => void;
+}
+
+export function CombinationCard({ run, onPress }: CombinationCardProps) {
+  const { t } = useTranslation();
+  const { combination } = run.input;
+  const { scheme } = getDevelopStep(run);
+  const inversion = scheme
+    ? describeAgitation(t, scheme)
+    : t('common.agitation.none');
+  const agitation = run.plan.settings.adjustments.rotary
+    ? t('setup.rotary.label')
+    : t('setup.agitation', { pattern: inversion });
+  return (
+    <Touchable accessibilityHint={t('setup.choose')} onPress={onPress}>
+      <Card style={styles.card}>
+        <FilmTile manufacturer={combination.manufacturer} ei={run.plan.ei} />
+        <View style={styles.texts}>
+          <AppText variant="subheading">
+            {`${combination.manufacturer} ${combination.film}`.trim()}
+          </AppText>
+          <AppText>{formatDeveloper(combination)}</AppText>
+          <AppText variant="caption" color="secondaryText">
+            {agitation}
+          </AppText>
+        </View>
+        <Icon icon={ChevronsUpDown} size={20} />
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: 12 },
+  texts: { flex: 1 },
+});
