@@ -1,6 +1,4 @@
-function normalizeName(name: string): string {
-  return name.toLowerCase().replace(/[\s().+-]/g, '');
-}
+import { compactText } from '../search/text';
 
 /**
  * Compares typed text with known names, ignoring case, spaces and punctuation.
@@ -11,10 +9,10 @@ export function isDeveloperNamed(
   names: string[],
   manufacturer = '',
 ): boolean {
-  const normalized = normalizeName(developer);
+  const compactName = compactText(developer);
   return names.some(
     name =>
-      normalized === normalizeName(name) ||
-      normalized === normalizeName(manufacturer + name),
+      compactName === compactText(name) ||
+      compactName === compactText(manufacturer + name),
   );
 }

@@ -4,7 +4,7 @@ import type { CatalogueReference, PushPullTime } from '../catalogue';
 import { isDeveloperNamed } from '../chemistry/developerName';
 import type { Combination } from '../combination';
 import { findFilm } from '../exposure';
-import { canCompensateTemperature, findKnownTime } from '../temperature';
+import { canCompensateTemperature } from '../temperature';
 
 /** Ilford's upper bound. Kodak publishes no reduction. */
 export const MAX_ROTARY_REDUCTION_PERCENT = 15;
@@ -45,7 +45,7 @@ export function listPushPullTimes(
       ? combination.baseSeconds === kitSeconds
       : combination.ei === boxIso;
   return kit.pushPullTimes
-    .filter(time => isNormalProcess && findKnownTime([time], tempC))
+    .filter(time => isNormalProcess && time.tempC === tempC)
     .sort((a, b) => a.stops - b.stops);
 }
 

@@ -28,6 +28,8 @@ export function CombinationPicker({ onClose }: { onClose: () => void }) {
         />
       )}
       <SearchableCombinationList
+        key={scope}
+        isInSheet
         scope={scope}
         onSelect={combination => {
           dispatch(chooseCombination(combination.id));
