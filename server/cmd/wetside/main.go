@@ -25,6 +25,8 @@ var commands = []command{
 	{name: "serve", summary: "Serve the API", run: runServe},
 	{name: "worker", summary: "Run the background jobs", run: runWorker},
 	{name: "migrate", summary: "Apply the pending migrations", run: runMigrate},
+	{name: "import-catalogue", summary: "Load the embedded catalogue into the database", run: runImportCatalogue},
+	{name: "export-catalogue", summary: "Print the embedded catalogue as JSON", run: runExportCatalogue},
 	{name: "grant-curator", parameters: []string{"EMAIL"}, summary: "Make an account a curator", run: runGrantCurator},
 }
 

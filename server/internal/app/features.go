@@ -5,14 +5,16 @@ import (
 	"net/http"
 	"time"
 
-	"wetside/server/api"
 	"wetside/server/internal/account"
+	"wetside/server/internal/catalogue"
 	"wetside/server/internal/community"
 	"wetside/server/internal/events"
 	"wetside/server/internal/health"
 	"wetside/server/internal/jobs"
 	"wetside/server/internal/mail"
 	"wetside/server/internal/moderation"
+	"wetside/server/internal/page"
+	"wetside/server/internal/photo"
 	"wetside/server/internal/recordsync"
 	"wetside/server/internal/router"
 )
@@ -25,6 +27,8 @@ type (
 	accountHandler    = account.Handler
 	eventsHandler     = events.Handler
 	healthHandler     = health.Handler
+	catalogueHandler  = catalogue.Handler
+	photoService      = photo.Service
 )
 
 // handlers implements api.StrictServerInterface.
@@ -35,10 +39,9 @@ type handlers struct {
 	accountHandler
 	eventsHandler
 	healthHandler
-	remainingHandlers
+	catalogueHandler
+	*photoService
 }
-
-type remainingHandlers struct{ api.StrictServerInterface }
 
 func (a *App) buildRouter() (http.Handler, error) {
 	engine, err := router.New(router.Options{
@@ -52,16 +55,23 @@ func (a *App) buildRouter() (http.Handler, error) {
 			syncHandler:       recordsync.Handler{DB: a.DB, Events: a.Events},
 			eventsHandler:     events.Handler{Bus: a.Events},
 			healthHandler:     health.Handler{DB: a.DB, Redis: a.Redis},
+			catalogueHandler:  catalogue.NewHandler(a.DB, a.Events),
+			photoService:      a.newPhotoService(),
 		},
 	})
 	if err != nil {
 		return nil, err
 	}
-	return engine, nil
+	return engine, page.RegisterRoutes(engine, a.DB, a.Config)
+}
+
+func (a *App) newPhotoService() *photo.Service {
+	return photo.NewService(a.DB, a.Config.Storage, a.Jobs, a.Events)
 }
 
 func (a *App) registerJobs(worker *jobs.Worker) {
 	jobs.Handle(worker, mail.JobType, a.Mail.Send)
+	a.newPhotoService().RegisterJobs(worker)
 	worker.Schedule("account:purge", time.Hour, func(ctx context.Context) error { return account.PurgeExpired(ctx, a.DB) })
 	worker.Schedule("sync:purge", time.Hour, func(ctx context.Context) error { return recordsync.PurgeMutations(ctx, a.DB) })
 	worker.Schedule(moderation.NotifyJobType, moderation.NotifyInterval, func(ctx context.Context) error {

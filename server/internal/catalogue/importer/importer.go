@@ -10,6 +10,7 @@ import (
 	"github.com/google/uuid"
 
 	"wetside/server/api"
+	"wetside/server/data"
 )
 
 // idNamespace is part of every catalogue id. Changing it detaches all saved
@@ -41,6 +42,15 @@ type builder struct {
 	kits       map[string]*kit
 	times      map[recordKey][]developmentTime
 	records    map[uuid.UUID]api.Combination
+}
+
+// BuildEmbeddedSnapshot reads the tables that are embedded in the binary.
+func BuildEmbeddedSnapshot() (Snapshot, error) {
+	tables, err := data.CatalogueTables()
+	if err != nil {
+		return Snapshot{}, err
+	}
+	return BuildSnapshot(tables)
 }
 
 // BuildSnapshot reads the CSV files in tables. The first row that breaks a

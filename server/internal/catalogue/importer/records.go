@@ -147,7 +147,7 @@ func (b *builder) collectRecords() {
 		}
 		b.records[record.ID] = record
 	}
-	b.snapshot.Items = slices.SortedFunc(maps.Values(b.records), compareRecords)
+	b.snapshot.Items = slices.SortedFunc(maps.Values(b.records), CompareRecords)
 }
 
 // setTimes makes the time nearest to preferredTempC the base, the lower
@@ -191,8 +191,8 @@ func numberSteps(parentID uuid.UUID, steps []api.Step) []api.Step {
 	return steps
 }
 
-// compareRecords lists a small-tank record before its rotary counterpart.
-func compareRecords(a, b api.Combination) int {
+// CompareRecords lists a small-tank record before its rotary counterpart.
+func CompareRecords(a, b api.Combination) int {
 	rotaryRank := map[bool]int{false: 0, true: 1}
 	return cmp.Or(
 		cmp.Compare(a.Manufacturer, b.Manufacturer),
