@@ -79,9 +79,11 @@ function rankEntries(
       masks[exposure.id]! |
       masks[traits.id]!;
     if (mask === completeMask) {
+      // `tmax 400` names a film, so T-Max Developer gains nothing from it.
+      const namesDeveloper = (masks[developer.id]! & ~masks[film.id]!) !== 0;
       const score =
         scores[film.id]! +
-        scores[developer.id]! +
+        (namesDeveloper ? scores[developer.id]! : 0) +
         scores[dilution.id]! +
         scores[exposure.id]!;
       (entriesByScore[score] ??= []).push(entry);

@@ -17,7 +17,7 @@ function selectSchemesOf(
   state: RootState,
   combination: Combination,
 ): AgitationScheme[] {
-  return listSchemeIds(combination).flatMap(
+  return [...new Set(listSchemeIds(combination))].flatMap(
     id => selectSchemeById(state, id) ?? [],
   );
 }

@@ -1,0 +1,98 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import FileText from 'lucide-react-native/icons/file-text';
+import { useTranslation } from 'react-i18next';
+import { RowCard } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { showToast } from '../../components/overlays/toast';
+import { LinkRow, Row } from '../../components/rows/Row';
+import { Section } from '../../components/Section';
+import type { SourceDocument } from '../../domain/catalogue';
+import type { Combination } from '../../domain/combination';
+import { listCitedPages } from '../../domain/listedTimes';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useEnvironment } from '../../hooks/useEnvironment';
+import { selectCatalogueReference } from '../../redux/slices/catalogueSlice';
+
+function SourceRow({
+  source,
+  pages,
+}: {
+  source: SourceDocument;
+  pages: string[];
+}) {
+  const { t } = useTranslation();
+  const { links } = useEnvironment().services;
+  const { publisher, edition, transcribedBy, transcriptionLicence, url } =
+    source;
+  const citation = [
+    publisher,
+    edition,
+    pages.length > 0 && t('detail.source.page', { pages: pages.join(', ') }),
+  ];
+  const credit = [
+    transcribedBy && t('detail.source.transcribedBy', { name: transcribedBy }),
+    transcriptionLicence,
+  ];
+  const rowProps = {
+    icon: FileText,
+    label: source.title,
+    description: [citation, credit]
+      .map(parts => parts.filter(Boolean).join(' · '))
+      .join('\n')
+      .trim(),
+  };
+
+  if (!url) {
+    return <Row {...rowProps} />;
+  }
+  return (
+    <LinkRow
+      {...rowProps}
+      trailing={<Icon icon={ExternalLink} size={18} color="secondaryText" />}
+      onPress={() =>
+        links
+          .openUrl(url)
+          .catch(() =>
+            showToast({
+              message: t('detail.source.openFailed'),
+              isError: true,
+            }),
+          )
+      }
+    />
+  );
+}
+
+/** Names the documents that a catalogue record's times come from. */
+export function SourceSection({ combination }: { combination: Combination }) {
+  const { t } = useTranslation();
+  const { sources } = useAppSelector(selectCatalogueReference);
+  const { publication } = combination;
+  const sourceRows = [...listCitedPages(combination)].flatMap(([id, pages]) => {
+    const source = sources.find(candidate => candidate.id === id);
+    return source
+      ? [<SourceRow key={id} source={source} pages={[...pages]} />]
+      : [];
+  });
+
+  if (!publication || (sourceRows.length === 0 && !publication.citation)) {
+    return null;
+  }
+  return (
+    <Section
+      title={t('detail.source.title')}
+      footnote={t(
+        publication.byManufacturer
+          ? 'detail.source.byManufacturer'
+          : 'detail.source.byOthers',
+      )}
+    >
+      <RowCard>
+        {sourceRows}
+        {publication.citation ? (
+          <Row icon={FileText} label={publication.citation} />
+        ) : null}
+      </RowCard>
+    </Section>
+  );
+}
