@@ -89,18 +89,26 @@ export function signOut(): AppThunk<Promise<void>> {
   };
 }
 
-/** Changes nothing on the phone unless the server confirms the deletion. */
+/**
+ * Rejects, with the phone unchanged, unless the server confirms the deletion.
+ * `isPhoneUpdated` is false when storage fails after that.
+ */
 export function deleteAccount(options: {
   shouldEraseLocal: boolean;
-}): AppThunk<Promise<void>> {
+}): AppThunk<Promise<{ isPhoneUpdated: boolean }>> {
   return async (dispatch, getState, { api, eraseLocalData }) => {
     const userId = selectUserId(getState());
     await deleteMe(api);
     await dispatch(endSession());
-    if (options.shouldEraseLocal) {
-      await eraseLocalData();
-    } else if (userId !== undefined) {
-      await dispatch(releaseRecords(userId));
+    try {
+      if (options.shouldEraseLocal) {
+        await eraseLocalData();
+      } else if (userId !== undefined) {
+        await dispatch(releaseRecords(userId));
+      }
+      return { isPhoneUpdated: true };
+    } catch {
+      return { isPhoneUpdated: false };
     }
   };
 }

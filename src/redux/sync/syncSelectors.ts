@@ -5,6 +5,9 @@ import {
   type QueueEntry,
 } from '../../services/sync/queueEntry';
 import { selectUserId } from '../slices/accountSlice';
+import { selectIsConnected } from '../slices/appSlice';
+import { selectPersonalCombinations } from '../slices/personalSlice';
+import type { SyncFailure } from '../slices/syncSlice';
 import type { RootState } from '../types';
 
 /**
@@ -61,4 +64,26 @@ export function selectLastSyncedAtMs(state: RootState): number | undefined {
   return userId === undefined
     ? undefined
     : state.sync.checkpoints[userId]?.lastSyncedAtMs;
+}
+
+export type SyncStatus =
+  'offline' | 'syncing' | SyncFailure | 'incomplete' | 'upToDate';
+
+export function selectSyncStatus(state: RootState): SyncStatus {
+  if (!selectIsConnected(state)) {
+    return 'offline';
+  }
+  if (state.sync.isSyncing) {
+    return 'syncing';
+  }
+  const hasPendingChanges = selectPendingChanges(state).length > 0;
+  return state.sync.failure ?? (hasPendingChanges ? 'incomplete' : 'upToDate');
+}
+
+/** Counts the combinations on this phone that only another account syncs. */
+export function selectForeignCombinationCount(state: RootState): number {
+  const userId = selectUserId(state);
+  return selectPersonalCombinations(state).filter(
+    ({ ownerId }) => ownerId !== null && ownerId !== userId,
+  ).length;
 }

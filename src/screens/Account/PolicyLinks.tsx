@@ -1,0 +1,34 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { useEnvironment } from '../../hooks/useEnvironment';
+
+const PAGES = ['terms', 'privacy'] as const;
+
+/** Opens the server's terms and privacy pages in the browser. */
+export function PolicyLinks() {
+  const { t } = useTranslation();
+  const { services, config } = useEnvironment();
+  return (
+    <View style={styles.links}>
+      {PAGES.map(page => (
+        <Button
+          key={page}
+          isCompact
+          role="link"
+          variant="plain"
+          icon={ExternalLink}
+          label={t(`account.signIn.${page}`)}
+          style={styles.link}
+          onPress={() => services.links.openUrl(`${config.apiUrl}/${page}`)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  link: { maxWidth: '100%', paddingHorizontal: 10 },
+});
