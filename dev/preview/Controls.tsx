@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import { useEffect } from 'react';
 import type { NotificationPermission } from '../../src/services/device/types';
+import { FakeServerControls } from '../fakeServer/FakeServerControls';
 import type { PreviewServices } from './services';
 import { playSoundFile } from './services/soundPlayer';
 
@@ -89,6 +90,16 @@ export function Controls({ services }: { services: PreviewServices }) {
         label="Storage full"
         onChange={isOn => Object.assign(storage.faults, { failWrites: isOn })}
       />
+
+      {services.fakeServer && (
+        <FakeServerControls
+          server={services.fakeServer}
+          onUserChange={() => {
+            appLifecycle.setActive(false);
+            appLifecycle.setActive(true);
+          }}
+        />
+      )}
 
       <h2>Notification shade</h2>
       <ol>

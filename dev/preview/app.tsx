@@ -12,7 +12,11 @@ const config = {
   appVersion: version,
 };
 
-const services = createPreviewServices(parameters);
+// With `?fake`, an in-memory server answers instead of the API.
+const fakeServer = parameters.has('fake')
+  ? (await import('../fakeServer')).createFakeServer()
+  : undefined;
+const services = createPreviewServices(parameters, fakeServer);
 window.previewServices = services;
 
 // Browser tests define this to prepare the stand-ins before the app starts.

@@ -1,17 +1,23 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
+import type { FakeServerSeed } from '../../dev/fakeServer';
 import type { Language, Preferences } from '../../src/domain/preferences';
 import { i18n } from '../../src/i18n';
+import type { Session } from '../../src/services/api/types';
 import type { NotificationPermission } from '../../src/services/device/types';
+import { buildEntry } from '../../src/services/storage/recordType';
+import { userRecord } from '../../src/services/storage/userRecord';
 import { buildStoredValues, type StoredData } from '../../src/testing/builders';
 
 type Role = 'button' | 'tab' | 'radio' | 'switch' | 'checkbox';
 
 export interface LaunchOptions extends StoredData {
-  /** Without it, the phone is in airplane mode. */
+  /** Without it and `fakeServer`, the phone is in airplane mode. */
   apiUrl?: string;
-  /** A session token for the keychain. */
-  token?: string;
+  /** Starts the in-memory server with this data. A reload resets it. */
+  fakeServer?: FakeServerSeed;
+  /** The phone is signed in. */
+  session?: Session;
   platform?: 'android' | 'ios';
   permission?: NotificationPermission;
   /** The link that launches the app. */
@@ -38,16 +44,21 @@ export class Phone {
 
   /** Stores `options` on a new phone and opens the app. A reload keeps its data. */
   async launch(options: LaunchOptions = {}): Promise<void> {
+    const { session, fakeServer, entries = [] } = options;
     const values = buildStoredValues({
       ...options,
+      entries: session
+        ? [...entries, buildEntry(userRecord, session.user)]
+        : entries,
       preferences: { ...this.basePreferences, ...options.preferences },
     });
-    const { token, permission = 'granted', isClockStopped = false } = options;
+    const { permission = 'granted', isClockStopped = false } = options;
     await this.page.addInitScript(
       seed => {
         window.preparePreview = async services => {
           services.notifications.state.permission = seed.permission;
           services.clock.setSpeed(seed.isClockStopped ? 0 : 1);
+          services.fakeServer?.seedData(seed.fakeServer ?? {});
           if (localStorage.getItem('e2e.seeded') === null) {
             localStorage.setItem('e2e.seeded', 'true');
             await services.storage.setMany(seed.values);
@@ -57,11 +68,13 @@ export class Phone {
           }
         };
       },
-      { values, token, permission, isClockStopped },
+      { values, token: session?.token, fakeServer, permission, isClockStopped },
     );
 
     const parameters = new URLSearchParams({
-      ...(options.apiUrl ? { api: options.apiUrl } : { offline: '' }),
+      ...(options.apiUrl && { api: options.apiUrl }),
+      ...(fakeServer && { fake: '' }),
+      ...(!options.apiUrl && !fakeServer && { offline: '' }),
       ...(options.platform && { platform: options.platform }),
       ...(options.link && { link: options.link }),
     });

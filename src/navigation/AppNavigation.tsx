@@ -9,6 +9,7 @@ import { ToastHost } from '../components/overlays/toast';
 import { DarkroomThemeProvider } from '../components/ThemeProviders';
 import { useAppSelector } from '../hooks/useAppStore';
 import { selectSession } from '../redux/slices/timerSlice';
+import { SignInSheet } from '../screens/Account/SignInSheet';
 import { useTheme } from '../theme/theme';
 import { RootNavigator } from './RootNavigator';
 import type { RootStackParamList } from './routes';
@@ -47,6 +48,7 @@ export function AppNavigation() {
         barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
       />
       <RootNavigator />
+      <SignInSheet isSuspended={isRunShown} />
       {isRunShown ? (
         <DarkroomThemeProvider>
           <ToastHost />

@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { createNetwork } from '../../../src/services/device/network';
 import type {
   DeviceServices,
   SecureStorage,
@@ -13,6 +14,7 @@ import {
   IOS_CAPABILITIES,
 } from '../../../src/testing/fakes/notifications';
 import { addStorageFaults } from '../../../src/testing/fakes/storage';
+import type { FakeServer } from '../../fakeServer';
 import { createPreviewClock } from './clock';
 import { previewFiles, previewImagePicker } from './files';
 import { createPreviewNetwork } from './network';
@@ -37,7 +39,10 @@ const secureStorage: SecureStorage = {
 };
 
 /** URL parameters: `platform=ios`, `offline`, and `link=<launch URL>`. */
-export function createPreviewServices(parameters: URLSearchParams) {
+export function createPreviewServices(
+  parameters: URLSearchParams,
+  fakeServer?: FakeServer,
+) {
   const clock = createPreviewClock();
   const connectivity = createFakeConnectivity(!parameters.has('offline'));
   const notifications = createFakeNotifications(
@@ -52,7 +57,10 @@ export function createPreviewServices(parameters: URLSearchParams) {
     clock,
     appLifecycle: createFakeAppLifecycle(),
     connectivity,
-    network: createPreviewNetwork(connectivity),
+    network: createPreviewNetwork(
+      connectivity,
+      fakeServer?.connectPhone(clock) ?? createNetwork(),
+    ),
     storage: addStorageFaults(createAsyncStorage('wetside')),
     secureStorage,
     notifications,
@@ -81,5 +89,5 @@ export function createPreviewServices(parameters: URLSearchParams) {
     },
   } satisfies DeviceServices;
 
-  return { ...services, sharedTexts };
+  return { ...services, sharedTexts, fakeServer };
 }

@@ -1,15 +1,14 @@
-import { createNetwork } from '../../../src/services/device/network';
 import type { Network, Socket } from '../../../src/services/device/types';
 import type { createFakeConnectivity } from '../../../src/testing/fakes/deviceState';
 import { UNREACHABLE_NETWORK } from '../../../src/testing/fakes/network';
 
-/** The browser's network, cut whenever `connectivity` is offline. */
+/** Returns `upstream`, cut whenever `connectivity` is offline. */
 export function createPreviewNetwork(
   connectivity: ReturnType<typeof createFakeConnectivity>,
+  upstream: Network,
 ): Network {
-  const browserNetwork = createNetwork();
   const getNetwork = () =>
-    connectivity.isConnected() ? browserNetwork : UNREACHABLE_NETWORK;
+    connectivity.isConnected() ? upstream : UNREACHABLE_NETWORK;
   const sockets: Socket[] = [];
 
   connectivity.subscribe(isConnected => {

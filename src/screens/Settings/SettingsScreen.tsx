@@ -8,6 +8,7 @@ import { LinkRow } from '../../components/rows/Row';
 import { ScrollScreen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import type { TabScreenProps } from '../../navigation/routes';
+import { AccountSection } from '../Account/AccountSection';
 import { AlertSection } from './AlertSection';
 import { AppearanceSection } from './AppearanceSection';
 import { DarkroomSection } from './DarkroomSection';
@@ -17,6 +18,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
   const { t } = useTranslation();
   return (
     <ScrollScreen header={<TabHeader title={t('common.tabs.Settings')} />}>
+      <AccountSection />
       <DarkroomSection />
       <AlertSection />
       <DevelopingSection />
