@@ -90,3 +90,12 @@ export function playAlert(kind: CueKind): AppThunk {
     }
   };
 }
+
+/** Lets a wet finger feel that a control reacted. */
+export function acknowledgePress(): AppThunk {
+  return (_dispatch, getState, { services }) => {
+    if (getState().preferences.vibrate) {
+      services.vibrator.vibrate('control');
+    }
+  };
+}

@@ -1,0 +1,122 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Pause from 'lucide-react-native/icons/pause';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { getInstruction } from '../../domain/timer/instruction';
+import { type ActiveSession, getStep } from '../../domain/timer/session';
+import { translateStepName } from '../../i18n/labels';
+import { describeInstruction } from './describeInstruction';
+import { DialCaption } from './DialCaption';
+import { DialRing } from './DialRing';
+import { Flashing } from './Flashing';
+import { RunText } from './RunText';
+import { useAnnouncement } from './useAnnouncement';
+import { useRunLayout } from './useRunLayout';
+import { useTickingTime } from './useTickingTime';
+
+/** The diameter at which the caption has its nominal size. */
+const REFERENCE_SIZE = 240;
+const MAX_SIZE = 290;
+/** A smaller ring holds only the countdown, with the caption beside it. */
+const MIN_CAPTIONED_SIZE = 200;
+const MAX_SMALL_SIZE = 136;
+
+/** Gives the one instruction that applies now, in the space that is left. */
+export function Dial({ session }: { session: ActiveSession }) {
+  const { t } = useTranslation();
+  const { gap, scaleText } = useRunLayout();
+  const [areaHeight, setAreaHeight] = useState(REFERENCE_SIZE);
+  const { plan, progress } = session;
+  const instruction = getInstruction(session, useTickingTime(progress));
+  const { value, ...caption } = describeInstruction(t, session, instruction);
+
+  const stepName = translateStepName(t, getStep(plan, progress.stepIndex).name);
+  // The countdown is not spoken, and "Agitate in" is incomplete without it.
+  const isResting = instruction.kind === 'rest' && progress.state !== 'paused';
+  const spokenHeadline = isResting ? t('run.dial.rest') : caption.headline;
+  useAnnouncement(
+    [stepName, caption.before, spokenHeadline, caption.after]
+      .filter(Boolean)
+      .join('. '),
+  );
+
+  const { kind } = instruction;
+  const isPaused = progress.state === 'paused';
+  const isAgitating = !isPaused && (kind === 'agitate' || kind === 'invert');
+  const isChangingBath =
+    !isPaused && (kind === 'pour' || kind === 'wait' || kind === 'drain');
+
+  const availableSize = areaHeight - 2 * gap;
+  const isCaptionInside = availableSize >= MIN_CAPTIONED_SIZE;
+  const size = Math.min(
+    availableSize,
+    isCaptionInside ? MAX_SIZE : MAX_SMALL_SIZE,
+  );
+  const captionElement = (
+    <DialCaption
+      {...caption}
+      isProminent={isAgitating}
+      isCentered={isCaptionInside}
+      scale={isCaptionInside ? size / REFERENCE_SIZE : scaleText(0.9)}
+    />
+  );
+  const shownCaption = isAgitating ? (
+    <Flashing progress={progress}>{captionElement}</Flashing>
+  ) : (
+    captionElement
+  );
+
+  // A digit is 0.6 em wide, and the ring's content 0.76 of its diameter.
+  const valueSize = Math.min(
+    size * (isCaptionInside ? (isChangingBath ? 0.19 : 0.27) : 0.42),
+    (size * 1.25) / (value?.length ?? 1),
+  );
+  const idleIcon = kind === 'rotate' ? RefreshCw : Hourglass;
+
+  return (
+    <View
+      style={styles.area}
+      onLayout={event => setAreaHeight(event.nativeEvent.layout.height)}
+    >
+      <View accessible style={[styles.dial, !isCaptionInside && styles.row]}>
+        <DialRing
+          size={size}
+          fraction={'fraction' in instruction ? instruction.fraction : 1}
+          isThick={isAgitating || isChangingBath}
+          isFilled={isAgitating}
+        >
+          {isCaptionInside && shownCaption}
+          {value === undefined ? (
+            <View style={isCaptionInside && styles.icon}>
+              <Icon
+                icon={isPaused ? Pause : idleIcon}
+                size={size * (isCaptionInside ? 0.2 : 0.36)}
+                isFilled={isPaused}
+              />
+            </View>
+          ) : (
+            <RunText size={valueSize} weight="bold">
+              {value}
+            </RunText>
+          )}
+        </DialRing>
+        {!isCaptionInside && <View style={styles.side}>{shownCaption}</View>}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1 },
+  dial: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  row: { flexDirection: 'row', gap: 14 },
+  side: { flex: 1 },
+  icon: { marginTop: 12 },
+});
