@@ -1,5 +1,5 @@
 import type { CatalogueReference, ColourKit, Film } from '../catalogue';
-import type { Process } from '../combination';
+import type { Process, StepKind } from '../combination';
 import type { CombinationValues, StepValues } from './combinationInput';
 import { toStepValues } from './combinationValues';
 import {
@@ -8,8 +8,7 @@ import {
   type EditingContext,
 } from './createCombination';
 
-// Each function returns the fields that one choice in the editor changes.
-
+/** The fields that one choice in the editor changes. */
 type Changes = Partial<CombinationValues>;
 
 function serializeSteps(steps: StepValues[]): string {
@@ -93,5 +92,29 @@ export function chooseKit(
       ...toStepValues(step, createId()),
       ...(step === developStep && { agitationSchemeId: undefined }),
     })),
+  };
+}
+
+/** Names are stored in English, as in the catalogue. */
+const STEP_NAMES_BY_KIND: Record<StepKind, string> = {
+  presoak: 'Pre-soak',
+  develop: 'Develop',
+  stop: 'Stop',
+  fix: 'Fix',
+  wash: 'Wash',
+  bleach: 'Bleach',
+  stabilize: 'Stabilizer',
+  other: '',
+};
+
+/** The name follows the kind until the user has typed another. */
+export function chooseStepKind(step: StepValues, kind: StepKind): StepValues {
+  const hasDefaultName = ['', STEP_NAMES_BY_KIND[step.kind]].includes(
+    step.name,
+  );
+  return {
+    ...step,
+    kind,
+    name: hasDefaultName ? STEP_NAMES_BY_KIND[kind] : step.name,
   };
 }

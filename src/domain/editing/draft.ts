@@ -38,12 +38,10 @@ export const draftSchema: z.ZodType<CombinationDraft> = z.object({
         }),
       ),
       steps: z.array(
-        stepSchema
-          .omit({ order: true })
-          .extend({
-            seconds: optionalNumber,
-            tempC: optionalNumber.optional(),
-          }),
+        stepSchema.omit({ order: true }).extend({
+          seconds: optionalNumber,
+          tempC: optionalNumber.optional(),
+        }),
       ),
     })
     .partial(),

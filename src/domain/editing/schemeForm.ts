@@ -90,30 +90,37 @@ function isCompleteEvent(event: EventValues): event is AgitationEvent {
 }
 
 /** Returns what can be drawn of `values`, whether or not they are valid. */
-export function buildPreviewPattern(values: SchemeValues): AgitationPattern {
+export function buildPreviewEvents(
+  values: SchemeValues,
+  stepSeconds: number,
+): AgitationEvent[] {
   const { initialSeconds, intervalSeconds, agitateSeconds, customEvents } =
     applyMode(values);
-  const hasInterval = intervalSeconds !== null && intervalSeconds >= 1;
-  return {
-    initialSeconds: initialSeconds ?? 0,
-    intervalSeconds:
-      hasInterval || values.mode === 'continuous'
-        ? (intervalSeconds ?? 0)
-        : INPUT_LIMITS.stepSeconds.max,
-    agitateSeconds: agitateSeconds ?? 0,
-    customEvents: customEvents.filter(isCompleteEvent),
-  };
+  // An interval of one whole step never repeats; 0 would mean continuous.
+  const previewIntervalSeconds =
+    values.mode === 'continuous'
+      ? 0
+      : Math.round(intervalSeconds ?? 0) || stepSeconds;
+  return buildAgitationEvents(
+    {
+      initialSeconds: initialSeconds ?? 0,
+      intervalSeconds: previewIntervalSeconds,
+      agitateSeconds: agitateSeconds ?? 0,
+      customEvents: customEvents.filter(isCompleteEvent),
+    },
+    stepSeconds,
+  );
 }
 
 const PREVIEW_DURATIONS_SECONDS = [480, 1200, 3600];
 
-/** Returns the shortest usual develop time that shows a repetition or every event. */
+/** Returns the shortest usual develop time that shows the whole pattern. */
 export function choosePreviewSeconds(values: SchemeValues): number {
-  const { customEvents, intervalSeconds } = buildPreviewPattern(values);
-  const lastOffsetSeconds =
-    values.mode === 'interval' && values.intervalSeconds
-      ? intervalSeconds
-      : Math.max(0, ...customEvents.map(event => event.offsetSeconds));
+  const { customEvents, intervalSeconds } = applyMode(values);
+  const lastOffsetSeconds = Math.max(
+    intervalSeconds ?? 0,
+    ...customEvents.map(event => event.offsetSeconds ?? 0),
+  );
   return (
     PREVIEW_DURATIONS_SECONDS.find(seconds => seconds > lastOffsetSeconds) ??
     INPUT_LIMITS.stepSeconds.max
@@ -145,8 +152,5 @@ export function buildNextEvent(events: EventValues[]): EventValues {
 
 /** Returns the interval pattern as custom events that cover the longest step. */
 export function expandInterval(values: SchemeValues): AgitationEvent[] {
-  return buildAgitationEvents(
-    buildPreviewPattern(values),
-    INPUT_LIMITS.stepSeconds.max,
-  );
+  return buildPreviewEvents(values, INPUT_LIMITS.stepSeconds.max);
 }

@@ -2,6 +2,11 @@ import { z } from 'zod';
 import { INPUT_LIMITS } from './limits';
 import { createIntegerRule, createTextRule } from './rules';
 
+export const eventInputSchema = z.object({
+  offsetSeconds: createIntegerRule('eventOffsetSeconds'),
+  seconds: createIntegerRule('eventSeconds'),
+});
+
 /** Every field that a user can edit. It also accepts an `AgitationScheme`. */
 export const schemeInputSchema = z.object({
   name: createTextRule('schemeName'),
@@ -10,12 +15,7 @@ export const schemeInputSchema = z.object({
   agitateSeconds: createIntegerRule('agitateSeconds'),
   inversionCount: createIntegerRule('inversionCount').optional(),
   customEvents: z
-    .array(
-      z.object({
-        offsetSeconds: createIntegerRule('eventOffsetSeconds'),
-        seconds: createIntegerRule('eventSeconds'),
-      }),
-    )
+    .array(eventInputSchema)
     .max(INPUT_LIMITS.customEvents.max, 'customEvents'),
 });
 

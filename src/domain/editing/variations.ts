@@ -22,6 +22,11 @@ export interface VariationValues {
   computed: boolean;
 }
 
+export interface VariationErrors {
+  tempC?: InputErrorKey;
+  seconds?: InputErrorKey;
+}
+
 /** Returns null when a value is missing or `base` cannot be compensated. */
 export function computeVariationSeconds(
   base: VariationBase,
@@ -56,8 +61,8 @@ export function findVariationErrors(
   base: VariationBase,
   variations: VariationValues[],
   { id, tempC, seconds, computed }: VariationValues,
-): { tempC?: InputErrorKey; seconds?: InputErrorKey } {
-  const errors: ReturnType<typeof findVariationErrors> = {};
+): VariationErrors {
+  const errors: VariationErrors = {};
   if (tempC === null || !isWithinLimit('tempC', tempC)) {
     errors.tempC = 'tempC';
   } else if (

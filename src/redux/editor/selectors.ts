@@ -1,9 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
+import type { AgitationScheme } from '../../domain/agitationScheme';
 import type { Combination } from '../../domain/combination';
-import type { EditingContext } from '../../domain/editing/createCombination';
+import {
+  DEFAULT_SCHEME_ID,
+  type EditingContext,
+} from '../../domain/editing/createCombination';
 import type { CombinationDraft } from '../../domain/editing/draft';
 import { listSchemeIds } from '../../domain/editing/schemeReferences';
 import { createId } from '../../services/ids';
+import { selectSchemeById } from '../library/selectors';
 import { selectDrafts } from '../slices/editorSlice';
 import {
   selectPersonalCombinations,
@@ -58,3 +63,12 @@ export const selectSchemeUsage = createSelector(
     return usage;
   },
 );
+
+/** Returns the scheme that a save would keep: the default replaces a deleted one. */
+export function selectEffectiveScheme(
+  state: RootState,
+  id: string,
+): AgitationScheme | undefined {
+  const scheme = selectSchemeById(state, id);
+  return scheme?.deleted ? selectSchemeById(state, DEFAULT_SCHEME_ID) : scheme;
+}

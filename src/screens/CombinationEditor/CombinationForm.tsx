@@ -1,0 +1,107 @@
+import FileClock from 'lucide-react-native/icons/file-clock';
+import { type PropsWithChildren, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { TextField } from '../../components/fields/TextField';
+import { useDiscardGuard } from '../../components/overlays/DiscardGuard';
+import { showToast } from '../../components/overlays/toast';
+import type { CombinationValues } from '../../domain/editing/combinationInput';
+import type { DraftSubject } from '../../domain/editing/draft';
+import type { CombinationEdit } from '../../redux/editor/combinationThunks';
+import { AgitationSection } from './AgitationSection';
+import { describeBlocker } from './describeBlocker';
+import { EditorFrame } from './EditorFrame';
+import { RecipeFields } from './RecipeFields';
+import { StepList } from './StepList';
+import { useCombinationForm } from './useCombinationForm';
+import { toTextProps, useField } from './useField';
+import { VariationList } from './VariationList';
+
+interface CombinationFormProps {
+  title: string;
+  /** Must keep its identity between renders. */
+  initialValues: CombinationValues;
+  subject: DraftSubject;
+  /** When it rejects, the form stays open with everything entered. */
+  onSave: (edit: CombinationEdit) => Promise<void>;
+  /** Navigates away after `onSave` has resolved. */
+  onSaved: () => void;
+  describeSaveError: (error: unknown) => string;
+}
+
+/** The whole editor, apart from where it saves. `children` follow the notes. */
+export function CombinationForm({
+  title,
+  initialValues,
+  subject,
+  onSave,
+  onSaved,
+  describeSaveError,
+  children,
+}: PropsWithChildren<CombinationFormProps>) {
+  const { t } = useTranslation();
+  const form = useCombinationForm(initialValues, subject);
+  const notes = useField(form.control, 'notes');
+  const hasChanges = Object.keys(form.changes).length > 0;
+  const { discardDialog, allowLeaving } = useDiscardGuard(
+    hasChanges,
+    form.removeDraft,
+  );
+  const [isDraftShown, setIsDraftShown] = useState(form.isDraftRestored);
+  const [saveError, setSaveError] = useState<string>();
+
+  const save = form.handleSubmit(async input => {
+    try {
+      await onSave({ input, changes: form.changes });
+    } catch (error) {
+      setSaveError(describeSaveError(error));
+      return;
+    }
+    form.removeDraft();
+    allowLeaving();
+    onSaved();
+  });
+
+  function discardDraft(): void {
+    const draftValues = { ...form.values };
+    form.applyChanges(initialValues);
+    setIsDraftShown(false);
+    showToast({
+      message: t('editor.draft.discarded'),
+      action: {
+        label: t('common.undo'),
+        onPress: () => form.applyChanges(draftValues),
+      },
+    });
+  }
+
+  return (
+    <EditorFrame
+      title={title}
+      blocker={describeBlocker(t, form.values)}
+      saveError={saveError}
+      isSaving={form.isSubmitting}
+      onSave={() => save()}
+    >
+      {isDraftShown && (
+        <Banner
+          icon={FileClock}
+          message={t('editor.draft.restored')}
+          action={{ label: t('editor.discard.confirm'), onPress: discardDraft }}
+        />
+      )}
+      <RecipeFields form={form} />
+      <VariationList form={form} />
+      <AgitationSection form={form} target={subject.target} />
+      <StepList form={form} target={subject.target} />
+      <TextField
+        multiline
+        label={t('editor.fields.notes')}
+        placeholder={t('editor.notesPlaceholder')}
+        {...toTextProps(notes)}
+      />
+      {children}
+      {discardDialog}
+    </EditorFrame>
+  );
+}

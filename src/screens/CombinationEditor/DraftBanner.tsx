@@ -1,0 +1,40 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import FileClock from 'lucide-react-native/icons/file-clock';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { useAppSelector } from '../../hooks/useAppStore';
+import {
+  selectOwnCombination,
+  selectResumableDraft,
+} from '../../redux/editor/selectors';
+
+/** Leads back to an edit that the app was closed in. */
+export function DraftBanner() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  // While the editor covers this screen, its draft is not an abandoned one.
+  const isFocused = useIsFocused();
+  const draft = useAppSelector(state =>
+    isFocused ? selectResumableDraft(state) : undefined,
+  );
+  const storedFilm = useAppSelector(
+    state => selectOwnCombination(state, draft?.combinationId)?.film,
+  );
+  if (!draft) {
+    return null;
+  }
+  return (
+    <Banner
+      icon={FileClock}
+      title={t('editor.draft.title')}
+      message={draft.changes.film || storedFilm || t('editor.newTitle')}
+      action={{
+        label: t('editor.draft.resume'),
+        onPress: () =>
+          navigation.navigate('CombinationEditor', {
+            combinationId: draft.combinationId,
+          }),
+      }}
+    />
+  );
+}

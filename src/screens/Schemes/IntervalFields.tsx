@@ -1,0 +1,62 @@
+import type { Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { RowCard } from '../../components/Card';
+import { formatDuration } from '../../domain/duration';
+import { INPUT_LIMITS } from '../../domain/editing/limits';
+import type { SchemeValues } from '../../domain/editing/schemeForm';
+import type { SchemeInput } from '../../domain/editing/schemeInput';
+import { useField } from '../CombinationEditor/useField';
+import { NumberStepperRow } from './NumberStepperRow';
+
+interface IntervalFieldsProps {
+  control: Control<SchemeValues, unknown, SchemeInput>;
+  /** Converts the pattern to custom events. */
+  onExpand: () => void;
+}
+
+export function IntervalFields({ control, onExpand }: IntervalFieldsProps) {
+  const { t } = useTranslation();
+  const interval = useField(control, 'intervalSeconds');
+  const secondsUnit = t('common.secondsUnit');
+  return (
+    <>
+      <RowCard>
+        <NumberStepperRow
+          label={t('schemes.initialSeconds')}
+          suffix={secondsUnit}
+          step={5}
+          {...useField(control, 'initialSeconds')}
+        />
+        <NumberStepperRow
+          label={t('schemes.intervalSeconds')}
+          suffix={secondsUnit}
+          step={(interval.value ?? 0) > 120 ? 30 : 15}
+          {...interval}
+        />
+        <NumberStepperRow
+          label={t('schemes.agitateSeconds')}
+          suffix={secondsUnit}
+          step={1}
+          {...useField(control, 'agitateSeconds')}
+        />
+        <NumberStepperRow
+          label={t('schemes.inversionCount')}
+          suffix="×"
+          step={1}
+          {...useField(control, 'inversionCount')}
+        />
+      </RowCard>
+      {interval.value !== null &&
+        interval.value > INPUT_LIMITS.intervalSeconds.max && (
+          <Banner
+            message={t('schemes.longInterval', {
+              limit: formatDuration(INPUT_LIMITS.intervalSeconds.max),
+              interval: formatDuration(Math.round(interval.value)),
+            })}
+            action={{ label: t('schemes.fillEvents'), onPress: onExpand }}
+          />
+        )}
+    </>
+  );
+}
