@@ -56,7 +56,7 @@ function printAddresses(backend: Backend | undefined): void {
 
 async function runDevelopmentServers(): Promise<void> {
   // concurrently passes SIGINT and SIGTERM on, and settles when both have ended.
-  const { result } = concurrently(
+  const { commands, result } = concurrently(
     [
       {
         name: 'metro',
@@ -81,7 +81,9 @@ async function runDevelopmentServers(): Promise<void> {
       console.error(`The demo data is incomplete: ${error.message}`),
     );
   }
-  printAddresses(backend);
+  if (commands.every(command => !command.exited)) {
+    printAddresses(backend);
+  }
 
   await appServersEnded;
   await backend?.stop();

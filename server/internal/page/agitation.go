@@ -52,7 +52,7 @@ func listEvents(scheme combination.Scheme, stepSeconds int) []api.AgitationEvent
 
 func describeScheme(scheme combination.Scheme) string {
 	if len(scheme.CustomEvents) > 0 {
-		return describeEvents(scheme.CustomEvents)
+		return "Agitate " + describeEvents(scheme.CustomEvents)
 	}
 	if scheme.IntervalSeconds == 0 {
 		return "Agitate all the time"
@@ -62,9 +62,12 @@ func describeScheme(scheme combination.Scheme) string {
 		parts = append(parts, formatSpan(scheme.InitialSeconds)+" at the start")
 	}
 	if scheme.AgitateSeconds > 0 {
-		parts = append(parts, formatSpan(scheme.AgitateSeconds)+" every "+formatSpan(scheme.IntervalSeconds))
+		parts = append(parts, formatSpan(scheme.AgitateSeconds)+" every "+formatInterval(scheme.IntervalSeconds))
 	}
-	return cmp.Or(strings.Join(parts, ", then "), "No agitation")
+	if len(parts) == 0 {
+		return "No agitation"
+	}
+	return "Agitate " + strings.Join(parts, ", then ")
 }
 
 func describeEvents(events []api.AgitationEvent) string {

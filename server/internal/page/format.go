@@ -29,6 +29,14 @@ func formatSpan(seconds int) string {
 	return fmt.Sprintf("%d s", seconds)
 }
 
+// formatInterval returns what follows "every".
+func formatInterval(seconds int) string {
+	if seconds == 60 {
+		return "minute"
+	}
+	return formatSpan(seconds)
+}
+
 func formatDegrees(degrees float64) string {
 	return fmt.Sprint(math.Round(degrees*10) / 10)
 }

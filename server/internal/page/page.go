@@ -3,6 +3,7 @@
 package page
 
 import (
+	"bytes"
 	"embed"
 	"errors"
 	"fmt"
@@ -12,10 +13,10 @@ import (
 	"net/mail"
 
 	"github.com/gin-gonic/gin"
-	"github.com/gin-gonic/gin/render"
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"wetside/server/internal/apierror"
 	"wetside/server/internal/combination"
 	"wetside/server/internal/config"
 )
@@ -55,8 +56,15 @@ func parseTemplate(name string) *template.Template {
 }
 
 func renderPage(c *gin.Context, status int, page *template.Template, view any) {
+	// The body is written at once: the gzip middleware drops the short writes
+	// that precede a long one.
+	var body bytes.Buffer
+	if err := page.Execute(&body, view); err != nil {
+		apierror.Write(c, err)
+		return
+	}
 	c.Header("Content-Security-Policy", contentSecurityPolicy)
-	c.Render(status, render.HTML{Template: page, Data: view})
+	c.Data(status, "text/html; charset=utf-8", body.Bytes())
 }
 
 func serveRecipe(c *gin.Context, db *gorm.DB, publicURL string) {

@@ -212,7 +212,7 @@ h2 {
   gap: 8px;
   list-style: none;
 }
-.gallery li:last-child:nth-child(odd) {
+.gallery li:first-child:nth-last-child(odd) {
   grid-column: span 2;
 }
 .gallery img {
@@ -279,6 +279,7 @@ input:focus {
 }
 
 footer {
+  text-wrap: balance;
   color: var(--secondary);
   font-size: 0.875rem;
   text-align: center;

@@ -21,7 +21,7 @@
     <label for="code">Six-digit code sent to <span id="recipient"></span></label>
     <input id="code" inputmode="numeric" autocomplete="one-time-code" maxlength="20" required aria-describedby="code-error">
     <p id="code-error" class="error" role="alert"></p>
-    <button class="button destructive">Delete my account for good</button>
+    <button class="button destructive">Delete my account</button>
     <button id="restart" class="button plain" type="button">Ask for a new code</button>
   </form>
 
