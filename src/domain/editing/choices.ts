@@ -1,5 +1,6 @@
 import type { CatalogueReference, ColourKit, Film } from '../catalogue';
 import type { Process, StepKind } from '../combination';
+import { findProduct } from '../products';
 import type { CombinationValues, StepValues } from './combinationInput';
 import { toStepValues } from './combinationValues';
 import {
@@ -59,15 +60,13 @@ export function chooseFilm(
     previousBoxIso?: number;
   },
 ): Changes {
-  const isDeveloperKnown = options.reference.developers.some(
-    developer => developer.name === values.developer,
-  );
+  const developer = findProduct(options.reference.developers, values.developer);
   const isEiTyped = values.ei !== null && values.ei !== options.previousBoxIso;
   return {
     film: film.name,
     manufacturer: film.manufacturer,
     ...(!isEiTyped && { ei: film.boxIso ?? null }),
-    ...(!isDeveloperKnown && chooseProcess(values, film.process, options)),
+    ...chooseProcess(values, (developer ?? film).process, options),
   };
 }
 
@@ -80,7 +79,7 @@ export function chooseKit(
   const developStep = kit.steps.find(step => step.kind === 'develop');
   const hasOwnDeveloperName =
     values.developer.trim() !== '' &&
-    !reference.developers.some(({ name }) => name === values.developer);
+    !findProduct(reference.developers, values.developer);
   return {
     developer: hasOwnDeveloperName ? values.developer : kit.developer,
     baseSeconds: developStep?.seconds ?? null,

@@ -1,33 +1,24 @@
 import type { CatalogueReference, Developer, Film } from '../catalogue';
 import { parseDilution } from '../dilution';
-import { compactText } from '../search/text';
+import { findProduct } from '../products';
 import type { CombinationValues } from './combinationInput';
-import { listSpellings } from './suggestions';
 
 const MAX_NAME_WORD_COUNT = 5;
 const EI_PATTERN = /^(?:@|ei|iso)?(\d+)$/i;
 const EI_PREFIX_PATTERN = /(^|\s)(@|ei|iso)\s+(?=\d)/gi;
 
-/** Finds the longest run of `words` that names exactly one of `products`. */
+/** Finds the longest run of `words` that names one of `products`. */
 function extractProduct<Product extends Film | Developer>(
   words: string[],
   products: Product[],
 ): { product?: Product; otherWords: string[] } {
-  const entries = products.map(product => ({
-    product,
-    spellings: listSpellings(product),
-  }));
   for (let length = MAX_NAME_WORD_COUNT; length > 0; length--) {
     for (let start = 0; start + length <= words.length; start++) {
-      const text = compactText(words.slice(start, start + length).join(' '));
-      const matches = entries.filter(entry => entry.spellings.includes(text));
-      const match =
-        matches.length === 1
-          ? matches[0]
-          : matches.find(entry => entry.spellings[0] === text);
-      if (match) {
+      const name = words.slice(start, start + length).join(' ');
+      const product = findProduct(products, name);
+      if (product) {
         return {
-          product: match.product,
+          product,
           otherWords: [
             ...words.slice(0, start),
             ...words.slice(start + length),

@@ -3,8 +3,8 @@ import { compactText } from '../search/text';
 
 const MAX_SUGGESTION_COUNT = 8;
 
-/** Returns the name first, then the aliases; each also after the manufacturer. */
-export function listSpellings(product: Film | Developer): string[] {
+/** Returns the name and the aliases, each also after the manufacturer. */
+function listSpellings(product: Film | Developer): string[] {
   return [product.name, ...product.aliases]
     .flatMap(name => [name, `${product.manufacturer} ${name}`])
     .map(compactText);

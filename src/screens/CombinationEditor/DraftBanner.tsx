@@ -1,12 +1,14 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { useAppSelector } from '../../hooks/useAppStore';
 import {
   selectOwnCombination,
   selectResumableDraft,
 } from '../../redux/editor/selectors';
+import { GUTTER } from '../../theme/metrics';
 
 /** Leads back to an edit that the app was closed in. */
 export function DraftBanner() {
@@ -24,17 +26,23 @@ export function DraftBanner() {
     return null;
   }
   return (
-    <Banner
-      icon={FileClock}
-      title={t('editor.draft.title')}
-      message={draft.changes.film || storedFilm || t('editor.newTitle')}
-      action={{
-        label: t('editor.draft.resume'),
-        onPress: () =>
-          navigation.navigate('CombinationEditor', {
-            combinationId: draft.combinationId,
-          }),
-      }}
-    />
+    <View style={styles.banner}>
+      <Banner
+        icon={FileClock}
+        title={t('editor.draft.title')}
+        message={draft.changes.film || storedFilm || t('editor.newTitle')}
+        action={{
+          label: t('editor.draft.resume'),
+          onPress: () =>
+            navigation.navigate('CombinationEditor', {
+              combinationId: draft.combinationId,
+            }),
+        }}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: GUTTER, marginBottom: 8 },
+});

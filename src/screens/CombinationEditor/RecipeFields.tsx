@@ -13,6 +13,7 @@ import type { Film } from '../../domain/catalogue';
 import { FILM_FORMATS, PROCESSES } from '../../domain/combination';
 import { formatDuration } from '../../domain/duration';
 import { chooseFilm, chooseProcess } from '../../domain/editing/choices';
+import { formatFilmName } from '../../domain/filmName';
 import { isInReliableRange } from '../../domain/temperature';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectEditingContext } from '../../redux/editor/selectors';
@@ -47,7 +48,9 @@ export function RecipeFields({ form }: { form: CombinationFormState }) {
       <ProductField
         label={t('editor.fields.film')}
         products={reference.films}
-        formatProduct={film => `${film.manufacturer} ${film.name}`}
+        formatProduct={({ manufacturer, name }) =>
+          formatFilmName({ manufacturer, film: name })
+        }
         onChoose={applyFilm}
         {...useField(control, 'film')}
       />
