@@ -36,7 +36,7 @@ func (u User) toAPI() api.User {
 		DisplayName:   u.DisplayName,
 		IsCurator:     u.IsCurator,
 		TermsAccepted: u.TermsAcceptedAt != nil,
-		CreatedAt:     api.Instant{Time: u.CreatedAt},
+		CreatedAt:     api.Instant{Time: u.CreatedAt.UTC()},
 	}
 }
 

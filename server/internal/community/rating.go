@@ -2,7 +2,6 @@ package community
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
@@ -62,19 +61,17 @@ func (h Handler) RateCombination(ctx context.Context, request api.RateCombinatio
 
 // RemoveRatings deletes every vote of userID and recomputes the averages.
 func RemoveRatings(tx *gorm.DB, userID uuid.UUID) error {
-	// Locking owners in one order keeps concurrent calls from deadlocking.
+	// This is the only transaction that locks several owners, so running one at a
+	// time rules out a deadlock between two of them.
+	if err := tx.Exec(`SELECT pg_advisory_xact_lock(hashtext('remove ratings'))`).Error; err != nil {
+		return err
+	}
 	var ratedIDs []uuid.UUID
-	err := tx.Raw(`
-		SELECT id FROM combinations JOIN ratings ON combination_id = id
-		WHERE user_id = ? ORDER BY owner_id`, userID).Scan(&ratedIDs).Error
-	if err != nil {
+	if err := tx.Model(&rating{}).Where("user_id = ?", userID).Pluck("combination_id", &ratedIDs).Error; err != nil {
 		return err
 	}
 	for _, id := range ratedIDs {
 		record, err := combination.Lock(tx, id)
-		if errors.Is(err, combination.ErrNotFound) {
-			continue // Its owner's account was deleted meanwhile.
-		}
 		if err != nil {
 			return err
 		}

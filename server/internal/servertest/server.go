@@ -9,6 +9,7 @@ import (
 	"strings"
 	"sync"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -19,10 +20,14 @@ import (
 	"wetside/server/internal/scratch"
 )
 
-// PublicURL is the PUBLIC_URL of every test server.
-const PublicURL = "https://wetside.test"
-
 const (
+	// PublicURL is the PUBLIC_URL of every test server.
+	PublicURL = "https://wetside.test"
+	// Timeout bounds every wait for an asynchronous result.
+	Timeout = 20 * time.Second
+	// PollInterval is the delay between the checks of such a wait.
+	PollInterval = 20 * time.Millisecond
+
 	unlimitedRate  = 1_000_000
 	maxConnections = 5
 )
@@ -31,6 +36,8 @@ const (
 type Server struct {
 	*app.App
 	URL string
+	// Services is set on the instance that Start returns.
+	Services scratch.Services
 	// Inbox receives the mail that the worker sends.
 	Inbox *Inbox
 	// Stop shuts the instance down. The end of the test also does.
@@ -66,6 +73,7 @@ func Start(t testing.TB, options ...Option) *Server {
 			ReportsPerHour:         unlimitedRate,
 		},
 	}, options)
+	server.Services = services
 	require.NoError(t, database.Migrate(t.Context(), server.DB))
 	return server
 }
