@@ -4,6 +4,7 @@ import { batchesFeature } from './batches/batchesFeature';
 import { deviceStateFeature } from './deviceStateFeature';
 import { editorFeature } from './editor/editorFeature';
 import { libraryFeature } from './library/libraryFeature';
+import { logFeature } from './log/logFeature';
 import { restorePersonalRecords } from './personal/personalThunks';
 import { preferencesFeature } from './preferences/preferencesFeature';
 import { setupFeature } from './setup/setupFeature';
@@ -23,6 +24,7 @@ export const FEATURES: Feature[] = [
   liveUpdatesFeature,
   libraryFeature,
   catalogueFeature,
+  logFeature,
   { restore: restorePersonalRecords },
   setupFeature,
   batchesFeature,

@@ -4,6 +4,7 @@ import { appSlice } from './slices/appSlice';
 import { catalogueSlice } from './slices/catalogueSlice';
 import { editorSlice } from './slices/editorSlice';
 import { librarySlice } from './slices/librarySlice';
+import { logSlice } from './slices/logSlice';
 import { batchesSlice } from './slices/batchesSlice';
 import { personalSlice } from './slices/personalSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
@@ -18,6 +19,7 @@ export const rootReducer = combineSlices(
   catalogueSlice,
   editorSlice,
   librarySlice,
+  logSlice,
   batchesSlice,
   personalSlice,
   preferencesSlice,
