@@ -5,6 +5,8 @@ import { ScrollScreen } from '../../components/Screen';
 import { useAppSelector } from '../../hooks/useAppStore';
 import type { StackScreenProps } from '../../navigation/routes';
 import { selectCombinationById } from '../../redux/library/selectors';
+import { CombinationActions } from '../CombinationEditor/CombinationActions';
+import { DeleteCombinationButton } from '../CombinationEditor/DeleteCombinationButton';
 import { AgitationSection } from './AgitationSection';
 import { DetailHero, DetailToolbar } from './DetailHero';
 import { DetailNotices } from './DetailNotices';
@@ -41,6 +43,7 @@ export function DetailScreen({
       header={
         <DetailToolbar>
           <SaveButton combination={combination} />
+          <CombinationActions combination={combination} />
         </DetailToolbar>
       }
       scrollingHeader={<DetailHero combination={combination} />}
@@ -60,6 +63,7 @@ export function DetailScreen({
       <StepsSection combination={combination} />
       <NotesSection combination={combination} />
       <SourceSection combination={combination} />
+      <DeleteCombinationButton combinationId={combinationId} />
     </ScrollScreen>
   );
 }

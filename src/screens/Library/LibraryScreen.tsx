@@ -11,6 +11,7 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { useOpenDetail } from '../../hooks/useOpenDetail';
 import type { TabScreenProps } from '../../navigation/routes';
 import { selectLibraryCombinations } from '../../redux/library/selectors';
+import { DraftBanner } from '../CombinationEditor/DraftBanner';
 import { EmptyLibrary } from './EmptyLibrary';
 
 export function LibraryScreen({ navigation }: TabScreenProps<'Library'>) {
@@ -21,29 +22,32 @@ export function LibraryScreen({ navigation }: TabScreenProps<'Library'>) {
   );
 
   const header = (
-    <TabHeader
-      title={t('common.tabs.Library')}
-      actions={
-        <>
-          <IconButton
-            icon={NotebookText}
-            label={t('library.log')}
-            onPress={() => navigation.navigate('Log')}
-          />
-          <IconButton
-            icon={BookOpen}
-            label={t('catalogue.title')}
-            onPress={() => navigation.navigate('Catalogue')}
-          />
-          <IconButton
-            icon={Plus}
-            variant="accent"
-            label={t('library.newCombination')}
-            onPress={() => navigation.navigate('CombinationEditor')}
-          />
-        </>
-      }
-    />
+    <>
+      <TabHeader
+        title={t('common.tabs.Library')}
+        actions={
+          <>
+            <IconButton
+              icon={NotebookText}
+              label={t('library.log')}
+              onPress={() => navigation.navigate('Log')}
+            />
+            <IconButton
+              icon={BookOpen}
+              label={t('catalogue.title')}
+              onPress={() => navigation.navigate('Catalogue')}
+            />
+            <IconButton
+              icon={Plus}
+              variant="accent"
+              label={t('library.newCombination')}
+              onPress={() => navigation.navigate('CombinationEditor')}
+            />
+          </>
+        }
+      />
+      <DraftBanner />
+    </>
   );
 
   if (isEmpty) {
