@@ -37,3 +37,16 @@ test('a new search shows its first result after scrolling', async ({
     page.getByRole('button', { name: 'Tri-X 400, D-76 stock, EI 400' }).first(),
   ).toBeInViewport();
 });
+
+test('fast typing through results and no results ends on the right list', async ({
+  phone,
+  page,
+}) => {
+  await phone.launch();
+  await searchCatalogue(phone, '');
+  for (const query of ['hp5 caffenol', 'ilford', 'zz', 'kentmere 400']) {
+    await phone.search('');
+    await page.getByRole('searchbox').last().pressSequentially(query);
+  }
+  await expect(page.getByRole('heading', { name: 'Pan 400' })).toBeInViewport();
+});

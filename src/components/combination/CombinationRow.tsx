@@ -56,6 +56,19 @@ export const CombinationRow = memo(function CombinationRowContent({
     ...(footerLabel ? [footerLabel] : []),
   ].join(', ');
 
+  const tile = (
+    <FilmTile manufacturer={combination.manufacturer} ei={combination.ei} />
+  );
+  const names = (
+    <View style={styles.names}>
+      <AppText variant="label" numberOfLines={3}>
+        {isDeveloperFirst ? developer : film}
+      </AppText>
+      <AppText variant="caption" color="secondaryText">
+        {isDeveloperFirst ? film : developer}
+      </AppText>
+    </View>
+  );
   const timeAndTemperature = (
     <View style={isLargeText ? styles.timeLine : styles.timeColumn}>
       <AppText variant="heading">{time}</AppText>
@@ -68,27 +81,27 @@ export const CombinationRow = memo(function CombinationRowContent({
   return (
     <Touchable aria-label={label} onPress={() => onPress(combination)}>
       <Card style={styles.card}>
-        <View style={styles.main}>
-          <FilmTile
-            manufacturer={combination.manufacturer}
-            ei={combination.ei}
-          />
-          <View style={styles.texts}>
-            <View style={styles.namesAndTime}>
-              <View style={styles.names}>
-                <AppText variant="label">
-                  {isDeveloperFirst ? developer : film}
-                </AppText>
-                <AppText variant="caption" color="secondaryText">
-                  {isDeveloperFirst ? film : developer}
-                </AppText>
-              </View>
-              {!isLargeText && timeAndTemperature}
+        {isLargeText ? (
+          <>
+            {names}
+            <View style={styles.main}>
+              {tile}
+              {timeAndTemperature}
             </View>
-            {isLargeText && timeAndTemperature}
             <TagList labels={tags} />
+          </>
+        ) : (
+          <View style={styles.main}>
+            {tile}
+            <View style={styles.texts}>
+              <View style={styles.namesAndTime}>
+                {names}
+                {timeAndTemperature}
+              </View>
+              <TagList labels={tags} />
+            </View>
           </View>
-        </View>
+        )}
         {footer ? (
           <>
             <Divider />
@@ -101,13 +114,14 @@ export const CombinationRow = memo(function CombinationRowContent({
 });
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 12 },
+  card: { gap: 10, paddingVertical: 12 },
   main: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   texts: { flex: 1, gap: 4 },
   namesAndTime: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  names: { flex: 1 },
+  names: { flexGrow: 1, flexShrink: 1 },
   timeColumn: { alignItems: 'flex-end' },
   timeLine: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

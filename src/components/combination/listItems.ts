@@ -1,5 +1,6 @@
 import type { Combination } from '../../domain/combination';
 import type { FilmGroup } from '../../domain/search/catalogueOrder';
+import type { SearchEntry } from '../../domain/search/searchIndex';
 
 const COLLAPSED_ROW_COUNT = 3;
 
@@ -12,7 +13,21 @@ export function buildRecordItem(combination: Combination): ListItem {
   return { type: 'record', key: combination.id, combination };
 }
 
-/** With several films, each shows its first rows until it is expanded. */
+/** Picks the best row of each leading developer, if there are enough of them. */
+function pickCollapsedEntries(entries: SearchEntry[]): SearchEntry[] {
+  const entriesByDeveloper = new Map<string, SearchEntry>();
+  for (const entry of entries) {
+    if (!entriesByDeveloper.has(entry.developer.key)) {
+      entriesByDeveloper.set(entry.developer.key, entry);
+      if (entriesByDeveloper.size === COLLAPSED_ROW_COUNT) {
+        return [...entriesByDeveloper.values()];
+      }
+    }
+  }
+  return entries.slice(0, COLLAPSED_ROW_COUNT);
+}
+
+/** With several films, each shows a few rows until it is expanded. */
 export function buildGroupedItems(
   groups: FilmGroup[],
   expandedFilmKeys: string[],
@@ -26,8 +41,8 @@ export function buildGroupedItems(
       entries.length > COLLAPSED_ROW_COUNT + 1 &&
       !expandedFilmKeys.includes(film.key);
     items.push({ type: 'heading', key: `heading/${film.key}`, group });
-    (isCollapsed ? entries.slice(0, COLLAPSED_ROW_COUNT) : entries).forEach(
-      entry => items.push(buildRecordItem(entry.combination)),
+    (isCollapsed ? pickCollapsedEntries(entries) : entries).forEach(entry =>
+      items.push(buildRecordItem(entry.combination)),
     );
     if (isCollapsed) {
       items.push({ type: 'expander', key: `expander/${film.key}`, group });

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { groupByFilm } from '../../domain/search/catalogueOrder';
 import {
   type FilterName,
@@ -26,8 +26,9 @@ export function useCombinationSearch(scope: SearchScope, initialQuery: string) {
   const [query, setQuery] = useState(initialQuery);
   const [filters, setFilters] = useState<Filters>({});
   const [expandedFilmKeys, setExpandedFilmKeys] = useState<string[]>([]);
-  // The text field updates at once; rendering the rows may be interrupted.
-  const appliedQuery = useDeferredValue(query).trim();
+  // Not deferred: FlashList changes its layouts while it renders, and throws on
+  // a layout event that arrives during an interrupted render.
+  const appliedQuery = query.trim();
 
   const items = useMemo(() => {
     const search = () =>

@@ -50,5 +50,6 @@ export function useCombinationTags(combination: Combination): string[] {
     describePush(t, combination.ei, boxIso),
     combination.publication?.rotary && t('catalogue.tags.rotary'),
     isStandDevelopment(combination) && t('catalogue.tags.stand'),
+    Boolean(combination.publication?.caution) && t('detail.caution'),
   ].filter(label => typeof label === 'string');
 }

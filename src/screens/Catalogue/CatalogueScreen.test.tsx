@@ -19,6 +19,16 @@ it('shows three times per film until the film is expanded', async () => {
   expect(countRows(/^Ilford HP5 Plus, /)).toBeGreaterThan(3);
 });
 
+it('starts with three common developers for a common film', async () => {
+  await renderApp();
+  await press('Catalogue');
+  expect(
+    screen
+      .getAllByRole('button', { name: /^Ilford HP5 Plus, / })
+      .map(row => row.props.accessibilityLabel.split(', ')[1]),
+  ).toEqual(['D-76 stock', 'ID-11 stock', 'Rodinal 1+25']);
+});
+
 it('shows every time when one film matches', async () => {
   await renderApp();
   await searchCatalogue('hp5 id11');

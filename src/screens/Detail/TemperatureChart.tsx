@@ -17,7 +17,8 @@ import { createStylesHook, useTheme } from '../../theme/theme';
 const PLOT_HEIGHT = 76;
 const PLOT_TOP = 8;
 const PLOT_BOTTOM = 62;
-const LABEL_WIDTH = 46;
+const PLOT_INSET = 24;
+const LABEL_WIDTH = 160;
 
 function Legend({ knownLabel }: { knownLabel: string }) {
   const { t } = useTranslation();
@@ -46,14 +47,14 @@ export function TemperatureChart({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors, fontScale, isLargeText } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { formatTemperature } = useFormatters();
   const [unit] = usePreference('unit');
   const [width, setWidth] = useState(0);
 
   const { ticks, points } = buildTemperatureChart(combination, unit);
   const labelledTicks = ticks.filter(
-    (_, index) => !isLargeText || index % 2 === 0,
+    (_, index) => !isLargeText || index % 2 === 1,
   );
   const knownLabel = t(
     combination.source === 'catalogue'
@@ -67,11 +68,10 @@ export function TemperatureChart({
       }`,
   );
 
-  const labelWidth = LABEL_WIDTH * fontScale;
   const maxSeconds = Math.max(...points.map(point => point.seconds));
   const minSeconds = Math.min(...points.map(point => point.seconds));
   const getX = ({ tempC }: ChartPoint) =>
-    labelWidth / 2 + computeRangeFraction(tempC) * (width - labelWidth);
+    PLOT_INSET + computeRangeFraction(tempC) * (width - 2 * PLOT_INSET);
   const getY = ({ seconds }: ChartPoint) =>
     PLOT_TOP +
     ((maxSeconds - seconds) / (maxSeconds - minSeconds || 1)) *
@@ -128,10 +128,7 @@ export function TemperatureChart({
         {labelledTicks.map(tick => (
           <View
             key={tick.tempC}
-            style={[
-              styles.tick,
-              { left: getX(tick) - labelWidth, width: labelWidth * 2 },
-            ]}
+            style={[styles.tick, { left: getX(tick) - LABEL_WIDTH / 2 }]}
           >
             <AppText
               variant={tick.isEstimate ? 'caption' : 'control'}
@@ -168,6 +165,11 @@ const useStyles = createStylesHook(({ colors, fontScale }) =>
     },
     knownMarker: { backgroundColor: colors.accent },
     axis: { height: 38 * fontScale, overflow: 'hidden' },
-    tick: { position: 'absolute', bottom: 0, alignItems: 'center' },
+    tick: {
+      position: 'absolute',
+      bottom: 0,
+      width: LABEL_WIDTH,
+      alignItems: 'center',
+    },
   }),
 );
