@@ -2,12 +2,21 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, StyleSheet, View, type ViewProps } from 'react-native';
+import {
+  StatusBar,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, MIN_TOUCH_SIZE, RADII } from '../theme/metrics';
 import { createStylesHook } from '../theme/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+
+/** Below this width, a full-size title leaves no room for three buttons. */
+const NARROW_SCREEN_WIDTH = 350;
 
 function HeaderFrame({ style, ...props }: ViewProps) {
   const { top } = useSafeAreaInsets();
@@ -40,9 +49,14 @@ interface HeaderProps {
 /** The large title of a tab. */
 export function TabHeader({ title, actions }: HeaderProps) {
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   return (
     <HeaderFrame style={[styles.row, styles.wrapping]}>
-      <AppText role="heading" variant="title">
+      <AppText
+        role="heading"
+        variant="title"
+        style={isNarrow && styles.narrowTitle}
+      >
         {title}
       </AppText>
       <View style={styles.actions}>{actions}</View>
@@ -102,9 +116,11 @@ const useStyles = createStylesHook(({ colors }) =>
       justifyContent: 'space-between',
     },
     wrapping: { flexWrap: 'wrap', rowGap: 4, columnGap: 8 },
+    narrowTitle: { fontSize: 24 },
     stackTitle: { flex: 1 },
     actions: {
       minHeight: MIN_TOUCH_SIZE,
+      marginLeft: 'auto',
       flexDirection: 'row',
       alignItems: 'center',
       gap: 8,
