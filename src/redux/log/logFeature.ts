@@ -78,10 +78,7 @@ async function logRun(
   });
 }
 
-/**
- * The first screen waits for the latest entry only. Must start before the timer
- * feature, which repeats `runFinished` on launch.
- */
+/** The first screen waits for the latest entry only. */
 export const logFeature: Feature = {
   restore: restoreLatestLogEntry,
   start(context) {

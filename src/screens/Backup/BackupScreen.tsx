@@ -1,5 +1,18 @@
-import { Screen } from '../../components/Screen';
+import { useTranslation } from 'react-i18next';
+import { StackHeader } from '../../components/Headers';
+import { ScrollScreen } from '../../components/Screen';
+import { LogGate } from '../Log/LogGate';
+import { BackupSection } from './BackupSection';
+import { SpreadsheetSection } from './SpreadsheetSection';
 
 export function BackupScreen() {
-  return <Screen />;
+  const { t } = useTranslation();
+  return (
+    <ScrollScreen header={<StackHeader title={t('backup.title')} />}>
+      <LogGate>
+        <BackupSection />
+        <SpreadsheetSection />
+      </LogGate>
+    </ScrollScreen>
+  );
 }

@@ -1,0 +1,67 @@
+import { StyleSheet, View } from 'react-native';
+import type { Combination } from '../../domain/combination';
+import { useTheme } from '../../theme/theme';
+import { AppText } from '../AppText';
+import { TagList } from '../Tag';
+import { FilmTile } from './FilmTile';
+
+interface FilmSummaryProps extends Pick<Combination, 'manufacturer' | 'ei'> {
+  title: string;
+  subtitle: string;
+  time: string;
+  temperature: string;
+  tags: string[];
+}
+
+/** The main line of a list card: a film tile, two names, a time and tags. */
+export function FilmSummary({
+  manufacturer,
+  ei,
+  title,
+  subtitle,
+  time,
+  temperature,
+  tags,
+}: FilmSummaryProps) {
+  const { isLargeText } = useTheme();
+  const timeAndTemperature = (
+    <View style={isLargeText ? styles.timeLine : styles.timeColumn}>
+      <AppText variant="heading">{time}</AppText>
+      <AppText variant="caption" color="secondaryText">
+        {temperature}
+      </AppText>
+    </View>
+  );
+  return (
+    <View style={styles.main}>
+      <FilmTile manufacturer={manufacturer} ei={ei} />
+      <View style={styles.texts}>
+        <View style={styles.namesAndTime}>
+          <View style={styles.names}>
+            <AppText variant="label">{title}</AppText>
+            <AppText variant="caption" color="secondaryText">
+              {subtitle}
+            </AppText>
+          </View>
+          {!isLargeText && timeAndTemperature}
+        </View>
+        {isLargeText && timeAndTemperature}
+        {tags.length > 0 && <TagList labels={tags} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  main: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  texts: { flex: 1, gap: 4 },
+  namesAndTime: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  names: { flex: 1 },
+  timeColumn: { alignItems: 'flex-end' },
+  timeLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 8,
+  },
+});

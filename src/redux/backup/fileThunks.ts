@@ -1,0 +1,60 @@
+import { FileError } from '../../domain/backup/fileError';
+import { type ImportPlan, planImport } from '../../domain/csv/planImport';
+import type { Files } from '../../services/device/types';
+import {
+  parseBackup,
+  type ParsedBackup,
+} from '../../services/storage/backupFile';
+import { selectEditingContext } from '../editor/selectors';
+import { selectPersonalCombinations } from '../slices/personalSlice';
+import type { AppThunk } from '../types';
+
+const BYTES_PER_MEGABYTE = 1_000_000;
+
+export const MAX_BACKUP_MEGABYTES = 20;
+export const MAX_CSV_MEGABYTES = 1;
+
+async function pickText(
+  files: Files,
+  maxMegabytes: number,
+): Promise<string | null> {
+  function checkSize(byteCount: number): void {
+    if (byteCount > maxMegabytes * BYTES_PER_MEGABYTE) {
+      throw new FileError('tooLarge', { limit: maxMegabytes });
+    }
+  }
+  const rejectUnreadable = () => Promise.reject(new FileError('unreadable'));
+
+  const file = await files.pickFile().catch(rejectUnreadable);
+  if (!file) {
+    return null;
+  }
+  checkSize(file.byteCount);
+  const text = await file.readText().catch(rejectUnreadable);
+  // Some document providers report no size.
+  checkSize(text.length);
+  return text;
+}
+
+/** Resolves to null when the user cancels. Rejects with a `FileError`. */
+export function openBackupFile(): AppThunk<Promise<ParsedBackup | null>> {
+  return async (_dispatch, _getState, { services }) => {
+    const text = await pickText(services.files, MAX_BACKUP_MEGABYTES);
+    return text === null ? null : parseBackup(text);
+  };
+}
+
+/** Resolves to null when the user cancels. Rejects with a `FileError`. */
+export function openCsvFile(): AppThunk<Promise<ImportPlan | null>> {
+  return async (_dispatch, getState, { services }) => {
+    const text = await pickText(services.files, MAX_CSV_MEGABYTES);
+    const state = getState();
+    return text === null
+      ? null
+      : planImport(
+          text,
+          selectPersonalCombinations(state),
+          selectEditingContext(state),
+        );
+  };
+}

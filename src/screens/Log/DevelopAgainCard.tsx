@@ -1,0 +1,80 @@
+import Play from 'lucide-react-native/icons/play';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import { formatCombinationTitle } from '../../domain/combinationLabels';
+import { getDevelopTimes } from '../../domain/log/logEntry';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { selectLatestRepeatableEntry } from '../../redux/log/logSelectors';
+import { BUTTON_HEIGHT, RADII } from '../../theme/metrics';
+import { createStylesHook, useTheme } from '../../theme/theme';
+import { useDevelopAgain } from '../Setup/useDevelopAgain';
+import { useLogLabels } from './useLogLabels';
+
+/** Opens Timer setup with the settings of the latest run, if there is one. */
+export function DevelopAgainCard() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isLargeText } = useTheme();
+  const developAgain = useDevelopAgain();
+  const { describeTime, describeDay } = useLogLabels();
+  const entry = useAppSelector(selectLatestRepeatableEntry);
+  if (!entry) {
+    return null;
+  }
+
+  const title = formatCombinationTitle(entry);
+  const time = describeTime(
+    getDevelopTimes(entry).plannedSeconds,
+    entry.settings.tempC,
+  );
+  const subtitle = `${time} · ${describeDay(entry.date)}`;
+  return (
+    <Touchable
+      aria-label={`${t('log.developAgain')}: ${title}, ${subtitle}`}
+      onPress={() => developAgain(entry.combinationId, entry.settings)}
+    >
+      <Card isTinted style={styles.card}>
+        <View style={styles.texts}>
+          <AppText variant="overline" color="accentText">
+            {t('log.developAgain')}
+          </AppText>
+          <AppText variant="heading" numberOfLines={2}>
+            {title}
+          </AppText>
+          <AppText variant="caption" color="secondaryText">
+            {subtitle}
+          </AppText>
+        </View>
+        {!isLargeText && (
+          <View style={styles.play}>
+            <Icon isFilled icon={Play} color="onAccent" />
+          </View>
+        )}
+      </Card>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) =>
+  StyleSheet.create({
+    card: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      marginBottom: 10,
+      paddingHorizontal: 20,
+    },
+    texts: { flex: 1, gap: 2 },
+    play: {
+      width: BUTTON_HEIGHT,
+      height: BUTTON_HEIGHT,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: RADII.pill,
+      backgroundColor: colors.accent,
+    },
+  }),
+);

@@ -1,0 +1,99 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { EmptyState } from '../../components/EmptyState';
+import { SearchField } from '../../components/fields/SearchField';
+import { Section } from '../../components/Section';
+import { StorageNotices } from '../../components/StorageNotices';
+import type { LogEntry } from '../../domain/log/logEntry';
+import {
+  groupByMonth,
+  type LogListItem,
+  searchLog,
+} from '../../domain/log/logList';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useFormatters } from '../../hooks/useFormatters';
+import { GUTTER } from '../../theme/metrics';
+import { LogRow } from './LogRow';
+import { styles } from './LogScreen.styles';
+
+/** A search field and the matching entries by month. Fills its parent. */
+export function LogList({ entries }: { entries: LogEntry[] }) {
+  const { t } = useTranslation();
+  const { formatMonth } = useFormatters();
+  const bottomInset = useBottomInset();
+  const listRef = useRef<FlashListRef<LogListItem>>(null);
+  const [query, setQuery] = useState('');
+  const appliedQuery = useDeferredValue(query);
+  const items = useMemo(
+    () => groupByMonth(searchLog(entries, appliedQuery)),
+    [entries, appliedQuery],
+  );
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [appliedQuery]);
+
+  function renderItem({ item }: { item: LogListItem }) {
+    return (
+      <View style={styles.item}>
+        {item.type === 'entry' ? (
+          <LogRow entry={item.entry} />
+        ) : (
+          <Section
+            title={formatMonth(item.date)}
+            action={
+              <AppText
+                variant="caption"
+                color="secondaryText"
+                style={styles.count}
+              >
+                {t('log.runCount', { count: item.entryCount })}
+              </AppText>
+            }
+          />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.controls}>
+        <SearchField
+          placeholder={t('log.searchPlaceholder')}
+          value={query}
+          onChangeText={setQuery}
+        />
+      </View>
+      <FlashList
+        ref={listRef}
+        data={items}
+        keyExtractor={item =>
+          item.type === 'entry' ? item.entry.id : item.date
+        }
+        getItemType={item => item.type}
+        renderItem={renderItem}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{
+          paddingHorizontal: GUTTER,
+          paddingBottom: GUTTER + bottomInset,
+        }}
+        ListHeaderComponent={StorageNotices}
+        ListHeaderComponentStyle={styles.notices}
+        ListEmptyComponent={
+          <EmptyState
+            icon={SearchX}
+            title={t('log.noResults.title')}
+            message={t('log.noResults.message')}
+          />
+        }
+      />
+    </>
+  );
+}
