@@ -24,6 +24,17 @@ export function FilmSummary({
   tags,
 }: FilmSummaryProps) {
   const { isLargeText } = useTheme();
+  const tile = <FilmTile manufacturer={manufacturer} ei={ei} />;
+  const names = (
+    <View style={styles.names}>
+      <AppText variant="label" numberOfLines={3}>
+        {title}
+      </AppText>
+      <AppText variant="caption" color="secondaryText">
+        {subtitle}
+      </AppText>
+    </View>
+  );
   const timeAndTemperature = (
     <View style={isLargeText ? styles.timeLine : styles.timeColumn}>
       <AppText variant="heading">{time}</AppText>
@@ -32,21 +43,27 @@ export function FilmSummary({
       </AppText>
     </View>
   );
-  return (
+
+  const tagList = tags.length > 0 && <TagList labels={tags} />;
+
+  return isLargeText ? (
+    <>
+      {names}
+      <View style={styles.main}>
+        {tile}
+        {timeAndTemperature}
+      </View>
+      {tagList}
+    </>
+  ) : (
     <View style={styles.main}>
-      <FilmTile manufacturer={manufacturer} ei={ei} />
+      {tile}
       <View style={styles.texts}>
         <View style={styles.namesAndTime}>
-          <View style={styles.names}>
-            <AppText variant="label">{title}</AppText>
-            <AppText variant="caption" color="secondaryText">
-              {subtitle}
-            </AppText>
-          </View>
-          {!isLargeText && timeAndTemperature}
+          {names}
+          {timeAndTemperature}
         </View>
-        {isLargeText && timeAndTemperature}
-        {tags.length > 0 && <TagList labels={tags} />}
+        {tagList}
       </View>
     </View>
   );
@@ -56,9 +73,10 @@ const styles = StyleSheet.create({
   main: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   texts: { flex: 1, gap: 4 },
   namesAndTime: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  names: { flex: 1 },
+  names: { flexGrow: 1, flexShrink: 1 },
   timeColumn: { alignItems: 'flex-end' },
   timeLine: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
