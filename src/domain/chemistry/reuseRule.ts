@@ -3,13 +3,16 @@ import { sum } from '../numbers';
 import type { StepContent } from '../steps';
 
 export const BATHS = ['develop', 'colourDeveloper', 'bleach', 'fix'] as const;
+export const EXTENSION_UNITS = ['percent', 'seconds'] as const;
+
+export const MAX_BATCH_ROLL_COUNT = 999;
 
 export type Bath = (typeof BATHS)[number];
 
 const extensionSchema = z.object({
   bath: z.enum(BATHS),
   /** `percent` is of the time in fresh chemistry, so it does not compound. */
-  unit: z.enum(['percent', 'seconds']),
+  unit: z.enum(EXTENSION_UNITS),
   /** What each stage adds to the previous one. The last value repeats. */
   increments: z.array(z.number().nonnegative()).min(1),
 });
@@ -28,7 +31,7 @@ export type ReuseRule = z.infer<typeof reuseRuleSchema>;
 export type Extension = z.infer<typeof extensionSchema>;
 
 /** The chemistry that a rule is applied to. */
-interface RuleUsage {
+export interface RuleUsage {
   rule: ReuseRule;
   volumeMl: number;
   developedRollCount: number;
@@ -72,4 +75,33 @@ export function computeExtensionAmount(
   return (
     sum(increments.slice(0, stage)) + repeatCount * (increments.at(-1) ?? 0)
   );
+}
+
+/** Consecutive rolls that share their times. Roll numbers start at 1. */
+export interface Stage {
+  firstRoll: number;
+  lastRoll: number;
+}
+
+/** Returns up to `maxCount` stages, among them that of the next roll. */
+export function listStages(usage: RuleUsage, maxCount: number): Stage[] {
+  if (usage.rule.extensions.length === 0) {
+    return [];
+  }
+  const rollLimit = Math.min(
+    computeCapacity(usage) ?? Infinity,
+    MAX_BATCH_ROLL_COUNT,
+  );
+  const stagesByIndex = new Map<number, Stage>();
+  for (let roll = 1; roll <= rollLimit; roll += 1) {
+    const index = computeStage({ ...usage, developedRollCount: roll - 1 });
+    const firstRoll = stagesByIndex.get(index)?.firstRoll ?? roll;
+    stagesByIndex.set(index, { firstRoll, lastRoll: roll });
+  }
+  const stages = [...stagesByIndex.values()];
+  const pastCount = stages.filter(
+    stage => stage.lastRoll <= usage.developedRollCount,
+  ).length;
+  const start = Math.max(0, Math.min(pastCount, stages.length - maxCount));
+  return stages.slice(start, start + maxCount);
 }

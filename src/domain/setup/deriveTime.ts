@@ -8,10 +8,9 @@ import type { Adjustments } from './runSettings';
 
 type LineCause =
   | { cause: DevelopTime['origin']; tempC: number }
-  | { cause: 'push'; stops: number }
   | { cause: 'batch'; rollNumber: number; percent?: number }
   | { cause: 'rotary' | 'percent'; percent: number }
-  | { cause: 'step' | 'override' };
+  | { cause: 'step' | 'push' | 'override' };
 
 /** One line of a derivation. `seconds` is the time after it. */
 export type TimeLine = LineCause & { seconds: number };
@@ -51,7 +50,7 @@ function applyPush(time: Derivation, push?: PushPullTime): Derivation {
     return time;
   }
   const seconds = push.seconds ?? time.seconds + (push.deltaSeconds ?? 0);
-  return addLine(time.lines, { cause: 'push', stops: push.stops }, seconds);
+  return addLine(time.lines, { cause: 'push' }, seconds);
 }
 
 function applyBatch(

@@ -1,10 +1,18 @@
 import type { Batch } from '../../domain/chemistry/batch';
 import {
+  applyBatchInput,
+  type BatchInput,
+} from '../../domain/chemistry/batchInput';
+import {
   batchRecord,
   buildBatchEntry,
 } from '../../services/storage/batchRecord';
 import { buildKey } from '../../services/storage/recordType';
-import { batchesStored, batchRemoved } from '../slices/batchesSlice';
+import {
+  batchesStored,
+  batchRemoved,
+  selectBatchesById,
+} from '../slices/batchesSlice';
 import type { AppThunk } from '../types';
 
 /**
@@ -18,13 +26,29 @@ export function storeBatches(batches: Batch[]): AppThunk<Promise<void>> {
   };
 }
 
-/** Like `storeBatches`, for one edited batch: sets its `updatedAt`. */
-export function saveBatch(
-  batch: Omit<Batch, 'updatedAt'>,
-): AppThunk<Promise<void>> {
-  return (dispatch, _getState, { services }) => {
-    const updatedAt = new Date(services.clock.getNowMs()).toISOString();
-    return dispatch(storeBatches([{ ...batch, updatedAt }]));
+/**
+ * Creates the batch `id`, or edits it. The roll count changes by its difference
+ * from `initialRollCount`, so that a run counted during the edit stays counted.
+ */
+export function saveBatchInput(
+  id: string,
+  input: BatchInput,
+  initialRollCount: number,
+): AppThunk<Promise<Batch>> {
+  return async (dispatch, getState, { services }) => {
+    const stored = selectBatchesById(getState())[id];
+    const countedSince = stored
+      ? stored.developedRollCount - initialRollCount
+      : 0;
+    const batch: Batch = {
+      ...applyBatchInput(input),
+      id,
+      developedRollCount: Math.max(0, input.developedRollCount + countedSince),
+      countedSessionIds: stored?.countedSessionIds ?? [],
+      updatedAt: new Date(services.clock.getNowMs()).toISOString(),
+    };
+    await dispatch(storeBatches([batch]));
+    return batch;
   };
 }
 

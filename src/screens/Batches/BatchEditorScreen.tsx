@@ -1,5 +1,120 @@
-import { Screen } from '../../components/Screen';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { StackHeader } from '../../components/Headers';
+import { useDiscardGuard } from '../../components/overlays/DiscardGuard';
+import { showToast } from '../../components/overlays/toast';
+import { ScrollScreen } from '../../components/Screen';
+import { type Batch, isBatchUsableFor } from '../../domain/chemistry/batch';
+import type { BatchInput } from '../../domain/chemistry/batchInput';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import type { StackScreenProps } from '../../navigation/routes';
+import {
+  deleteBatch,
+  saveBatchInput,
+  storeBatches,
+} from '../../redux/batches/batchThunks';
+import { selectBatchesById } from '../../redux/slices/batchesSlice';
+import { setupChanged } from '../../redux/slices/setupSlice';
+import { createId } from '../../services/ids';
+import { BatchFields } from './BatchFields';
+import { ChemistryChoice } from './ChemistryChoice';
+import { RuleSection } from './RuleSection';
+import { useBatchForm } from './useBatchForm';
 
-export function BatchEditorScreen() {
-  return <Screen />;
+export function BatchEditorScreen({
+  route,
+  navigation,
+}: StackScreenProps<'BatchEditor'>) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { batchId, developer = '', dilution = 'stock' } = route.params ?? {};
+  const batch = useAppSelector(state =>
+    batchId === undefined ? undefined : selectBatchesById(state)[batchId],
+  );
+  const { form, initialValues } = useBatchForm(batch, { developer, dilution });
+  const { isDirty, isValid, isSubmitting } = form.formState;
+  const { discardDialog, allowLeaving } = useDiscardGuard(isDirty);
+  const [hasWriteFailed, setHasWriteFailed] = useState(false);
+
+  async function leaveAfter(write: () => Promise<void>) {
+    try {
+      await write();
+      allowLeaving();
+      navigation.goBack();
+    } catch {
+      setHasWriteFailed(true);
+    }
+  }
+
+  async function saveBatch(input: BatchInput) {
+    const saved = await dispatch(
+      saveBatchInput(
+        batchId ?? createId(),
+        input,
+        initialValues.developedRollCount,
+      ),
+    );
+    // Only Timer setup passes a developer: the new batch is meant for its run.
+    if (isBatchUsableFor(saved, { developer, dilution })) {
+      dispatch(setupChanged({ batch: { id: saved.id, name: saved.name } }));
+    }
+  }
+
+  async function deleteWithUndo(deleted: Batch) {
+    await dispatch(deleteBatch(deleted.id));
+    showToast({
+      message: t('chemistry.deleted'),
+      action: {
+        label: t('common.undo'),
+        onPress: () =>
+          dispatch(storeBatches([deleted])).catch(() =>
+            showToast({
+              isError: true,
+              message: t('common.storage.saveFailed'),
+            }),
+          ),
+      },
+    });
+  }
+
+  return (
+    <ScrollScreen
+      header={
+        <StackHeader
+          title={t(batchId ? 'chemistry.editBatch' : 'chemistry.newBatch')}
+        />
+      }
+      footer={
+        <>
+          {hasWriteFailed && (
+            <Banner tone="error" message={t('common.storage.saveFailed')} />
+          )}
+          <Button
+            label={t('common.save')}
+            disabled={!isValid}
+            isBusy={isSubmitting}
+            onPress={form.handleSubmit(input =>
+              leaveAfter(() => saveBatch(input)),
+            )}
+          />
+        </>
+      }
+    >
+      {batchId === undefined && developer === '' && (
+        <ChemistryChoice form={form} />
+      )}
+      <BatchFields form={form} />
+      <RuleSection form={form} />
+      {batch && (
+        <Button
+          variant="plainDestructive"
+          label={t('chemistry.delete')}
+          onPress={() => leaveAfter(() => deleteWithUndo(batch))}
+        />
+      )}
+      {discardDialog}
+    </ScrollScreen>
+  );
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { describePush } from '../../components/combination/useCombinationTags';
 import { Row } from '../../components/rows/Row';
 import { SelectRow } from '../../components/rows/SelectRow';
 import { StepperRow } from '../../components/rows/StepperRow';
@@ -10,23 +11,27 @@ import {
 import type { PreparedRun } from '../../domain/setup/prepareRun';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { changeAdjustments } from '../../redux/setup/setupThunks';
-import { describePush } from './setupLabels';
 
 export function PushRow({ run }: { run: PreparedRun }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { ei } = run.input.combination;
   const stopCounts = [0, ...run.pushPullTimes.map(time => time.stops)];
+  const options = stopCounts
+    .sort((a, b) => a - b)
+    .map(stops => {
+      const pushedEi = computePushedEi(ei, stops);
+      return {
+        value: stops,
+        label: describePush(t, pushedEi, ei) ?? t('setup.push.normal'),
+        description: `EI ${pushedEi}`,
+      };
+    });
   return (
     <SelectRow
       label={t('setup.push.label')}
       description={t('setup.push.description')}
-      options={stopCounts
-        .sort((a, b) => a - b)
-        .map(stops => ({
-          value: stops,
-          label: stops === 0 ? t('setup.push.normal') : describePush(t, stops),
-          description: `EI ${computePushedEi(run.input.combination.ei, stops)}`,
-        }))}
+      options={options}
       value={run.plan.settings.adjustments.pushStops}
       onChange={pushStops => dispatch(changeAdjustments({ pushStops }))}
     />

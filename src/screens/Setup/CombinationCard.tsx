@@ -7,6 +7,7 @@ import { FilmTile } from '../../components/combination/FilmTile';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { formatDeveloper } from '../../domain/combinationLabels';
+import { formatFilmName } from '../../domain/filmName';
 import {
   getDevelopStep,
   type PreparedRun,
@@ -33,9 +34,7 @@ export function CombinationCard({ run, onPress }: CombinationCardProps) {
       <Card style={styles.card}>
         <FilmTile manufacturer={combination.manufacturer} ei={run.plan.ei} />
         <View style={styles.texts}>
-          <AppText variant="subheading">
-            {`${combination.manufacturer} ${combination.film}`.trim()}
-          </AppText>
+          <AppText variant="subheading">{formatFilmName(combination)}</AppText>
           <AppText>{formatDeveloper(combination)}</AppText>
           <AppText variant="caption" color="secondaryText">
             {agitation}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card, Divider } from '../../components/Card';
+import { describePush } from '../../components/combination/useCombinationTags';
 import { Section } from '../../components/Section';
 import { formatDuration } from '../../domain/duration';
 import type { TimeLine } from '../../domain/setup/deriveTime';
@@ -9,15 +10,21 @@ import type { PreparedRun, PreparedStep } from '../../domain/setup/prepareRun';
 import { useFormatters } from '../../hooks/useFormatters';
 import { translateStepName } from '../../i18n/labels';
 import { SaveCombinationButton } from './SaveCombinationButton';
-import { describePercentChange, describePush, getSign } from './setupLabels';
+import { describePercentChange, getSign } from './setupLabels';
 
-function StepDerivation({ step }: { step: PreparedStep }) {
+function StepDerivation({
+  step,
+  run,
+}: {
+  step: PreparedStep;
+  run: PreparedRun;
+}) {
   const { t } = useTranslation();
   const { formatNumber, formatTemperature } = useFormatters();
 
-  function describeLine(line: TimeLine): string {
+  function describeLine(line: TimeLine) {
     if (line.cause === 'push') {
-      return describePush(t, line.stops);
+      return describePush(t, run.plan.ei, run.input.combination.ei);
     }
     const cause = t(`setup.derivation.${line.cause}`, {
       temperature: 'tempC' in line ? formatTemperature(line.tempC) : '',
@@ -70,7 +77,7 @@ export function DerivationSection({ run }: { run: PreparedRun }) {
   return (
     <Section title={t('setup.derivation.title')}>
       {changedSteps.map((step, index) => (
-        <StepDerivation key={index} step={step} />
+        <StepDerivation key={index} step={step} run={run} />
       ))}
       <SaveCombinationButton run={run} />
     </Section>

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { TabHeader } from '../../components/Headers';
 import { IconButton } from '../../components/IconButton';
-import { LoadingRows } from '../../components/LoadingRows';
 import { ScrollScreen } from '../../components/Screen';
 import { formatDuration } from '../../domain/duration';
 import { computePlanSeconds } from '../../domain/timer/runPlan';
@@ -73,8 +72,7 @@ export function SetupScreen({ route, navigation }: TabScreenProps<'Timer'>) {
         )
       }
     >
-      {isLoading && <LoadingRows />}
-      {!isLoading && !run && <NoCombination onChoose={openPicker} />}
+      {!run && <NoCombination onChoose={openPicker} />}
       {run && (
         <>
           <CombinationCard run={run} onPress={openPicker} />

@@ -1,13 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Dilution } from '../../domain/dilution';
 
-/** Returns `Push +1` or `Pull −1`. */
-export function describePush(t: TFunction, stops: number): string {
-  return t(stops > 0 ? 'setup.push.push' : 'setup.push.pull', {
-    stops: Math.abs(stops),
-  });
-}
-
 export function getSign(value: number): string {
   return value < 0 ? '−' : '+';
 }

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { RowCard } from '../../components/Card';
+import { Row } from '../../components/rows/Row';
+import { Tag } from '../../components/Tag';
+import {
+  computeCapacity,
+  listStages,
+  type RuleUsage,
+  type Stage,
+} from '../../domain/chemistry/reuseRule';
+import { useFormatters } from '../../hooks/useFormatters';
+import { describeExtensions } from './batchLabels';
+
+const VISIBLE_STAGE_COUNT = 4;
+
+/** The capacity of a batch, and its times around the next roll. */
+export function RuleTable({ usage }: { usage: RuleUsage }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const capacity = computeCapacity(usage);
+  const nextRoll = usage.developedRollCount + 1;
+
+  function describeStage({ firstRoll }: Stage): string {
+    const stageUsage = { ...usage, developedRollCount: firstRoll - 1 };
+    return (
+      describeExtensions(t, stageUsage, formatNumber).join(' · ') ||
+      t('chemistry.rule.unchanged')
+    );
+  }
+
+  return (
+    <RowCard>
+      <Row
+        label={t('chemistry.rule.capacity')}
+        value={
+          capacity === null
+            ? t('chemistry.rule.noCapacity')
+            : t('chemistry.rolls', { count: capacity })
+        }
+      />
+      {listStages(usage, VISIBLE_STAGE_COUNT).map(stage => (
+        <Row
+          key={stage.firstRoll}
+          label={t(
+            stage.firstRoll === stage.lastRoll
+              ? 'chemistry.rule.roll'
+              : 'chemistry.rule.rollRange',
+            { ...stage },
+          )}
+          description={describeStage(stage)}
+          trailing={
+            nextRoll >= stage.firstRoll &&
+            nextRoll <= stage.lastRoll && (
+              <Tag label={t('chemistry.rule.next')} />
+            )
+          }
+        />
+      ))}
+    </RowCard>
+  );
+}
