@@ -10,12 +10,15 @@ export function useVolumeFormat() {
   const [unit] = usePreference('volumeUnit');
   const unitLabel = t(`chemistry.units.${unit}`);
 
-  function formatAmount(ml: number): string {
-    return formatNumber(convertFromMillilitres(ml, unit));
+  function formatAmount(ml: number, mlFractionDigits?: number): string {
+    return formatNumber(
+      convertFromMillilitres(ml, unit),
+      unit === 'ml' ? mlFractionDigits : undefined,
+    );
   }
 
-  function formatVolume(ml: number): string {
-    return `${formatAmount(ml)}\u00a0${unitLabel}`;
+  function formatVolume(ml: number, mlFractionDigits?: number): string {
+    return `${formatAmount(ml, mlFractionDigits)}\u00a0${unitLabel}`;
   }
 
   return { unitLabel, formatAmount, formatVolume };

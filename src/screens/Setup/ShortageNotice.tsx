@@ -33,7 +33,7 @@ export function ShortageNotice({ plan }: { plan: RunPlan }) {
     <Banner
       icon={TriangleAlert}
       title={t('setup.shortage.title', {
-        amount: formatVolume(shortage.concentrateMl),
+        amount: formatVolume(shortage.concentrateMl, 1),
       })}
       message={sentences.filter(Boolean).join(' ')}
       action={{
