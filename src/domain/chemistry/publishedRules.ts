@@ -21,7 +21,7 @@ export interface PublishedRule {
 
 const LITRE_ML = 1000;
 const US_QUART_ML = 946;
-const US_GALLON_ML = 3785;
+const US_GALLON_ML = 3800;
 
 function addPercent(bath: Bath, ...increments: number[]): Extension {
   return { bath, unit: 'percent', increments };

@@ -45,23 +45,28 @@ export function getBath(step: StepContent): Bath | undefined {
   return BATHS.find(bath => bath === step.kind);
 }
 
-/** Returns the rolls that `volumeMl` can develop, or null without a limit. */
-export function computeCapacity({
-  rule,
-  volumeMl,
-}: Omit<RuleUsage, 'developedRollCount'>): number | null {
-  return rule.capacityRolls === null
+/** Rounded, so that 3785 ml and 3.8 litres both count as one US gallon. */
+function computeScalePercent({ rule, volumeMl }: RuleUsage): number {
+  return Math.max(1, Math.round((volumeMl * 100) / rule.volumeMl));
+}
+
+/** Returns the rolls that the batch can develop, or null without a limit. */
+export function computeCapacity(usage: RuleUsage): number | null {
+  const { capacityRolls } = usage.rule;
+  return capacityRolls === null
     ? null
-    : Math.max(1, Math.floor((rule.capacityRolls * volumeMl) / rule.volumeMl));
+    : Math.max(
+        1,
+        Math.floor((capacityRolls * computeScalePercent(usage)) / 100),
+      );
 }
 
 /** Past the capacity no time is published, so the last stage is kept. */
 function computeStage(usage: RuleUsage): number {
-  const { rule, volumeMl, developedRollCount } = usage;
   const capacity = computeCapacity(usage) ?? Infinity;
-  const rollCount = Math.min(developedRollCount, capacity - 1);
+  const rollCount = Math.min(usage.developedRollCount, capacity - 1);
   return Math.floor(
-    (rollCount * rule.volumeMl) / (volumeMl * rule.rollsPerStage),
+    (rollCount * 100) / (computeScalePercent(usage) * usage.rule.rollsPerStage),
   );
 }
 
