@@ -1,5 +1,13 @@
 import type { TFunction } from 'i18next';
 import type { Dilution } from '../../domain/dilution';
+import { formatStops } from '../../domain/exposure';
+
+/** Returns `Push +1` or `Pull −1`. `stops` must not be 0. */
+export function describePush(t: TFunction, stops: number): string {
+  return t(stops > 0 ? 'catalogue.tags.push' : 'catalogue.tags.pull', {
+    stops: formatStops(stops),
+  });
+}
 
 export function getSign(value: number): string {
   return value < 0 ? '−' : '+';
