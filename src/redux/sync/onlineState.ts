@@ -5,10 +5,11 @@ export function selectIsOnline({ app }: RootState): boolean {
   return app.isActive && app.isConnected;
 }
 
-/** True when the app has returned to the foreground or regained its connection. */
+/** True when the phone regains its connection, or the user returns to the app. */
 export function hasComeOnline(
-  state: RootState,
-  previousState: RootState,
+  { app }: RootState,
+  { app: previousApp }: RootState,
 ): boolean {
-  return selectIsOnline(state) && !selectIsOnline(previousState);
+  const hasReturned = app.isActive && !previousApp.isActive;
+  return app.isConnected && (!previousApp.isConnected || hasReturned);
 }

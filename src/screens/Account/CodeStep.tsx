@@ -29,15 +29,18 @@ interface CodeStepProps {
 function useSecondsUntil(dueAtMs: number): number {
   const { clock } = useEnvironment().services;
   const [nowMs, setNowMs] = useState(clock.getNowMs);
-  const seconds = Math.max(0, Math.ceil((dueAtMs - nowMs) / 1000));
-  useEffect(
-    () =>
-      nowMs < dueAtMs
-        ? clock.scheduleTimeout(() => setNowMs(clock.getNowMs()), 1000)
-        : undefined,
-    [clock, dueAtMs, nowMs],
-  );
-  return seconds;
+  useEffect(() => {
+    let cancelTick = () => {};
+    function updateTime(): void {
+      setNowMs(clock.getNowMs());
+      if (clock.getNowMs() < dueAtMs) {
+        cancelTick = clock.scheduleTimeout(updateTime, 1000);
+      }
+    }
+    updateTime();
+    return () => cancelTick();
+  }, [clock, dueAtMs]);
+  return Math.max(0, Math.ceil((dueAtMs - nowMs) / 1000));
 }
 
 /** Mount it anew for each sent code. */

@@ -1,4 +1,4 @@
-import { AxiosError, isAxiosError, isCancel } from 'axios';
+import { AxiosError, AxiosHeaders, isAxiosError, isCancel } from 'axios';
 import type { ApiSchemas } from './types';
 
 /**
@@ -71,6 +71,8 @@ export function convertAxiosError(error: unknown): unknown {
   return new ApiError(status < 500 ? 'refused' : 'server', {
     ...data,
     status,
-    retryAfterMs: Number(headers['retry-after']) * 1000 || undefined,
+    retryAfterMs:
+      Number(AxiosHeaders.from(headers as AxiosHeaders).get('Retry-After')) *
+        1000 || undefined,
   });
 }
