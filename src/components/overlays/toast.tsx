@@ -10,7 +10,7 @@ import { RADII, SHADOWS } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { Icon } from '../Icon';
+import { Icon, type IconComponent } from '../Icon';
 
 const BRIEF_VISIBILITY_MS = 2500;
 const LONG_VISIBILITY_MS = 7000;
@@ -18,6 +18,7 @@ const LONG_VISIBILITY_MS = 7000;
 interface ToastContent {
   message: string;
   isError?: boolean;
+  icon?: IconComponent;
   action?: { label: string; onPress: () => void };
 }
 
@@ -33,12 +34,12 @@ export function showToast(content: ToastContent): void {
   });
 }
 
-function ToastCard({ message, isError, action }: ToastContent) {
+function ToastCard({ message, isError, icon, action }: ToastContent) {
   const styles = useStyles();
   return (
     <View style={styles.toast}>
       <Icon
-        icon={isError ? CircleAlert : CircleCheck}
+        icon={icon ?? (isError ? CircleAlert : CircleCheck)}
         size={20}
         color={isError ? 'error' : 'accentText'}
       />

@@ -16,8 +16,11 @@ export function flushPromises(): Promise<void> {
   );
 }
 
-/** A clock that moves only when a test moves it. */
-export function createFakeClock(startMs = Date.UTC(2027, 0, 10, 18)) {
+/** A clock that moves only when a test moves it. Outside Jest, pass `flush`. */
+export function createFakeClock(
+  startMs = Date.UTC(2027, 0, 10, 18),
+  flush = flushPromises,
+) {
   let wallOffsetMs = startMs;
   let monotonicMs = 0;
   const timeouts = new Set<Timeout>();
@@ -43,7 +46,7 @@ export function createFakeClock(startMs = Date.UTC(2027, 0, 10, 18)) {
     /** Lets time pass, and runs each timeout at its due time. */
     async advance(durationMs: number): Promise<void> {
       const targetMs = monotonicMs + durationMs;
-      await flushPromises();
+      await flush();
       for (
         let next = findEarliestTimeout(targetMs);
         next;
@@ -52,7 +55,7 @@ export function createFakeClock(startMs = Date.UTC(2027, 0, 10, 18)) {
         timeouts.delete(next);
         monotonicMs = Math.max(monotonicMs, next.dueMonotonicMs);
         next.callback();
-        await flushPromises();
+        await flush();
       }
       monotonicMs = targetMs;
     },
