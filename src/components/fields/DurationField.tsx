@@ -41,7 +41,6 @@ export function DurationField({
     inputMode: 'numeric',
     selectTextOnFocus: true,
     isInvalid: fieldProps.error !== undefined,
-    frameStyle: styles.input,
     onBlur,
   } as const;
   return (
@@ -49,6 +48,7 @@ export function DurationField({
       <View style={styles.row}>
         <Input
           {...sharedProps}
+          frameStyle={styles.minutes}
           autoFocus={autoFocus}
           aria-label={t('common.minutesOf', { label: fieldProps.label })}
           placeholder="0"
@@ -58,6 +58,7 @@ export function DurationField({
         />
         <Input
           {...sharedProps}
+          frameStyle={styles.seconds}
           aria-label={t('common.secondsOf', { label: fieldProps.label })}
           placeholder="00"
           suffix={t('common.secondsUnit')}
@@ -71,5 +72,7 @@ export function DurationField({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 8 },
-  input: { flex: 1 },
+  // The minutes have up to three digits and the longer unit.
+  minutes: { flex: 3 },
+  seconds: { flex: 2 },
 });
