@@ -13,6 +13,9 @@ import { splitQuery } from './query';
 import { buildTerms, compactText } from './text';
 import { createVocabulary, type Field } from './vocabulary';
 
+/** The number of new records that `getEntries` indexes within about a frame. */
+export const INDEXING_BATCH_SIZE = 50;
+
 /** A match in the film's name outweighs any other. */
 const FILM_WEIGHT = 4;
 const DEFAULT_WEIGHT = 2;

@@ -1,3 +1,4 @@
+import { INDEXING_BATCH_SIZE } from '../../domain/search/searchIndex';
 import { yieldToEventLoop } from '../../services/yieldToEventLoop';
 import { selectLibraryCombinations } from '../library/selectors';
 import {
@@ -7,8 +8,6 @@ import {
 import type { AppThunk, Feature } from '../types';
 import { loadCatalogue, refreshCatalogue } from './catalogueThunks';
 import { selectSearchIndex, selectSortedCatalogue } from './selectors';
-
-export const INDEXING_BATCH_SIZE = 100;
 
 /** Indexes in short tasks, so that the first search finds the work done. */
 function prepareSearch(): AppThunk<Promise<void>> {
