@@ -105,3 +105,17 @@ test('the digits and controls of Run do not move between states', async ({
     expect(await getBoxes()).toEqual(boxes);
   }
 });
+
+for (const name of ['Hold to unlock', 'Unlock the controls']) {
+  test(`releasing "${name}" unlocks and presses nothing else`, async ({
+    phone,
+    page,
+  }) => {
+    await launchRun(phone, buildRunPlan(), 5);
+    await phone.press('Lock the controls');
+
+    await page.getByRole('button', { name }).click({ delay: 1500 });
+
+    await expect(page.getByRole('button', { name: 'Pause' })).toBeEnabled();
+  });
+}

@@ -17,18 +17,18 @@ import { useAnnouncement } from './useAnnouncement';
 import { useRunLayout } from './useRunLayout';
 import { useTickingTime } from './useTickingTime';
 
-/** The diameter at which the caption has its nominal size. */
-const REFERENCE_SIZE = 240;
-const MAX_SIZE = 290;
+const MAX_SIZE = 264;
 /** A smaller ring holds only the countdown, with the caption beside it. */
 const MIN_CAPTIONED_SIZE = 200;
-const MAX_SMALL_SIZE = 136;
+const MAX_SMALL_SIZE = 124;
+const MIN_SIZE = 56;
+const SIDE_GAP = 12;
 
 /** Gives the one instruction that applies now, in the space that is left. */
 export function Dial({ session }: { session: ActiveSession }) {
   const { t } = useTranslation();
-  const { gap, scaleText } = useRunLayout();
-  const [areaHeight, setAreaHeight] = useState(REFERENCE_SIZE);
+  const { contentWidth, gap, scaleText } = useRunLayout();
+  const [areaHeight, setAreaHeight] = useState(MAX_SIZE);
   const { plan, progress } = session;
   const instruction = getInstruction(session, useTickingTime(progress));
   const { value, ...caption } = describeInstruction(t, session, instruction);
@@ -49,18 +49,21 @@ export function Dial({ session }: { session: ActiveSession }) {
   const isChangingBath =
     !isPaused && (kind === 'pour' || kind === 'wait' || kind === 'drain');
 
-  const availableSize = areaHeight - 2 * gap;
+  const availableSize = Math.max(areaHeight - gap, MIN_SIZE);
   const isCaptionInside = availableSize >= MIN_CAPTIONED_SIZE;
   const size = Math.min(
     availableSize,
     isCaptionInside ? MAX_SIZE : MAX_SMALL_SIZE,
   );
+  const captionBox = isCaptionInside
+    ? { width: size * 0.68, height: size * 0.36 }
+    : { width: contentWidth - size - SIDE_GAP, height: availableSize };
   const captionElement = (
     <DialCaption
       {...caption}
+      {...captionBox}
       isProminent={isAgitating}
-      isCentered={isCaptionInside}
-      scale={isCaptionInside ? size / REFERENCE_SIZE : scaleText(0.9)}
+      maxScale={scaleText(isCaptionInside ? size / 240 : 1.1)}
     />
   );
   const shownCaption = isAgitating ? (
@@ -69,10 +72,10 @@ export function Dial({ session }: { session: ActiveSession }) {
     captionElement
   );
 
-  // A digit is 0.6 em wide, and the ring's content 0.76 of its diameter.
+  // A digit is 0.6 em wide, and the value may span 0.72 of the ring.
   const valueSize = Math.min(
     size * (isCaptionInside ? (isChangingBath ? 0.19 : 0.27) : 0.42),
-    (size * 1.25) / (value?.length ?? 1),
+    (size * 1.2) / (value?.length ?? 1),
   );
   const idleIcon = kind === 'rotate' ? RefreshCw : Hourglass;
 
@@ -82,6 +85,7 @@ export function Dial({ session }: { session: ActiveSession }) {
       onLayout={event => setAreaHeight(event.nativeEvent.layout.height)}
     >
       <View accessible style={[styles.dial, !isCaptionInside && styles.row]}>
+        {!isCaptionInside && shownCaption}
         <DialRing
           size={size}
           fraction={'fraction' in instruction ? instruction.fraction : 1}
@@ -103,7 +107,6 @@ export function Dial({ session }: { session: ActiveSession }) {
             </RunText>
           )}
         </DialRing>
-        {!isCaptionInside && <View style={styles.side}>{shownCaption}</View>}
       </View>
     </View>
   );
@@ -116,7 +119,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  row: { flexDirection: 'row', gap: 14 },
-  side: { flex: 1 },
+  row: { flexDirection: 'row', gap: SIDE_GAP },
   icon: { marginTop: 12 },
 });

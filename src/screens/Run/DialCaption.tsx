@@ -1,52 +1,103 @@
 import { StyleSheet, View } from 'react-native';
+import { sum } from '../../domain/numbers';
 import type { InstructionText } from './describeInstruction';
-import { RunText } from './RunText';
+import { LETTER_WIDTH_EM, LINE_HEIGHT_RATIO, RunText } from './RunText';
 
-interface DialCaptionProps extends Omit<InstructionText, 'value'> {
-  /** For the single word of an agitation. */
-  isProminent: boolean;
-  isCentered: boolean;
-  scale: number;
+const DETAIL_SIZE = 15;
+const HEADLINE_SIZE = 20;
+const PROMINENT_SIZE = 30;
+const CAPITAL_WIDTH_EM = 0.7;
+const SHRINK_FACTOR = 0.95;
+
+interface Box {
+  width: number;
+  height: number;
 }
 
+interface Paragraph {
+  text: string;
+  size: number;
+  weight: 'regular' | 'bold';
+}
+
+function countLines(text: string, lettersPerLine: number): number {
+  let lineCount = 0;
+  let lineLength = Infinity;
+  for (const { length } of text.split(' ')) {
+    lineLength += length + 1;
+    if (lineLength > lettersPerLine) {
+      lineCount += Math.ceil(length / lettersPerLine);
+      lineLength = length;
+    }
+  }
+  return lineCount;
+}
+
+/** Returns the largest scale, up to `scale`, at which `paragraphs` fit `box`. */
+function fitScale(paragraphs: Paragraph[], box: Box, scale: number): number {
+  const heights = paragraphs.map(({ text, size }) => {
+    const lettersPerLine = box.width / (size * scale * LETTER_WIDTH_EM);
+    return countLines(text, lettersPerLine) * size * scale * LINE_HEIGHT_RATIO;
+  });
+  return sum(heights) <= box.height
+    ? scale
+    : fitScale(paragraphs, box, scale * SHRINK_FACTOR);
+}
+
+interface DialCaptionProps extends Omit<InstructionText, 'value'>, Box {
+  /** For the single word, in capitals, of an agitation. */
+  isProminent: boolean;
+  maxScale: number;
+}
+
+/** Shrinks instead of truncating: "keep" or "discard" may be the last word. */
 export function DialCaption({
   before,
   headline,
   after,
   isProminent,
-  isCentered,
-  scale,
+  maxScale,
+  ...box
 }: DialCaptionProps) {
-  const lineProps = { numberOfLines: 2, style: isCentered && styles.centered };
-  const renderDetail = (text: string | undefined) =>
-    text !== undefined && (
-      <RunText size={14 * scale} weight="regular" {...lineProps}>
-        {text}
+  if (isProminent) {
+    const fittedSize = box.width / (headline.length * CAPITAL_WIDTH_EM);
+    return (
+      <RunText
+        size={Math.min(PROMINENT_SIZE * maxScale, fittedSize)}
+        weight="bold"
+        style={[styles.text, styles.prominent, { width: box.width }]}
+      >
+        {headline}
       </RunText>
     );
-  const hasDetail = before !== undefined || after !== undefined;
+  }
+
+  const buildDetail = (text?: string): Paragraph[] =>
+    text === undefined ? [] : [{ text, size: DETAIL_SIZE, weight: 'regular' }];
+  const paragraphs: Paragraph[] = [
+    ...buildDetail(before),
+    { text: headline, size: HEADLINE_SIZE, weight: 'bold' },
+    ...buildDetail(after),
+  ];
+  const scale = fitScale(paragraphs, box, maxScale);
   return (
-    <View>
-      {renderDetail(before)}
-      {isProminent ? (
-        <RunText size={29 * scale} weight="bold" style={styles.prominent}>
-          {headline}
-        </RunText>
-      ) : (
+    <View style={{ width: box.width }}>
+      {paragraphs.map(({ text, size, weight }) => (
         <RunText
-          size={(hasDetail ? 18 : 20) * scale}
-          weight="bold"
-          {...lineProps}
+          key={text}
+          size={size * scale}
+          weight={weight}
+          numberOfLines={undefined}
+          style={styles.text}
         >
-          {headline}
+          {text}
         </RunText>
-      )}
-      {renderDetail(after)}
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  centered: { textAlign: 'center' },
-  prominent: { letterSpacing: 1.5 },
+  text: { textAlign: 'center' },
+  prominent: { letterSpacing: 1 },
 });

@@ -49,7 +49,7 @@ export function DialRing({
           />
         )}
       </Svg>
-      <View style={[styles.content, { width: size * 0.76 }]}>{children}</View>
+      <View style={styles.content}>{children}</View>
     </View>
   );
 }

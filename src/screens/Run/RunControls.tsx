@@ -49,7 +49,9 @@ export function RunControls({ progress, touchLock }: RunControlsProps) {
       <View style={[styles.row, { gap }]}>
         <RunButton variant="time" {...bindCommand('removeTime', isTimed)} />
         {touchLock.isLocked ? (
+          // The key keeps the release of the long press from reaching Pause.
           <RunButton
+            key="unlock"
             variant="main"
             icon={Lock}
             label={t('run.lock.hold')}

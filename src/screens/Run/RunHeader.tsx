@@ -73,7 +73,9 @@ export function RunHeader({ session, touchLock, onEnd }: RunHeaderProps) {
         </View>
       )}
       {isLocked ? (
+        // The key keeps the release of the long press from locking again.
         <IconButton
+          key="unlock"
           variant="plain"
           icon={Lock}
           label={t('run.lock.unlock')}

@@ -3,6 +3,8 @@ import { AppText } from '../../components/AppText';
 import { FONTS } from '../../theme/typography';
 
 export const LINE_HEIGHT_RATIO = 1.3;
+/** The mean width of a letter, by which a long text is shrunk to fit. */
+export const LETTER_WIDTH_EM = 0.56;
 
 interface RunTextProps extends TextProps {
   /** Final: Run applies the font scale itself, as far as its layout has room. */

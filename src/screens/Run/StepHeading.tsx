@@ -3,11 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../components/Touchable';
 import { type ActiveSession, getStep } from '../../domain/timer/session';
 import { translateStepName } from '../../i18n/labels';
-import { LINE_HEIGHT_RATIO, RunText } from './RunText';
+import { LETTER_WIDTH_EM, LINE_HEIGHT_RATIO, RunText } from './RunText';
 import { useRunLayout } from './useRunLayout';
-
-/** The mean width of a letter, by which a long name is shrunk to fit. */
-const LETTER_WIDTH_EM = 0.56;
 
 interface StepHeadingProps {
   session: ActiveSession;

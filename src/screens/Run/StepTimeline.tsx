@@ -11,7 +11,7 @@ import { listStepAgitations } from '../../domain/timer/stepSchedule';
 import { createStylesHook } from '../../theme/theme';
 import { useTickingTime } from './useTickingTime';
 
-const HEIGHT = 20;
+const HEIGHT = 18;
 const MARKER_SIZE = 16;
 
 const StaticStrip = memo(AgitationStrip);
@@ -22,8 +22,12 @@ export function StepTimeline({ session }: { session: ActiveSession }) {
   const { plan, progress } = session;
   const step = getStep(plan, progress.stepIndex);
   const durationMs = getStepDurationMs(session);
+  // A mark over the whole step would only be a bright bar.
   const events = useMemo(
-    () => listStepAgitations(step, durationMs / 1000),
+    () =>
+      listStepAgitations(step, durationMs / 1000).filter(
+        event => event.seconds < durationMs / 1000,
+      ),
     [step, durationMs],
   );
   const elapsedMs = getStepElapsedMs(progress, useTickingTime(progress));
@@ -43,11 +47,11 @@ export function StepTimeline({ session }: { session: ActiveSession }) {
 
 const useStyles = createStylesHook(({ colors }) =>
   StyleSheet.create({
-    timeline: { marginHorizontal: 4, justifyContent: 'center' },
+    timeline: { marginHorizontal: 4, marginTop: 2, justifyContent: 'center' },
     past: {
       position: 'absolute',
       height: HEIGHT,
-      opacity: 0.7,
+      opacity: 0.62,
       backgroundColor: colors.background,
     },
     marker: {
