@@ -1,3 +1,4 @@
+import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
@@ -39,7 +40,7 @@ export function useTouchLock(): TouchLock {
     unlockProps: {
       delayLongPress: UNLOCK_HOLD_MS,
       onLongPress: () => changeLock(false),
-      onPress: () => showToast({ message: t('run.lock.hint') }),
+      onPress: () => showToast({ message: t('run.lock.hint'), icon: Lock }),
       // A screen reader's double tap is never accidental.
       accessibilityActions: [{ name: 'activate' }],
       onAccessibilityAction: () => changeLock(false),
