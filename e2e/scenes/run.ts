@@ -1,5 +1,9 @@
 import { buildCountedWashSteps } from '../../src/domain/timer/countedWash';
 import type { RunPlan } from '../../src/domain/timer/runPlan';
+import {
+  buildSetupEntry,
+  CATALOGUE_IDS,
+} from '../../src/testing/setupBuilders';
 import { buildRunPlan, buildRunStep } from '../../src/testing/timerBuilders';
 import type { LaunchOptions, Phone } from '../support/Phone';
 import { launchRun } from '../support/storedRun';
@@ -97,7 +101,7 @@ const RUN_SCENES: Record<string, RunScene> = {
   },
 };
 
-export const runScenes: Scene[] = Object.entries(RUN_SCENES).map(
+const storedRunScenes: Scene[] = Object.entries(RUN_SCENES).map(
   ([name, { seconds, plan, options, act }]) => ({
     name: `run-${name}`,
     async open(phone) {
@@ -106,3 +110,50 @@ export const runScenes: Scene[] = Object.entries(RUN_SCENES).map(
     },
   }),
 );
+
+async function openSetup(phone: Phone, options: LaunchOptions): Promise<void> {
+  await phone.launch({
+    ...options,
+    entries: [buildSetupEntry(CATALOGUE_IDS.hp5InId11, {})],
+  });
+  await phone.openTab('Timer');
+}
+
+const pressStart = (phone: Phone) =>
+  phone.press(phone.t('setup.start', { time: '28:30' }));
+
+export const runScenes: Scene[] = [
+  ...storedRunScenes,
+  {
+    name: 'run-start-permission',
+    async open(phone) {
+      await openSetup(phone, { permission: 'undetermined' });
+      await pressStart(phone);
+    },
+  },
+  {
+    name: 'run-start-closed-tank',
+    async open(phone) {
+      await openSetup(phone, { platform: 'ios' });
+      await pressStart(phone);
+    },
+  },
+  {
+    name: 'run-start-replace',
+    async open(phone) {
+      await openSetup(phone, { preferences: { closedTankNoticeSeen: true } });
+      await pressStart(phone);
+      await phone.press(phone.t('run.minimise'));
+      await pressStart(phone);
+    },
+  },
+  {
+    name: 'run-start-alarms-off',
+    async open(phone) {
+      await openSetup(phone, { permission: 'exactAlarmsDenied' });
+      await phone.page
+        .getByText(phone.t('run.alerts.exactAlarmsDenied'))
+        .scrollIntoViewIfNeeded();
+    },
+  },
+];

@@ -37,17 +37,26 @@ const checkpointSchema = z.object({
   actualMs: z.array(z.number()),
 });
 
-export const timerSessionSchema = checkpointSchema.extend({
-  id: z.string(),
-  plan: runPlanSchema,
-  startedAtMs: z.number(),
-  /** Undo restores the last of `checkpoints`. */
-  undo: z
-    .object({ checkpoints: z.array(checkpointSchema), expiresAtMs: z.number() })
-    .nullable(),
-  /** The development note, as typed so far. */
-  note: z.string(),
-});
+export const timerSessionSchema = checkpointSchema
+  .extend({
+    id: z.string(),
+    plan: runPlanSchema,
+    startedAtMs: z.number(),
+    /** Undo restores the last of `checkpoints`. */
+    undo: z
+      .object({
+        checkpoints: z.array(checkpointSchema),
+        expiresAtMs: z.number(),
+      })
+      .nullable(),
+    /** The development note, as typed so far. */
+    note: z.string(),
+  })
+  .refine(
+    ({ plan, progress }) =>
+      progress.state === 'finished' || progress.stepIndex < plan.steps.length,
+    'progress.stepIndex must be an index of plan.steps',
+  );
 
 export type TimerSession = z.infer<typeof timerSessionSchema>;
 export type Progress = TimerSession['progress'];

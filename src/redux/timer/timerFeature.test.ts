@@ -1,5 +1,6 @@
 import type { TimerCommand } from '../../domain/timer/commands';
 import type { RunPlan } from '../../domain/timer/runPlan';
+import { timerSessionRecord } from '../../services/storage/timerSessionRecord';
 import { flushPromises } from '../../testing/fakes/clock';
 import { createFakeServices } from '../../testing/fakes/services';
 import { startTimer, type TestTimer } from '../../testing/startTimer';
@@ -74,6 +75,23 @@ test('nothing is written to storage between transitions', async () => {
 
   await timer.advance(1);
   expect(writes).toHaveLength(writeCount + 1);
+});
+
+test('a stored session with an impossible step is reported, and the app starts', async () => {
+  const timer = await startTimer();
+  const { values } = timer.services.storage;
+  const stored = values.get(timerSessionRecord.name) ?? '';
+  values.set(
+    timerSessionRecord.name,
+    stored.replace('"stepIndex":0', '"stepIndex":9'),
+  );
+
+  await timer.relaunch(0);
+
+  expect(timer.getStore().getState().app).toMatchObject({
+    startupStatus: 'ready',
+    unreadableKeys: [timerSessionRecord.name],
+  });
 });
 
 test('a run goes on when storage fails', async () => {
