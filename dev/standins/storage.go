@@ -47,7 +47,7 @@ func dropStorage(ctx context.Context, databaseURL, redisURL, namespace string) e
 			return err
 		}
 	}
-	return keys.Err()
+	return errors.Join(keys.Err(), client.SRem(ctx, "asynq:queues", namespace).Err())
 }
 
 // executeOnDatabase runs statementFormat with the name of the database in

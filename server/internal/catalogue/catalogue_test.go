@@ -274,6 +274,16 @@ func TestCuratorCannotEditOrRetireAMembersRecord(t *testing.T) {
 	curator.Delete(path).RequireError(http.StatusForbidden)
 }
 
+func TestCuratorsEditIsAnnounced(t *testing.T) {
+	f := newFixture(t, 3)
+	f.server.WaitForSubscriptions(1)
+	stream := f.phone.OpenEvents()
+
+	f.editFirstRecord(444)
+
+	assert.Contains(t, stream.ReadUntil(api.EventTypeCatalogue), api.Event{Type: api.EventTypeCatalogue})
+}
+
 func TestRetiringAnUnknownRecordSucceeds(t *testing.T) {
 	f := newFixture(t, 3)
 
