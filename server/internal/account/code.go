@@ -29,8 +29,8 @@ type signInCode struct {
 	ExpiresAt    time.Time
 }
 
-// issueCode replaces the code of email and returns the new one.
-func issueCode(tx *gorm.DB, secret []byte, email string, expiresAt time.Time) (string, error) {
+// IssueCode replaces the code of email and returns the new one.
+func IssueCode(tx *gorm.DB, secret []byte, email string, expiresAt time.Time) (string, error) {
 	value, err := rand.Int(rand.Reader, big.NewInt(codeValueCount))
 	if err != nil {
 		return "", err

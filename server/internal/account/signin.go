@@ -48,7 +48,7 @@ func (h Handler) RequestCode(ctx context.Context, request api.RequestCodeRequest
 		return nil, err
 	}
 	expiresAt := database.Now().Add(codeLifetime)
-	code, err := issueCode(h.DB.WithContext(ctx), h.Sessions.Secret, email, expiresAt)
+	code, err := IssueCode(h.DB.WithContext(ctx), h.Sessions.Secret, email, expiresAt)
 	if err != nil {
 		return nil, fmt.Errorf("issue code: %w", err)
 	}

@@ -14,6 +14,7 @@ import (
 	"wetside/server/internal/combination"
 	"wetside/server/internal/database"
 	"wetside/server/internal/identity"
+	"wetside/server/internal/revision"
 )
 
 type rating struct {
@@ -66,23 +67,23 @@ func RemoveRatings(tx *gorm.DB, userID uuid.UUID) error {
 	if err := tx.Exec(`SELECT pg_advisory_xact_lock(hashtext('remove ratings'))`).Error; err != nil {
 		return err
 	}
-	var ratedIDs []uuid.UUID
-	if err := tx.Model(&rating{}).Where("user_id = ?", userID).Pluck("combination_id", &ratedIDs).Error; err != nil {
+	const rated = `id IN (SELECT combination_id FROM ratings WHERE user_id = @user)`
+	arguments := map[string]any{"user": userID, "catalogue": revision.CatalogueScope}
+	if err := revision.AdvanceAll(tx, tx.Raw(`SELECT coalesce(owner_id, @catalogue) FROM combinations WHERE `+rated, arguments)); err != nil {
 		return err
 	}
-	for _, id := range ratedIDs {
-		record, err := combination.Lock(tx, id)
-		if err != nil {
-			return err
-		}
-		if err := tx.Delete(&rating{CombinationID: id, UserID: userID}).Error; err != nil {
-			return err
-		}
-		if err := recomputeRating(tx, &record); err != nil {
-			return err
-		}
+	err := tx.Exec(`
+		UPDATE combinations SET
+			(rating_sum, rating_count) = (
+				SELECT coalesce(sum(stars), 0), count(*) FROM ratings
+				WHERE combination_id = id AND user_id <> @user
+			),
+			revision = (SELECT revision FROM revision_counters WHERE scope = coalesce(owner_id, @catalogue))
+		WHERE `+rated, arguments).Error
+	if err != nil {
+		return err
 	}
-	return nil
+	return tx.Where("user_id = ?", userID).Delete(&rating{}).Error
 }
 
 func recomputeRating(tx *gorm.DB, locked *combination.Record) error {

@@ -50,18 +50,18 @@ func (h Handler) ListChanges(ctx context.Context, request api.ListChangesRequest
 	}, err
 }
 
-// findPageEnd returns the last revision of a page that holds up to limit records
-// and schemes together.
+// findPageEnd returns the last revision of a page that holds limit records and
+// schemes together. Rows with one revision stay on one page, even past limit.
 func findPageEnd(tx *gorm.DB, userID uuid.UUID, since, current int64, limit int) (int64, error) {
-	var nextPageStart []int64
+	var pageEnd []int64
 	err := tx.Raw(`
 		SELECT revision FROM combinations WHERE owner_id = @user AND revision > @since
 		UNION ALL
 		SELECT revision FROM agitation_schemes WHERE owner_id = @user AND revision > @since
-		ORDER BY revision OFFSET @limit LIMIT 1`,
-		sql.Named("user", userID), sql.Named("since", since), sql.Named("limit", limit)).Scan(&nextPageStart).Error
-	if err != nil || len(nextPageStart) == 0 {
+		ORDER BY revision OFFSET @offset LIMIT 1`,
+		sql.Named("user", userID), sql.Named("since", since), sql.Named("offset", limit-1)).Scan(&pageEnd).Error
+	if err != nil || len(pageEnd) == 0 {
 		return current, err
 	}
-	return nextPageStart[0] - 1, nil
+	return pageEnd[0], nil
 }

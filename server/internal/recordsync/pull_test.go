@@ -81,6 +81,21 @@ func TestPagesCoverEveryRowOnce(t *testing.T) {
 	assert.ElementsMatch(t, expected, received)
 }
 
+func TestRecordsThatChangeTogetherStayOnOnePage(t *testing.T) {
+	t.Parallel()
+	server := servertest.Start(t)
+	ann, bob := server.SignIn("Ann"), server.SignIn("Bob")
+	ids := []uuid.UUID{ann.CreateSharedRecord(nil).ID, ann.CreateSharedRecord(nil).ID}
+	for _, id := range ids {
+		bob.Rate(id, 5).RequireSuccess()
+	}
+	cursor := ann.Pull("").NextCursor
+
+	bob.Delete("/me").RequireSuccess()
+
+	assert.ElementsMatch(t, ids, servertest.ListIDs(ann.Pull("limit=1&since="+cursor).Items))
+}
+
 func TestPullsDuringConcurrentWritesMissNothing(t *testing.T) {
 	t.Parallel()
 	ann := servertest.Start(t).SignIn("Ann")

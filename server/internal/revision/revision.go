@@ -28,6 +28,11 @@ func Next(tx *gorm.DB, scope uuid.UUID) (int64, error) {
 	return next, err
 }
 
+// AdvanceAll is like Next for each existing scope that the subquery scopes selects.
+func AdvanceAll(tx, scopes *gorm.DB) error {
+	return tx.Exec(`UPDATE revision_counters SET revision = revision + 1 WHERE scope IN (?)`, scopes).Error
+}
+
 // GetCurrent returns the latest committed revision of scope, or 0. Call it in
 // the same snapshot as the query for the changes.
 func GetCurrent(tx *gorm.DB, scope uuid.UUID) (int64, error) {

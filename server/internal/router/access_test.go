@@ -73,12 +73,12 @@ func TestAccessTableCoversEveryOperation(t *testing.T) {
 func TestEveryRouteAnswersEachRoleWithoutLeakingPrivateData(t *testing.T) {
 	t.Parallel()
 	server := servertest.Start(t)
-	_, err := catalogue.Import(t.Context(), server.DB, importer.Snapshot{})
+	scheme := api.CatalogueScheme{ID: uuid.New(), Slug: "ilford"}
+	_, err := catalogue.Import(t.Context(), server.DB, importer.Snapshot{Reference: api.CatalogueReference{Schemes: []api.CatalogueScheme{scheme}}})
 	require.NoError(t, err)
-	catalogueRecord := server.CreateCatalogueRecord()
 
 	for route, statuses := range expectedStatuses {
-		f := createAccessFixture(t, server, catalogueRecord.AgitationSchemeID)
+		f := createAccessFixture(t, server, scheme.ID)
 		// The owner goes last, because its request can remove the record.
 		for _, roleIndex := range []int{0, 2, 3, 1} {
 			t.Run(route+" as "+roles[roleIndex], func(t *testing.T) {

@@ -12,11 +12,14 @@ import (
 	"strings"
 )
 
+// UnusedSMTPURL configures an instance that sends no mail.
+const UnusedSMTPURL = "smtp://mail.invalid:587"
+
 // unusedSettings satisfy the server's configuration. The serve command sends no
 // mail, and callers that use photos override the object store.
 var unusedSettings = []string{
 	"PUBLIC_URL=https://wetside.test",
-	"SMTP_URL=smtp://mail.invalid:587",
+	"SMTP_URL=" + UnusedSMTPURL,
 	"MAIL_FROM=wetside@example.com",
 	"S3_ENDPOINT=http://objects.invalid",
 	"S3_BUCKET=wetside",
