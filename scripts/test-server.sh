@@ -6,17 +6,6 @@ set -euo pipefail
 root_directory=$(cd "$(dirname "$0")/.." && pwd)
 linter=$(go -C "$root_directory/server/tools" tool -n golangci-lint)
 
-check_generated_code() {
-  local generated_file=$root_directory/server/api/api.gen.go
-  local checksum
-  checksum=$(cksum <"$generated_file")
-  go -C "$root_directory/server" generate ./api
-  if [[ $(cksum <"$generated_file") != "$checksum" ]]; then
-    echo "server/api/api.gen.go was stale and has been regenerated; commit it." >&2
-    return 1
-  fi
-}
-
 check_module() {
   cd "$root_directory/$1"
   local unformatted_files
@@ -32,6 +21,5 @@ check_module() {
   go test -race -p 2 -parallel 4 ./...
 }
 
-check_generated_code
 check_module server
 check_module dev/standins

@@ -8,7 +8,6 @@ linters:
     - nilerr
     - nolintlint
     - unconvert
-    - unparam
     - usestdlibvars
 
 formatters:

@@ -18,6 +18,8 @@ import (
 const (
 	outboxCapacity     = 1024
 	subscriberCapacity = 64
+	// maxNetworkConnections allows for many phones behind one carrier address.
+	maxNetworkConnections = 100
 )
 
 // notice is the message between instances.
@@ -141,6 +143,19 @@ func (b *Bus) deliver(incoming notice) {
 		}
 		subscriber <- *incoming.Event
 	}
+}
+
+// hasCapacity reports whether this instance accepts another connection from network.
+func (b *Bus) hasCapacity(network string) bool {
+	b.mutex.Lock()
+	defer b.mutex.Unlock()
+	connectionCount := 0
+	for _, caller := range b.subscribers {
+		if caller.Network == network {
+			connectionCount++
+		}
+	}
+	return connectionCount < maxNetworkConnections
 }
 
 // subscribe returns the events for caller. The bus closes the channel to

@@ -74,6 +74,18 @@ func TestLogoutClosesTheSessionsConnection(t *testing.T) {
 	stream.RequireClosed()
 }
 
+func TestConnectionsAreLimitedPerClient(t *testing.T) {
+	t.Parallel()
+	client := servertest.Start(t).NewAnonymousClient()
+	for range 100 {
+		client.OpenEvents()
+	}
+
+	_, status := client.DialEvents()
+
+	assert.Equal(t, http.StatusConflict, status)
+}
+
 func TestShutdownClosesConnections(t *testing.T) {
 	t.Parallel()
 	server := servertest.Start(t)

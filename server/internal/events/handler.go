@@ -47,6 +47,9 @@ func (h Handler) StreamEvents(ctx context.Context, _ api.StreamEventsRequestObje
 	if !ok || !websocket.IsWebSocketUpgrade(request) {
 		return nil, apierror.New(api.ErrorCodeInvalidRequest, "request is not a WebSocket upgrade")
 	}
+	if !h.Bus.hasCapacity(identity.FromContext(ctx).Network) {
+		return nil, apierror.New(api.ErrorCodeLimitReached, "client has too many open connections")
+	}
 	return streamResponse{bus: h.Bus, request: request}, nil
 }
 

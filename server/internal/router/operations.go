@@ -66,6 +66,9 @@ func loadOperations() (operationTable, error) {
 			if limit, ok := definition.Extensions["x-max-body-bytes"].(float64); ok {
 				entry.maxBodyBytes = int64(limit)
 			}
+			// newAccessControl enforces the access level. The validator's own check
+			// would read a whole upload into memory.
+			definition.Security = openapi3.NewSecurityRequirements()
 			table[method+" "+ginSyntax.Replace(path)] = entry
 		}
 	}

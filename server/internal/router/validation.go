@@ -98,9 +98,7 @@ func validateRequest(c *gin.Context, operation operation) error {
 			ExcludeRequestBody: operation.isUpload,
 			// Handlers get the validated value. Decoding the body again would
 			// let an unvalidated "FILM" overwrite "film".
-			KeepValidatedValue: true,
-			// newAccessControl has checked the session.
-			AuthenticationFunc:      openapi3filter.NoopAuthenticationFunc,
+			KeepValidatedValue:      true,
 			SchemaValidationOptions: []openapi3.SchemaValidationOption{formatValidators},
 		},
 	})
