@@ -111,10 +111,7 @@ export const editorScenes: Scene[] = [
     async open(phone) {
       await openOwnEditor(phone);
       await phone.enterText(phone.t('editor.fields.ei'), '800');
-      const { t } = phone;
-      await phone.press(
-        new RegExp(`^(${t('common.cancel')}|${t('common.back')})$`),
-      );
+      await phone.press(phone.t('common.cancel'));
     },
   },
   {

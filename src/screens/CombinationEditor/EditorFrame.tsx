@@ -1,16 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { StackHeader } from '../../components/Headers';
 import { ScrollScreen } from '../../components/Screen';
+import { GUTTER } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
+import { EditorHeader } from './EditorHeader';
+
+/** A lower window has no room for a preview, a field and the keyboard. */
+const MIN_PINNING_HEIGHT = 780;
 
 interface EditorFrameProps {
   title: string;
+  /** Stays in view above the form where there is room. */
+  preview?: ReactElement;
   /** Says what is missing or wrong. Save is disabled while it is set. */
   blocker?: string;
   saveError?: string;
@@ -21,6 +26,7 @@ interface EditorFrameProps {
 /** A form between a header with Cancel and a footer with Save. */
 export function EditorFrame({
   title,
+  preview,
   blocker,
   saveError,
   isSaving,
@@ -28,26 +34,18 @@ export function EditorFrame({
   children,
 }: PropsWithChildren<EditorFrameProps>) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { isLargeText } = useTheme();
-  const cancelButton = (
-    <Button
-      isCompact
-      variant="plain"
-      label={t('common.cancel')}
-      style={styles.cancel}
-      onPress={navigation.goBack}
-    />
-  );
+  const isPreviewPinned =
+    useWindowDimensions().height >= MIN_PINNING_HEIGHT && !isLargeText;
   return (
     <ScrollScreen
       header={
-        // Large text leaves no room for Cancel; the back button does the same.
-        <StackHeader
-          title={title}
-          actions={!isLargeText && cancelButton}
-          leading={isLargeText ? undefined : null}
-        />
+        <>
+          <EditorHeader title={title} />
+          {preview && isPreviewPinned && (
+            <View style={styles.preview}>{preview}</View>
+          )}
+        </>
       }
       footer={
         <>
@@ -74,12 +72,13 @@ export function EditorFrame({
         </>
       }
     >
+      {!isPreviewPinned && preview}
       {children}
     </ScrollScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  cancel: { marginRight: -12 },
+  preview: { paddingHorizontal: GUTTER, paddingBottom: 8 },
   blocker: { textAlign: 'center' },
 });

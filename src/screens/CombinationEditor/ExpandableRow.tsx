@@ -4,11 +4,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/fields/Field';
 import { Icon } from '../../components/Icon';
 import { Row, type RowProps } from '../../components/rows/Row';
 import { Touchable } from '../../components/Touchable';
+import { useTheme } from '../../theme/theme';
 
 interface ExpandableRowProps extends Pick<
   RowProps,
@@ -28,21 +30,27 @@ export function ExpandableRow({
   onToggle,
   error,
   actions,
+  value,
   children,
   ...rowProps
 }: PropsWithChildren<ExpandableRowProps>) {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   return (
     <View>
       <Touchable aria-expanded={isExpanded} onPress={onToggle}>
         <Row
           {...rowProps}
+          value={isLargeText ? value : undefined}
           trailing={
-            <Icon
-              icon={isExpanded ? ChevronUp : ChevronDown}
-              size={18}
-              color="secondaryText"
-            />
+            <>
+              {!isLargeText && <AppText variant="label">{value}</AppText>}
+              <Icon
+                icon={isExpanded ? ChevronUp : ChevronDown}
+                size={18}
+                color="secondaryText"
+              />
+            </>
           }
         />
       </Touchable>

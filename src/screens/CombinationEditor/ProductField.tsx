@@ -32,6 +32,7 @@ export function ProductField<Product extends Film | Developer>({
   return (
     <View style={styles.field}>
       <TextField
+        placeholder={t('editor.namePlaceholder')}
         autoCapitalize="words"
         autoCorrect={false}
         onChangeText={text => {

@@ -57,6 +57,7 @@ export function RecipeFields({ form }: { form: CombinationFormState }) {
       <FieldPair>
         <NumberField
           label={t('editor.fields.ei')}
+          placeholder={t('editor.eiPlaceholder')}
           inputMode="numeric"
           {...useField(control, 'ei')}
         />

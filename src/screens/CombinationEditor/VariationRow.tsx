@@ -72,7 +72,7 @@ export function VariationRow({
         tempC === null ? t('editor.variations.new') : formatTemperature(tempC)
       }
       value={seconds === null ? undefined : formatDuration(seconds)}
-      description={remarks.join(' · ') || undefined}
+      description={remarks.join('\n') || undefined}
       error={translateInputError(errors.tempC ?? errors.seconds)}
       actions={
         <IconButton

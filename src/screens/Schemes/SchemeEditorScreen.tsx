@@ -88,6 +88,12 @@ export function SchemeEditorScreen({
   return (
     <EditorFrame
       title={t('schemes.editorTitle')}
+      preview={
+        <SchemePreview
+          events={buildPreviewEvents(values, stepSeconds)}
+          stepSeconds={stepSeconds}
+        />
+      }
       blocker={describeSchemeBlocker(t, values)}
       saveError={saveError}
       isSaving={isSubmitting}
@@ -95,10 +101,6 @@ export function SchemeEditorScreen({
         isDirty && combinations.length > 0 ? setConfirmation('save') : save()
       }
     >
-      <SchemePreview
-        events={buildPreviewEvents(values, stepSeconds)}
-        stepSeconds={stepSeconds}
-      />
       <SchemeFields form={form} values={values} />
       <SchemeUsage combinations={combinations} />
       {ownScheme && (

@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { SegmentedControl } from '../../components/fields/SegmentedControl';
 import { TextField } from '../../components/fields/TextField';
+import { showToast } from '../../components/overlays/toast';
 import { Section } from '../../components/Section';
 import {
   AGITATION_MODES,
@@ -34,6 +35,21 @@ export function SchemeFields({ form, values }: SchemeFieldsProps) {
     form.trigger();
   }
 
+  function applyPreset(preset: SchemeValues): void {
+    const previousValues = { ...values };
+    applyChanges(preset);
+    // Custom events take long to type again.
+    if (previousValues.customEvents.length > 0) {
+      showToast({
+        message: t('schemes.presetApplied'),
+        action: {
+          label: t('common.undo'),
+          onPress: () => applyChanges(previousValues),
+        },
+      });
+    }
+  }
+
   function selectMode(mode: SchemeValues['mode']): void {
     const needsFirstEvent =
       mode === 'custom' && values.customEvents.length === 0;
@@ -50,7 +66,7 @@ export function SchemeFields({ form, values }: SchemeFieldsProps) {
         {...toTextProps(useField(control, 'name'))}
       />
       <Section title={t('schemes.presets')}>
-        <PresetChips name={values.name} onChoose={applyChanges} />
+        <PresetChips name={values.name} onChoose={applyPreset} />
       </Section>
       <Section title={t('schemes.pattern')}>
         <SegmentedControl

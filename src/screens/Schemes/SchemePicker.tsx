@@ -74,7 +74,9 @@ export function SchemePicker({
     <>
       <LinkRow
         label={scheme ? translateSchemeName(t, scheme) : fallbackLabel}
-        description={scheme && describeAgitation(t, scheme)}
+        description={
+          scheme ? describeAgitation(t, scheme) : t('schemes.changeHint')
+        }
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

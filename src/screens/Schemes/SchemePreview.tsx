@@ -7,6 +7,12 @@ import type { AgitationEvent } from '../../domain/agitationScheme';
 import { formatDuration } from '../../domain/duration';
 import { sum } from '../../domain/numbers';
 
+const TICKS = [
+  { fraction: 0, textAlign: 'left' },
+  { fraction: 0.5, textAlign: 'center' },
+  { fraction: 1, textAlign: 'right' },
+] as const;
+
 interface SchemePreviewProps {
   events: AgitationEvent[];
   stepSeconds: number;
@@ -17,10 +23,10 @@ export function SchemePreview({ events, stepSeconds }: SchemePreviewProps) {
   return (
     <Card isTinted style={styles.card}>
       <View style={styles.line}>
-        <AppText variant="control">
+        <AppText variant="control" style={styles.text}>
           {t('schemes.preview', { time: formatDuration(stepSeconds) })}
         </AppText>
-        <AppText variant="caption" color="secondaryText">
+        <AppText variant="caption" color="secondaryText" style={styles.text}>
           {t('schemes.previewSummary', {
             count: events.length,
             total: formatDuration(sum(events.map(event => event.seconds))),
@@ -33,10 +39,15 @@ export function SchemePreview({ events, stepSeconds }: SchemePreviewProps) {
         height={38}
         trackColor="surface"
       />
-      <View aria-hidden style={styles.line}>
-        {[0, Math.round(stepSeconds / 2), stepSeconds].map(seconds => (
-          <AppText key={seconds} variant="tag" color="secondaryText">
-            {formatDuration(seconds)}
+      <View aria-hidden style={styles.axis}>
+        {TICKS.map(({ fraction, textAlign }) => (
+          <AppText
+            key={fraction}
+            variant="tag"
+            color="secondaryText"
+            style={[styles.tick, { textAlign }]}
+          >
+            {formatDuration(Math.round(stepSeconds * fraction))}
           </AppText>
         ))}
       </View>
@@ -46,6 +57,9 @@ export function SchemePreview({ events, stepSeconds }: SchemePreviewProps) {
 
 const styles = StyleSheet.create({
   card: { gap: 8, paddingVertical: 14 },
+  text: { flexShrink: 1 },
+  axis: { flexDirection: 'row' },
+  tick: { flex: 1 },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

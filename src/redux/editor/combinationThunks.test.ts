@@ -1,0 +1,60 @@
+import type { Combination } from '../../domain/combination';
+import { combinationInputSchema } from '../../domain/editing/combinationInput';
+import { DEFAULT_SCHEME_ID } from '../../domain/editing/createCombination';
+import { buildCombination, buildScheme } from '../../testing/builders';
+import { startRuntime } from '../../testing/startRuntime';
+import {
+  type PersonalRecords,
+  personalRecordsStored,
+} from '../slices/personalSlice';
+import { saveCombinationEdit } from './combinationThunks';
+
+const OPENED = buildCombination();
+
+/** Saves an edit of `OPENED`, after sync has stored `records`. */
+async function saveAfterSync(
+  records: PersonalRecords,
+  changes: Partial<Combination>,
+) {
+  const { store } = await startRuntime();
+  store.dispatch(personalRecordsStored(records));
+  const input = combinationInputSchema.parse({ ...OPENED, ...changes });
+  await store.dispatch(saveCombinationEdit(OPENED.id, { input, changes }));
+  return store.getState().personal.combinations[OPENED.id];
+}
+
+test('keeps the fields that sync changed while the form was open', async () => {
+  const synced = { ...OPENED, shared: true, notes: 'From the other phone' };
+
+  expect(
+    await saveAfterSync({ combinations: [synced] }, { ei: 800 }),
+  ).toMatchObject({ ei: 800, shared: true, notes: 'From the other phone' });
+});
+
+test('saves the form as shown when it conflicts with the synced fields', async () => {
+  const variations = [{ id: 'a', tempC: 22, seconds: 665, computed: true }];
+
+  expect(
+    await saveAfterSync(
+      { combinations: [{ ...OPENED, process: 'c41' }] },
+      { variations },
+    ),
+  ).toMatchObject({ process: 'bw', variations });
+});
+
+test('restores a record that sync deleted while the form was open', async () => {
+  const tombstone = { ...OPENED, deleted: true, steps: [] };
+
+  expect(
+    await saveAfterSync({ combinations: [tombstone] }, { ei: 800 }),
+  ).toMatchObject({ ei: 800, deleted: false, steps: OPENED.steps });
+});
+
+test('replaces a scheme that was deleted while the form was open', async () => {
+  expect(
+    await saveAfterSync(
+      { combinations: [OPENED], schemes: [buildScheme({ deleted: true })] },
+      { ei: 800 },
+    ),
+  ).toMatchObject({ agitationSchemeId: DEFAULT_SCHEME_ID });
+});

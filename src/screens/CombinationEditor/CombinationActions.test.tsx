@@ -1,0 +1,72 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildCombination, buildScheme } from '../../testing/builders';
+import {
+  listStoredCombinations,
+  renderAppWith,
+} from '../../testing/editorActions';
+import { enterText, press, renderApp } from '../../testing/renderApp';
+
+async function openCatalogueRecord() {
+  const services = await renderApp();
+  await press('Catalogue');
+  await enterText('Film, developer or dilution', 'hp5 id11 1:1');
+  await press(/ID-11 1\+1, EI 400/);
+  return services;
+}
+
+async function openOwnRecord() {
+  const services = await renderAppWith({
+    combinations: [buildCombination()],
+    schemes: [buildScheme()],
+  });
+  await press(/HP5 Plus/);
+  return services;
+}
+
+test('acceptance check 11: editing a catalogue record makes an editable copy', async () => {
+  const services = await openCatalogueRecord();
+
+  await press('Edit');
+  expect(screen.getByText('Edit your own copy?')).toBeOnTheScreen();
+  fireEvent.press(screen.getByText('Duplicate to mine'));
+  await enterText('EI', '500');
+  await press('Save');
+
+  expect(listStoredCombinations(services)).toMatchObject([
+    { source: 'mine', film: 'HP5 Plus', ei: 500, baseSeconds: 780 },
+  ]);
+});
+
+test('Duplicate to mine keeps the source in the notes', async () => {
+  const services = await openCatalogueRecord();
+
+  await press('Duplicate to mine');
+
+  expect(listStoredCombinations(services)[0]?.notes).toMatch(/Source: Ilford/);
+});
+
+test('a catalogue record cannot be deleted', async () => {
+  await openCatalogueRecord();
+
+  expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
+});
+
+test('Delete removes the record, and Undo brings it back', async () => {
+  await openOwnRecord();
+  await press('Delete');
+  expect(screen.getByText('No combinations yet')).toBeOnTheScreen();
+
+  await press('Undo');
+
+  expect(screen.getByRole('button', { name: /HP5 Plus/ })).toBeOnTheScreen();
+});
+
+test('a failed deletion is shown and keeps the record', async () => {
+  const services = await openOwnRecord();
+  services.storage.faults.failWrites = true;
+
+  await press('Delete');
+
+  expect(screen.getByText(/Could not save to this phone/)).toBeOnTheScreen();
+  expect(screen.getByText('Start timer')).toBeOnTheScreen();
+});
