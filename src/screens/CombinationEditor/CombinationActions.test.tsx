@@ -1,16 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildCombination, buildScheme } from '../../testing/builders';
+import { openCatalogueRecord } from '../../testing/catalogueActions';
 import {
   listStoredCombinations,
   renderAppWith,
 } from '../../testing/editorActions';
 import { enterText, press, renderApp } from '../../testing/renderApp';
 
-async function openCatalogueRecord() {
+async function openPublishedRecord() {
   const services = await renderApp();
-  await press('Catalogue');
-  await enterText('Film, developer or dilution', 'hp5 id11 1:1');
-  await press(/ID-11 1\+1, EI 400/);
+  await openCatalogueRecord('hp5 id11 1:1', /ID-11 1\+1, EI 400/);
   return services;
 }
 
@@ -24,7 +23,7 @@ async function openOwnRecord() {
 }
 
 test('acceptance check 11: editing a catalogue record makes an editable copy', async () => {
-  const services = await openCatalogueRecord();
+  const services = await openPublishedRecord();
 
   await press('Edit');
   expect(screen.getByText('Edit your own copy?')).toBeOnTheScreen();
@@ -38,7 +37,7 @@ test('acceptance check 11: editing a catalogue record makes an editable copy', a
 });
 
 test('Duplicate to mine keeps the source in the notes', async () => {
-  const services = await openCatalogueRecord();
+  const services = await openPublishedRecord();
 
   await press('Duplicate to mine');
 
@@ -46,7 +45,7 @@ test('Duplicate to mine keeps the source in the notes', async () => {
 });
 
 test('a catalogue record cannot be deleted', async () => {
-  await openCatalogueRecord();
+  await openPublishedRecord();
 
   expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
 });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildCombination, buildScheme } from '../../testing/builders';
+import { SEARCH_LABEL } from '../../testing/catalogueActions';
 import {
   enterDuration,
   enterRecipe,
@@ -77,7 +78,7 @@ test('choosing a film by its alias fills its maker, box speed and process', asyn
 
 test('a search without results prefills the editor', async () => {
   await renderAppWith({ combinations: [buildCombination()] });
-  await enterText('Film, developer or dilution', 'fp4 d76 1:3');
+  await enterText(SEARCH_LABEL, 'fp4 d76 1:3');
 
   await press(/^Create/);
 
