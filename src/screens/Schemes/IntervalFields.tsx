@@ -20,43 +20,42 @@ export function IntervalFields({ control, onExpand }: IntervalFieldsProps) {
   const interval = useField(control, 'intervalSeconds');
   const secondsUnit = t('common.secondsUnit');
   return (
-    <>
-      <RowCard>
-        <NumberStepperRow
-          label={t('schemes.initialSeconds')}
-          suffix={secondsUnit}
-          step={5}
-          {...useField(control, 'initialSeconds')}
-        />
-        <NumberStepperRow
-          label={t('schemes.intervalSeconds')}
-          suffix={secondsUnit}
-          step={(interval.value ?? 0) > 120 ? 30 : 15}
-          {...interval}
-        />
-        <NumberStepperRow
-          label={t('schemes.agitateSeconds')}
-          suffix={secondsUnit}
-          step={1}
-          {...useField(control, 'agitateSeconds')}
-        />
-        <NumberStepperRow
-          label={t('schemes.inversionCount')}
-          suffix="×"
-          step={1}
-          {...useField(control, 'inversionCount')}
-        />
-      </RowCard>
-      {interval.value !== null &&
-        interval.value > INPUT_LIMITS.intervalSeconds.max && (
-          <Banner
-            message={t('schemes.longInterval', {
-              limit: formatDuration(INPUT_LIMITS.intervalSeconds.max),
-              interval: formatDuration(Math.round(interval.value)),
-            })}
-            action={{ label: t('schemes.fillEvents'), onPress: onExpand }}
-          />
-        )}
-    </>
+    <RowCard>
+      <NumberStepperRow
+        label={t('schemes.initialSeconds')}
+        suffix={secondsUnit}
+        step={5}
+        {...useField(control, 'initialSeconds')}
+      />
+      <NumberStepperRow
+        label={t('schemes.intervalSeconds')}
+        suffix={secondsUnit}
+        step={(interval.value ?? 0) > 120 ? 30 : 15}
+        {...interval}
+      >
+        {interval.value !== null &&
+          interval.value > INPUT_LIMITS.intervalSeconds.max && (
+            <Banner
+              message={t('schemes.longInterval', {
+                limit: formatDuration(INPUT_LIMITS.intervalSeconds.max),
+                interval: formatDuration(Math.round(interval.value)),
+              })}
+              action={{ label: t('schemes.fillEvents'), onPress: onExpand }}
+            />
+          )}
+      </NumberStepperRow>
+      <NumberStepperRow
+        label={t('schemes.agitateSeconds')}
+        suffix={secondsUnit}
+        step={1}
+        {...useField(control, 'agitateSeconds')}
+      />
+      <NumberStepperRow
+        label={t('schemes.inversionCount')}
+        suffix="×"
+        step={1}
+        {...useField(control, 'inversionCount')}
+      />
+    </RowCard>
   );
 }

@@ -1,5 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -30,7 +31,8 @@ export function NumberStepperRow({
   error,
   onChange,
   onBlur,
-}: NumberStepperRowProps) {
+  children,
+}: PropsWithChildren<NumberStepperRowProps>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [text, setText] = useParsedText<string>({
@@ -75,6 +77,7 @@ export function NumberStepperRow({
         </View>
       </View>
       {error !== undefined && <FieldError message={error} />}
+      {children}
     </View>
   );
 }
