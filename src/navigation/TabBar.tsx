@@ -32,13 +32,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
     <View
-      style={[styles.container, { paddingBottom: Math.max(insets.bottom, 12) }]}
+      style={styles.container}
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
     >
       <TabBarFade />
       <StorageNotices />
       <RunBar />
-      <View role="tablist" style={styles.bar}>
+      <View
+        role="tablist"
+        style={[styles.bar, { marginBottom: Math.max(insets.bottom, 12) }]}
+      >
         {TABS.map(({ name, icon }) => {
           const isSelected = state.routes[state.index]?.name === name;
           const color = isSelected ? 'accentText' : 'secondaryText';
