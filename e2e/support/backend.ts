@@ -18,7 +18,6 @@ interface Fixtures {
 /** The tests of one worker share a backend, each with accounts of its own. */
 export const test = base.extend<Fixtures, { backend: Backend }>({
   backend: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
     async ({}, provide, { project }) => {
       const backend = await startBackend({
         allowedOrigins: [project.use.baseURL ?? ''],

@@ -58,14 +58,15 @@ function resetCursor({ user, signal }: SyncContext): AppThunk<Promise<void>> {
 }
 
 export function pullChanges(context: SyncContext): AppThunk<Promise<void>> {
-  return async dispatch => {
+  return async (dispatch, getState) => {
     try {
       let hasMore = true;
       while (hasMore) {
         hasMore = await dispatch(pullPage(context));
       }
     } catch (error) {
-      if (!hasErrorCode(error, 'invalid_cursor')) {
+      const cursor = getState().sync.checkpoints[context.user.id]?.cursor;
+      if (cursor === undefined || !hasErrorCode(error, 'invalid_cursor')) {
         throw error;
       }
       await dispatch(resetCursor(context));

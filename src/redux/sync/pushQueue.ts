@@ -2,7 +2,7 @@ import { ApiError } from '../../services/api/apiError';
 import type { ApiSchemas } from '../../services/api/types';
 import {
   buildQueueKey,
-  getEntryKey,
+  isQueued,
   listUserEntries,
   type QueueEntry,
   type Rejection,
@@ -28,11 +28,6 @@ function findRejection(error: unknown): Rejection | null {
     !SYNC_ENDING_CODES.includes(error.code)
     ? { code: error.code, fields: error.fields }
     : null;
-}
-
-/** False once a later change has replaced `entry`. */
-function isQueued({ sync }: RootState, entry: QueueEntry): boolean {
-  return sync.queue[getEntryKey(entry)]?.mutationId === entry.mutationId;
 }
 
 /** A record is not shared before the server has its latest version. */
@@ -117,7 +112,7 @@ function acknowledgeEntry(
       entry.mutationId,
     );
     const { removedEntries } = changes;
-    return isQueued(state, entry)
+    return isQueued(state.sync.queue, entry)
       ? { ...changes, removedEntries: [...removedEntries, entry] }
       : changes;
   }, signal);
@@ -129,7 +124,7 @@ function rejectEntry(
   rejection: Rejection,
 ): AppThunk<Promise<void>> {
   return commitChanges(state => {
-    if (!isQueued(state, entry)) {
+    if (!isQueued(state.sync.queue, entry)) {
       return {};
     }
     return isReportable(state, entry, rejection)

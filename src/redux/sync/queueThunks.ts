@@ -3,7 +3,7 @@ import { formatCombinationTitle } from '../../domain/combinationLabels';
 import { ApiError } from '../../services/api/apiError';
 import {
   createQueueEntry,
-  getEntryKey,
+  isQueued,
   type Operation,
   type QueueEntry,
 } from '../../services/sync/queueEntry';
@@ -67,8 +67,6 @@ export function countFinishedRun(
 /** Gives up a rejected share or rating, unless a later one has replaced it. */
 export function discardEntry(entry: QueueEntry): AppThunk<Promise<void>> {
   return commitChanges(({ sync }) =>
-    sync.queue[getEntryKey(entry)]?.mutationId === entry.mutationId
-      ? { removedEntries: [entry] }
-      : {},
+    isQueued(sync.queue, entry) ? { removedEntries: [entry] } : {},
   );
 }

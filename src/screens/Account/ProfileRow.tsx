@@ -43,13 +43,17 @@ export function ProfileRow({ user }: { user: User }) {
           </View>
         )}
         <View style={styles.texts}>
-          <AppText variant="subheading">{user.displayName}</AppText>
+          <View style={styles.nameLine}>
+            <AppText variant="subheading" style={styles.name}>
+              {user.displayName}
+            </AppText>
+            <Icon icon={Pencil} size={16} color="secondaryText" />
+          </View>
           <AppText variant="caption" color="secondaryText">
             {user.email}
           </AppText>
           {user.isCurator && <TagList labels={[t('account.curator')]} />}
         </View>
-        <Icon icon={Pencil} size={18} color="secondaryText" />
       </Touchable>
       {isEditing && (
         <Sheet
@@ -85,5 +89,7 @@ const useStyles = createStylesHook(({ colors }) =>
       backgroundColor: colors.accent,
     },
     texts: { flex: 1, gap: 2 },
+    nameLine: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+    name: { flexShrink: 1 },
   }),
 );

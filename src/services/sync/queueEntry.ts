@@ -78,6 +78,11 @@ export function getEntryKey({ userId, operation }: QueueEntry): string {
   return buildQueueKey(userId, operation.kind, subjectId);
 }
 
+/** False once `entry` is removed, or replaced by a later change. */
+export function isQueued(queue: Queue, entry: QueueEntry): boolean {
+  return queue[getEntryKey(entry)]?.mutationId === entry.mutationId;
+}
+
 /** Returns the entries of `userId` in the order of their upload. */
 export function listUserEntries(queue: Queue, userId: string): QueueEntry[] {
   const getRank = (entry: QueueEntry) =>
