@@ -7,6 +7,7 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { selectCombinationById } from '../../redux/library/selectors';
 import { CombinationActions } from '../CombinationEditor/CombinationActions';
 import { DeleteCombinationButton } from '../CombinationEditor/DeleteCombinationButton';
+import { CombinationLogSection } from '../Log/CombinationLogSection';
 import { AgitationSection } from './AgitationSection';
 import { DetailHero, DetailToolbar } from './DetailHero';
 import { DetailNotices } from './DetailNotices';
@@ -62,6 +63,7 @@ export function DetailScreen({
       <AgitationSection combination={combination} />
       <StepsSection combination={combination} />
       <NotesSection combination={combination} />
+      <CombinationLogSection combinationId={combination.id} />
       <SourceSection combination={combination} />
       <DeleteCombinationButton combinationId={combinationId} />
     </ScrollScreen>

@@ -12,6 +12,7 @@ import { useOpenDetail } from '../../hooks/useOpenDetail';
 import type { TabScreenProps } from '../../navigation/routes';
 import { selectLibraryCombinations } from '../../redux/library/selectors';
 import { DraftBanner } from '../CombinationEditor/DraftBanner';
+import { DevelopAgainCard } from '../Log/DevelopAgainCard';
 import { EmptyLibrary } from './EmptyLibrary';
 
 export function LibraryScreen({ navigation }: TabScreenProps<'Library'>) {
@@ -53,6 +54,7 @@ export function LibraryScreen({ navigation }: TabScreenProps<'Library'>) {
   if (isEmpty) {
     return (
       <ScrollScreen header={header}>
+        <DevelopAgainCard />
         <EmptyLibrary />
       </ScrollScreen>
     );
@@ -61,6 +63,7 @@ export function LibraryScreen({ navigation }: TabScreenProps<'Library'>) {
     <Screen header={header}>
       <SearchableCombinationList
         scope="library"
+        header={<DevelopAgainCard />}
         onSelect={openDetail}
         renderNoResultActions={query => (
           <>
