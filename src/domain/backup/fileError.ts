@@ -1,4 +1,4 @@
-export type FileErrorCode =
+type FileErrorCode =
   | 'tooLarge'
   | 'unreadable'
   | 'notBackup'

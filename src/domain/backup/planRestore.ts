@@ -12,7 +12,7 @@ export const RESTORE_STATUSES = [
   'older',
 ] as const;
 
-export type RestoreStatus = (typeof RESTORE_STATUSES)[number];
+type RestoreStatus = (typeof RESTORE_STATUSES)[number];
 
 export interface RestorePlan {
   counts: Record<RecordKind, Record<RestoreStatus, number>>;

@@ -1,4 +1,4 @@
-export type CellErrorCode =
+type CellErrorCode =
   | 'extraCells'
   | 'invalidTime'
   | 'ambiguousTime'
@@ -17,7 +17,7 @@ export interface CellError {
   readings?: number[];
 }
 
-export interface CellValue<T> {
+interface CellValue<T> {
   value: T;
   /** True when the value is not literally in the cell; the preview says so. */
   isInterpreted?: boolean;

@@ -23,14 +23,14 @@ const COLUMN_NAMES = {
 const UNIT_WORDS = {
   C: 'c, celsius',
   F: 'f, fahrenheit',
-  hours: 'h, hours, stunden, heures, horas',
-  minutes: 'min, mins, minutes, minuten, minutos',
-  seconds: 's, sec, secs, seconds, sek, sekunden, secondes, seg, segundos',
+  hours: 'h, hh, hours, stunden, heures, horas',
+  minutes: 'm, mm, min, mins, minutes, minuten, minutos',
+  seconds: 's, ss, sec, secs, seconds, sek, sekunden, secondes, seg, segundos',
   decimal: 'decimal, dezimal, decimales',
 };
 
-/** Words that accompany a unit, as in `Zeit in Minuten` or `Time (mm:ss)`. */
-const FILLER_WORDS = ['in', 'en', 'deg', 'degrees', 'grad', 'm', 'mm', 'ss'];
+/** Words that accompany a unit, as in `Zeit in Minuten`. */
+const FILLER_WORDS = ['in', 'en', 'deg', 'degrees', 'grad'];
 
 export type ColumnName = keyof typeof COLUMN_NAMES;
 export type HeaderUnit = keyof typeof UNIT_WORDS;
@@ -64,19 +64,19 @@ function findColumnName(
   const nameWords = words.filter(
     word => !UNIT_BY_WORD.has(word) && !FILLER_WORDS.includes(word),
   );
-  if (nameWords.length > 0 || units.length === 0) {
-    return COLUMN_BY_NAME.get(nameWords.join(' '));
+  const name = COLUMN_BY_NAME.get(nameWords.join(' '));
+  if (units.length === 0 || (nameWords.length > 0 && name !== 'developer')) {
+    return name;
   }
-  // The header is only a unit, such as `°F` or `Minutes`.
+  // The unit names the column, as in `°F`, `Minutes` or `Dev (min)`.
   return units.includes('C') || units.includes('F') ? 'temperature' : 'time';
 }
 
 /** Returns the columns among `headers` that the import knows. */
 export function recognizeColumns(headers: string[]): Column[] {
   return headers.flatMap((header, index) => {
-    const words: string[] =
-      foldText(header.replace(/([a-z])([A-Z])/g, '$1 $2')).match(/[a-z\d]+/g) ??
-      [];
+    const spacedHeader = header.replace(/([a-z])([A-Z])/g, '$1 $2');
+    const words: string[] = foldText(spacedHeader).match(/[a-z\d]+/g) ?? [];
     const units = words.flatMap(word => UNIT_BY_WORD.get(word) ?? []);
     const name = findColumnName(words, units);
     return name ? { name, index, header, units } : [];

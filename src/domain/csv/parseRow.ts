@@ -44,7 +44,7 @@ export interface CellReference {
 export type RowError = Partial<CellReference> &
   (CellError | { inputError: string });
 
-export type ParsedRow =
+type ParsedRow =
   | { errors: RowError[] }
   | {
       combination: Combination;
@@ -52,8 +52,8 @@ export type ParsedRow =
       interpretedCells: CellReference[];
     };
 
-export interface RowContext extends EditingContext {
-  columns: Table['columns'];
+interface RowContext
+  extends EditingContext, Pick<Table, 'columns' | 'noteIndexes'> {
   timeNotation: TimeNotation;
 }
 
@@ -61,12 +61,17 @@ export function parseRow(row: TableRow, context: RowContext): ParsedRow {
   if (row.hasExtraCells) {
     return { errors: [{ error: 'extraCells' }] };
   }
-  const { columns, timeNotation } = context;
+  const { columns, noteIndexes, timeNotation } = context;
   const errors: RowError[] = [];
   const interpretedCells: CellReference[] = [];
 
   function getText(column: ColumnName): string {
-    return row.cells[columns[column]?.index ?? -1] ?? '';
+    const indexes =
+      column === 'notes' ? noteIndexes : [columns[column]?.index ?? -1];
+    return indexes
+      .map(index => row.cells[index])
+      .filter(Boolean)
+      .join('\n');
   }
 
   /** Returns undefined for an empty cell, and for one that adds an error. */

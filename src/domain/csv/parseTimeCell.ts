@@ -7,8 +7,8 @@ import type { HeaderUnit } from './columns';
 /** What the header and the other cells of a column reveal about its notation. */
 export interface TimeNotation {
   unit: 'hours' | 'minutes' | 'seconds';
-  /** A number such as `9.30` is certainly a decimal fraction. */
-  isDecimal: boolean;
+  /** Digits after a point are ambiguous: `9.50` may stand for 9:50. */
+  mayHoldSeconds: boolean;
   /** A spreadsheet read `m:ss` as hours and minutes. */
   isConverted: boolean;
 }
@@ -68,14 +68,22 @@ export function detectTimeNotation(
   units: HeaderUnit[],
   cells: string[],
 ): TimeNotation {
-  const unit = (['minutes', 'hours', 'seconds'] as const).find(name =>
+  const unit = (['hours', 'minutes', 'seconds'] as const).find(name =>
     units.includes(name),
   );
+  const fractions = cells.map(
+    cell =>
+      parseHundredths(cell.toLowerCase().replace(MINUTES_SUFFIX, '')) ?? 0,
+  );
+  const isDecimal =
+    units.includes('decimal') || fractions.some(hundredths => hundredths >= 60);
+  // Quarters are the usual decimal notation; `9.30` may well stand for 9:30.
+  const suggestsSeconds =
+    units.includes('seconds') ||
+    fractions.some(hundredths => hundredths % 25 !== 0);
   return {
     unit: unit ?? 'minutes',
-    isDecimal:
-      units.includes('decimal') ||
-      cells.some(cell => (parseHundredths(cell) ?? 0) >= 60),
+    mayHoldSeconds: suggestsSeconds && !isDecimal,
     isConverted: cells.some(
       cell =>
         (parseConvertedTime(cell)?.literalSeconds ?? 0) >
@@ -87,12 +95,11 @@ export function detectTimeNotation(
 function parseMinutes(
   text: string,
   minutes: number,
-  isDecimal: boolean,
+  mayHoldSeconds: boolean,
 ): CellResult<number> {
   const seconds = Math.round(minutes * 60);
   const hundredths = parseHundredths(text) ?? 0;
-  // Quarters are the usual decimal notation; `9.30` may well stand for 9:30.
-  if (!isDecimal && hundredths < 60 && hundredths % 25 !== 0) {
+  if (mayHoldSeconds && hundredths > 0) {
     const clockSeconds = Math.floor(minutes) * 60 + hundredths;
     return { error: 'ambiguousTime', readings: [clockSeconds, seconds] };
   }
@@ -158,5 +165,5 @@ export function parseTimeCell(
   // Spreadsheets hold a time as a fraction of a day: 12:00 is 0.5.
   return text === fullText && number > 0 && number < 1
     ? { error: 'convertedCell' }
-    : parseMinutes(text, number, notation.isDecimal);
+    : parseMinutes(text, number, notation.mayHoldSeconds);
 }

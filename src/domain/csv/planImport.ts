@@ -44,12 +44,12 @@ export function planImport(
   existingCombinations: Combination[],
   editingContext: EditingContext,
 ): ImportPlan {
-  const { columns, ignoredHeaders, rows } = readTable(text);
+  const { columns, noteIndexes, ignoredHeaders, rows } = readTable(text);
   const timeNotation = detectTimeNotation(
     columns.time?.units ?? [],
     rows.map(({ cells }) => cells[columns.time?.index ?? -1] ?? ''),
   );
-  const context = { ...editingContext, columns, timeNotation };
+  const context = { ...editingContext, columns, noteIndexes, timeNotation };
   const knownKeys = new Set(existingCombinations.map(buildRecipeKey));
 
   return {

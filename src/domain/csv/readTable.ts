@@ -21,6 +21,8 @@ export interface TableRow {
 
 export interface Table {
   columns: Partial<Record<ColumnName, Column>>;
+  /** Unlike the others, this column can occur several times. */
+  noteIndexes: number[];
   ignoredHeaders: string[];
   rows: TableRow[];
 }
@@ -67,7 +69,7 @@ function indexColumns(header: Header): Table['columns'] {
   const columns: Table['columns'] = {};
   for (const column of header.columns) {
     const earlierColumn = columns[column.name];
-    if (earlierColumn) {
+    if (earlierColumn && column.name !== 'notes') {
       throw new FileError('duplicateColumn', {
         headers: [earlierColumn.header, column.header],
       });
@@ -127,5 +129,8 @@ export function readTable(fileText: string): Table {
   const ignoredHeaders = header.cells.filter(
     (cell, index) => cell !== '' && !knownIndexes.includes(index),
   );
-  return { columns, ignoredHeaders, rows };
+  const noteIndexes = header.columns
+    .filter(column => column.name === 'notes')
+    .map(column => column.index);
+  return { columns, noteIndexes, ignoredHeaders, rows };
 }

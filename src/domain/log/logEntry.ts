@@ -37,7 +37,7 @@ export const logEntrySchema = z.object({
 });
 
 export type LogEntry = z.infer<typeof logEntrySchema>;
-export type LoggedStep = z.infer<typeof loggedStepSchema>;
+type LoggedStep = z.infer<typeof loggedStepSchema>;
 
 export function createLogEntry(
   { sessionId, plan, startedAtMs, finishedAtMs, actualSeconds }: FinishedRun,

@@ -3,7 +3,7 @@ import { formatDeveloper } from '../combinationLabels';
 import { compactText, splitWords } from '../search/text';
 import type { LogEntry } from './logEntry';
 
-export interface MonthHeading {
+interface MonthHeading {
   type: 'month';
   /** The date of the month's latest entry. */
   date: string;

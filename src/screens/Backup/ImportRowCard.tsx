@@ -9,6 +9,7 @@ import { formatDeveloper } from '../../domain/combinationLabels';
 import type { CellReference, RowError } from '../../domain/csv/parseRow';
 import type { ImportRow } from '../../domain/csv/planImport';
 import { formatDuration } from '../../domain/duration';
+import { formatFilmName } from '../../domain/filmName';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useInputError } from '../../hooks/useInputError';
 
@@ -89,7 +90,7 @@ export function ImportRowCard({ row }: { row: ImportRow }) {
       <FilmSummary
         manufacturer={combination.manufacturer}
         ei={combination.ei}
-        title={combination.film}
+        title={formatFilmName(combination)}
         subtitle={formatDeveloper(combination)}
         time={formatDuration(combination.baseSeconds)}
         temperature={formatTemperature(combination.baseTempC)}

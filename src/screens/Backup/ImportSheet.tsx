@@ -86,7 +86,6 @@ export function ImportSheet({ plan, onClose }: ImportSheetProps) {
       }
     >
       <FlashList
-        tabIndex={0}
         data={groups.flatMap(({ rows }) => rows)}
         keyExtractor={row => String(row.rowNumber)}
         getItemType={row => row.status}

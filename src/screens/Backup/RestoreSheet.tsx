@@ -48,7 +48,7 @@ export function RestoreSheet({
       .map(status =>
         t(`backup.restore.statuses.${status}`, { total: counts[kind][status] }),
       )
-      .join(' · ');
+      .join('\n');
   }
 
   async function restore(): Promise<void> {

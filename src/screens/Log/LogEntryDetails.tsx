@@ -12,6 +12,7 @@ import { Section } from '../../components/Section';
 import { Touchable } from '../../components/Touchable';
 import { formatDeveloper } from '../../domain/combinationLabels';
 import { formatDuration } from '../../domain/duration';
+import { formatFilmName } from '../../domain/filmName';
 import type { LogEntry } from '../../domain/log/logEntry';
 import { useFormatters } from '../../hooks/useFormatters';
 import { translateStepName } from '../../i18n/labels';
@@ -34,7 +35,7 @@ export function LogEntryHeading({
     <Card style={styles.heading}>
       <FilmTile manufacturer={entry.manufacturer} ei={entry.ei} />
       <View style={styles.names}>
-        <AppText variant="heading">{entry.film}</AppText>
+        <AppText variant="heading">{formatFilmName(entry)}</AppText>
         <AppText color="secondaryText">{formatDeveloper(entry)}</AppText>
       </View>
       {hasCombination && (

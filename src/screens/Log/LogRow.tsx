@@ -8,6 +8,7 @@ import { FilmSummary } from '../../components/combination/FilmSummary';
 import { Touchable } from '../../components/Touchable';
 import { formatDeveloper } from '../../domain/combinationLabels';
 import { formatDuration } from '../../domain/duration';
+import { formatFilmName } from '../../domain/filmName';
 import { getDevelopTimes, type LogEntry } from '../../domain/log/logEntry';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLogLabels } from './useLogLabels';
@@ -21,6 +22,7 @@ export const LogRow = memo(function LogRowContent({
   const navigation = useNavigation();
   const { formatDate, formatTemperature, formatWeekday } = useFormatters();
   const { listAdjustments } = useLogLabels();
+  const film = formatFilmName(entry);
   const developer = formatDeveloper(entry);
   const time = formatDuration(getDevelopTimes(entry).actualSeconds);
   const temperature = formatTemperature(entry.tempC);
@@ -31,7 +33,7 @@ export const LogRow = memo(function LogRowContent({
   return (
     <Touchable
       aria-label={[
-        entry.film,
+        film,
         developer,
         date,
         time,
@@ -48,7 +50,7 @@ export const LogRow = memo(function LogRowContent({
         <FilmSummary
           manufacturer={entry.manufacturer}
           ei={entry.ei}
-          title={entry.film}
+          title={film}
           subtitle={developer}
           time={time}
           temperature={temperature}

@@ -1,0 +1,103 @@
+import fc from 'fast-check';
+import { RECORD_KINDS } from '../../domain/backup/backupRecords';
+import { FileError } from '../../domain/backup/fileError';
+import { sum } from '../../domain/numbers';
+import { DEFAULT_PREFERENCES } from '../../domain/preferences';
+import { buildBackup } from '../../testing/backupBuilders';
+import { buildCombination, buildScheme } from '../../testing/builders';
+import { buildLogEntry } from '../../testing/logBuilders';
+import { buildBatch } from '../../testing/setupBuilders';
+import { parseBackup, serializeBackup } from './backupFile';
+
+const BACKUP = buildBackup({
+  combinations: [buildCombination({ notes: '<é> 富士 🎞️' })],
+  schemes: [buildScheme()],
+  saved: [
+    {
+      combination: buildCombination({ source: 'community' }),
+      schemes: [buildScheme()],
+      savedAt: '2027-01-02T12:00:00.000Z',
+    },
+  ],
+  logEntries: [buildLogEntry()],
+  batches: [buildBatch()],
+  preferences: DEFAULT_PREFERENCES,
+  unreadable: { 'combination/1': '{"vers' },
+});
+const TEXT = serializeBackup(BACKUP);
+
+test('a backup is parsed to what was serialized', () => {
+  expect(parseBackup(TEXT)).toEqual({ ...BACKUP, damagedCount: 0 });
+});
+
+test('a byte order mark from a text editor is ignored', () => {
+  expect(parseBackup(`\ufeff${TEXT}`).combinations).toHaveLength(1);
+});
+
+test.each([
+  ['an empty file', ''],
+  ['a truncated file', TEXT.slice(0, -20)],
+  ['other JSON', '{"version":1}'],
+  ['null', 'null'],
+])('%s is not a backup', (_name, text) => {
+  expect(() => parseBackup(text)).toThrow('notBackup');
+});
+
+test('a later format version is refused as such', () => {
+  expect(() => parseBackup('{"format":"wetside-backup","version":2}')).toThrow(
+    'newerVersion',
+  );
+});
+
+test.each([
+  ['a time past the limit', { baseSeconds: 1e9 }],
+  ['an id that is no UUID', { id: '__proto__' }],
+  ['no date', { updatedAt: 'yesterday' }],
+  ['no develop step', { steps: [] }],
+])('a combination with %s is left out and counted', (_name, overrides) => {
+  const combinations = [buildCombination(overrides), ...BACKUP.combinations];
+  expect(
+    parseBackup(serializeBackup({ ...BACKUP, combinations })),
+  ).toMatchObject({
+    combinations: BACKUP.combinations,
+    damagedCount: 1,
+  });
+});
+
+test('damaged preferences spare the records', () => {
+  expect(
+    parseBackup(TEXT.replace('"volume":80', '"volume":"loud"')),
+  ).toMatchObject({
+    preferences: null,
+    combinations: BACKUP.combinations,
+  });
+});
+
+test('with any one value replaced, each record is parsed or counted, or the file is refused', () => {
+  function replaceValue(position: number, replacement: unknown): string {
+    let index = 0;
+    return JSON.stringify(JSON.parse(TEXT), (key, value: unknown) => {
+      index += 1;
+      const isRecordList = RECORD_KINDS.some(kind => kind === key);
+      return index === position && !isRecordList ? replacement : value;
+    });
+  }
+  fc.assert(
+    fc.property(
+      fc.integer({ min: 1, max: 280 }),
+      fc.jsonValue(),
+      (position, replacement) => {
+        try {
+          const backup = parseBackup(replaceValue(position, replacement));
+          const parsedCount = sum(
+            RECORD_KINDS.map(kind => backup[kind].length),
+          );
+          return parsedCount + backup.damagedCount === RECORD_KINDS.length;
+        } catch (error) {
+          return error instanceof FileError;
+        }
+      },
+    ),
+    { seed: 20270111, numRuns: 1000 },
+  );
+});
