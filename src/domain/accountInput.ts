@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const SIGN_IN_CODE_LENGTH = 6;
+const SIGN_IN_CODE_LENGTH = 6;
 export const DISPLAY_NAME_LENGTH = { min: 2, max: 30 };
 
 const MAX_EMAIL_LENGTH = 254;

@@ -1,3 +1,4 @@
+import { rateCombination } from '../../../src/redux/sync/queueThunks';
 import { flushPromises } from '../../../src/testing/fakes/clock';
 import { buildRecord, createTestbed, RETRY_WINDOW_MS } from './testbed';
 
@@ -70,4 +71,17 @@ test('a rating event updates the average of an own record', async () => {
   await flushPromises();
 
   expect(phone.getRecord(id)).toMatchObject(rating);
+});
+
+test('without a socket, rating a catalogue record updates its average', async () => {
+  const record = buildRecord({ source: 'catalogue' });
+  testbed.server.seedData({
+    combinations: [record],
+    faults: [{ request: 'GET /events', lose: 'request' }],
+  });
+  const phone = await testbed.addPhone();
+
+  await phone.runThunk(rateCombination(record, 4));
+
+  expect(phone.getState().catalogue.recordsById[record.id]?.ratingAvg).toBe(4);
 });

@@ -10,6 +10,7 @@ import {
   catalogueEventReceived,
   communityEventReceived,
   liveUpdatesConnected,
+  ratingConfirmed,
   ratingEventReceived,
   syncEventReceived,
 } from './syncActions';
@@ -60,7 +61,11 @@ export const liveUpdatesFeature: Feature = {
       effect: replaceStream,
     });
     startListening({
-      matcher: isAnyOf(catalogueEventReceived, liveUpdatesConnected),
+      matcher: isAnyOf(
+        catalogueEventReceived,
+        liveUpdatesConnected,
+        ratingConfirmed,
+      ),
       effect: () => dispatch(refreshCatalogue()),
     });
     onStop(() => closeStream?.());
