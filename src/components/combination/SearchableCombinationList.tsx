@@ -8,7 +8,6 @@ import type { Combination } from '../../domain/combination';
 import { type FilterName, hasActiveFilter } from '../../domain/search/filters';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { GUTTER } from '../../theme/metrics';
-import { useTheme } from '../../theme/theme';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { SearchField } from '../fields/SearchField';
@@ -46,7 +45,6 @@ export function SearchableCombinationList({
   isInSheet = false,
 }: SearchableCombinationListProps) {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
   const bottomInset = useBottomInset();
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const search = useCombinationSearch(scope, initialQuery);
@@ -114,11 +112,7 @@ export function SearchableCombinationList({
     <View style={[styles.container, isInSheet && styles.inSheet]}>
       <View style={styles.controls}>
         <SearchField
-          placeholder={t(
-            isLargeText
-              ? 'catalogue.shortSearchPlaceholder'
-              : 'catalogue.searchPlaceholder',
-          )}
+          placeholder={t('catalogue.searchPlaceholder')}
           value={search.query}
           onChangeText={search.setQuery}
         />
