@@ -222,7 +222,7 @@ paths:
         - {
             name: limit,
             in: query,
-            schema: { type: integer, minimum: 1, maximum: 200, default: 100 },
+            schema: { type: integer, minimum: 1, maximum: 200, default: 50 },
           }
       responses:
         '200':

@@ -54,7 +54,7 @@ CREATE INDEX community_ei_used ON combinations (ei, use_count, id) WHERE shared;
 
 -- These serve filters that match few rows, which are then sorted.
 CREATE INDEX community_recipe ON combinations (film_key, developer_key, ei, dilution_key) WHERE shared;
-CREATE INDEX community_dilution ON combinations (dilution_key) WHERE shared;
+CREATE INDEX community_dilution ON combinations (dilution_key, format) WHERE shared;
 CREATE INDEX community_process ON combinations (process) WHERE shared;
 CREATE INDEX community_format ON combinations (format) WHERE shared;
 -- Every search would scan fastupdate's pending list, and one write would flush it.

@@ -46,8 +46,12 @@ func (h Handler) ListCommunity(ctx context.Context, request api.ListCommunityReq
 	params := request.Params
 	var page paging.Page[combination.Record]
 	var schemes []combination.Scheme
-	err := database.ReadSnapshot(ctx, h.DB, func(tx *gorm.DB) (err error) {
-		query := applyFilters(excludeBlocked(combination.PreloadChildren(tx), viewerID).Where("shared"), params)
+	err := database.ReadSnapshot(ctx, h.DB, func(tx *gorm.DB) error {
+		query, err := selectSearchMatches(tx, params.Q)
+		if err != nil {
+			return fmt.Errorf("plan search: %w", err)
+		}
+		query = applyFilters(excludeBlocked(combination.PreloadChildren(query), viewerID).Where("shared"), params)
 		if page, err = orders[*params.Sort].FindPage(query, params.Cursor, *params.Limit); err != nil {
 			return fmt.Errorf("list shared records: %w", err)
 		}
@@ -62,11 +66,6 @@ func (h Handler) ListCommunity(ctx context.Context, request api.ListCommunityReq
 }
 
 func applyFilters(query *gorm.DB, params api.ListCommunityParams) *gorm.DB {
-	if params.Q != nil {
-		if terms := search.BuildQuery(*params.Q); terms != "" {
-			query = query.Where("search_terms @@ ?::tsquery", terms)
-		}
-	}
 	if params.Film != nil {
 		query = query.Where("film_key = ?", search.BuildNameKey(*params.Film))
 	}

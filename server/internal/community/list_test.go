@@ -121,6 +121,25 @@ func TestFiltersAndSearchAcceptLooseSpelling(t *testing.T) {
 	}
 }
 
+func TestFrequentAndRareSearchesArePagedAlike(t *testing.T) {
+	t.Parallel()
+	ann := servertest.Start(t).SignIn("Ann")
+	for range 16 {
+		ann.CreateSharedRecord(nil)
+	}
+	for range 2 {
+		ann.CreateSharedRecord(object{"film": "Delta 100"})
+	}
+
+	for text, matchCount := range map[string]int{"hp5": 16, "delta": 2} {
+		first := servertest.Decode[api.CommunityPage](ann.Get("/community?limit=1&q=" + text))
+		remaining := ann.ListCommunityIDs("q=" + text + "&cursor=" + *first.NextCursor)
+
+		assert.Len(t, remaining, matchCount-1, text)
+		assert.NotContains(t, remaining, first.Items[0].ID, text)
+	}
+}
+
 func TestSearchFollowsAnEdit(t *testing.T) {
 	t.Parallel()
 	ann := servertest.Start(t).SignIn("Ann")

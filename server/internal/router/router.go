@@ -51,7 +51,7 @@ func New(options Options) (*gin.Engine, error) {
 		newCORS(options.Config),
 		// With a minimum length, this middleware drops a short write that a long one
 		// follows, so every handler writes its body in one call.
-		gzip.Gzip(gzip.DefaultCompression, gzip.WithMinLength(minCompressedBytes), gzip.WithExcludedPaths([]string{"/photos/"})),
+		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes), gzip.WithExcludedPaths([]string{"/photos/"})),
 		gin.CustomRecoveryWithWriter(nil, writePanic),
 		setDefaultHeaders,
 		newAccessControl(operations, options.Authenticate, options.Limiter),
