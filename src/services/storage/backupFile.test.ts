@@ -1,6 +1,8 @@
 import fc from 'fast-check';
+import snapshot from '../../assets/catalogue/snapshot.json';
 import { RECORD_KINDS } from '../../domain/backup/backupRecords';
 import { FileError } from '../../domain/backup/fileError';
+import { listSchemeIds } from '../../domain/editing/schemeReferences';
 import { sum } from '../../domain/numbers';
 import { DEFAULT_PREFERENCES } from '../../domain/preferences';
 import { buildBackup } from '../../testing/backupBuilders';
@@ -53,7 +55,6 @@ test.each([
   ['a time past the limit', { baseSeconds: 1e9 }],
   ['an id that is no UUID', { id: '__proto__' }],
   ['no date', { updatedAt: 'yesterday' }],
-  ['no develop step', { steps: [] }],
 ])('a combination with %s is left out and counted', (_name, overrides) => {
   const combinations = [buildCombination(overrides), ...BACKUP.combinations];
   expect(
@@ -62,6 +63,26 @@ test.each([
     combinations: BACKUP.combinations,
     damagedCount: 1,
   });
+});
+
+test('a synced combination without steps is intact', () => {
+  const combinations = [buildCombination({ steps: [] })];
+  expect(
+    parseBackup(serializeBackup({ ...BACKUP, combinations })).damagedCount,
+  ).toBe(0);
+});
+
+test('every catalogue record is intact as a saved record', () => {
+  const saved = snapshot.items.map(combination => ({
+    combination,
+    schemes: snapshot.reference.schemes.filter(scheme =>
+      listSchemeIds(combination).includes(scheme.id),
+    ),
+    savedAt: BACKUP.exportedAt,
+  }));
+  expect(parseBackup(serializeBackup({ ...BACKUP, saved })).damagedCount).toBe(
+    0,
+  );
 });
 
 test('damaged preferences spare the records', () => {

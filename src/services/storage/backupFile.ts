@@ -1,7 +1,10 @@
 import { z } from 'zod';
 import type { BackupRecords } from '../../domain/backup/backupRecords';
 import { FileError } from '../../domain/backup/fileError';
-import { combinationInputSchema } from '../../domain/editing/combinationInput';
+import {
+  combinationInputSchema,
+  stepInputSchema,
+} from '../../domain/editing/combinationInput';
 import { schemeInputSchema } from '../../domain/editing/schemeInput';
 import { type Preferences, preferencesSchema } from '../../domain/preferences';
 import { batchRecord } from './batchRecord';
@@ -47,6 +50,12 @@ const bodySchema = z.object({
 const versionSchema = z.object({
   id: z.guid(),
   updatedAt: z.iso.datetime({ offset: true }),
+});
+
+/** Has no rule across fields: the server also stores a record without steps. */
+const combinationLimitsSchema = z.object({
+  ...combinationInputSchema.shape,
+  steps: z.array(stepInputSchema),
 });
 
 function isSatisfied(schema: z.ZodType, value: unknown): boolean {
@@ -102,15 +111,19 @@ export function parseBackup(text: string): ParsedBackup {
       combinationRecord,
       body.combinations,
       record =>
-        hasVersion(record) && isSatisfied(combinationInputSchema, record),
+        hasVersion(record) && isSatisfied(combinationLimitsSchema, record),
     ),
     schemes: parseRecords(
       schemeRecord,
       body.schemes,
       record => hasVersion(record) && isSatisfied(schemeInputSchema, record),
     ),
-    saved: parseRecords(savedCombinationRecord, body.saved, item =>
-      hasVersion(item.combination),
+    saved: parseRecords(
+      savedCombinationRecord,
+      body.saved,
+      item =>
+        hasVersion(item.combination) &&
+        item.schemes.every(scheme => isSatisfied(schemeInputSchema, scheme)),
     ),
     logEntries: parseRecords(logEntryRecord, body.logEntries, hasVersion),
     batches: parseRecords(batchRecord, body.batches, hasVersion),
