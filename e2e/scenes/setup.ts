@@ -30,6 +30,7 @@ const WITH_BATCH: LaunchOptions = {
 };
 
 const rodinal = buildCombination({
+  manufacturer: '',
   film: 'A hand-rolled surveillance film from the back of the freezer',
   developer: 'Rodinal',
   dilution: '1+100',

@@ -94,9 +94,12 @@ export function changeAdjustments(changes: Partial<Adjustments>): AppThunk {
 }
 
 /** The tank also decides between rotary processing and inversion. */
-export function chooseTankPreset(preset: TankPreset): AppThunk {
+export function chooseTankPreset(
+  preset: TankPreset,
+  rollCount: number,
+): AppThunk {
   return dispatch => {
-    const { id, volumeMl, rollCount, isRotary } = preset;
+    const { id, volumeMl, isRotary } = preset;
     dispatch(
       preferencesChanged({ tank: { presetId: id, volumeMl }, rollCount }),
     );

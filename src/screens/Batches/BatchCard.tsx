@@ -29,13 +29,11 @@ export function BatchCard({ batch, onPress }: BatchCardProps) {
   const capacity = computeCapacity(batch);
   const isUsedUp = !hasCapacityFor(batch, 1);
   const solution = formatDeveloper(batch);
-  const details = [
+  const contents = [
     solution !== batch.name && solution,
     formatVolume(batch.volumeMl),
-    t('chemistry.mixedOnDate', {
-      date: formatDate(dayjs(batch.mixedOn).valueOf()),
-    }),
   ].filter(Boolean);
+  const date = formatDate(dayjs(batch.mixedOn).valueOf());
   const extensionLabels = describeExtensions(t, batch, formatNumber);
 
   return (
@@ -45,7 +43,10 @@ export function BatchCard({ batch, onPress }: BatchCardProps) {
           <View style={styles.texts}>
             <AppText variant="subheading">{batch.name}</AppText>
             <AppText variant="caption" color="secondaryText">
-              {details.join(' · ')}
+              {contents.join(' · ')}
+            </AppText>
+            <AppText variant="caption" color="secondaryText">
+              {t('chemistry.mixedOnDate', { date })}
             </AppText>
           </View>
           <Icon icon={ChevronRight} size={18} color="secondaryText" />

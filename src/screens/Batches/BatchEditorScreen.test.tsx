@@ -33,7 +33,7 @@ test('creates a batch from the list of published rules', async () => {
 test('applies a chosen batch to every step that it affects', async () => {
   await renderSetup({ entries: [buildBatchEntry(batch), TETENAL_SETUP] });
 
-  await press(/^Chemistry batch Fresh/);
+  await press(/^Chemistry batch\W*Fresh/);
   await press(/^January kit/, 'radio');
 
   expect(
@@ -47,8 +47,8 @@ test('applies a chosen batch to every step that it affects', async () => {
 test("applies the user's own rule to the setup that created the batch", async () => {
   await renderSetup({ entries: [buildSetupEntry(CATALOGUE_IDS.hp5InId11)] });
   await press(/^More options/);
-  await press(/^Chemistry batch Fresh/);
-  await press('New batch of ID-11 1+1');
+  await press(/^Chemistry batch\W*Fresh/);
+  await press('New batch');
 
   await press('Increase Rolls developed');
   await press('Enter my own rule');

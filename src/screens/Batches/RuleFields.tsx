@@ -60,7 +60,7 @@ export function RuleFields({ rule, onChange }: RuleFieldsProps) {
         <ExtensionCard
           key={bath}
           bath={bath}
-          rollsPerStage={rule.rollsPerStage ?? 1}
+          rollsPerStage={rule.rollsPerStage || 1}
           extension={findExtension(bath)}
           onChange={extension => replaceExtension(bath, extension)}
         />

@@ -8,7 +8,6 @@ import { Sheet } from '../../components/overlays/Sheet';
 import { OptionRow } from '../../components/rows/OptionRow';
 import { LinkRow } from '../../components/rows/Row';
 import type { Batch } from '../../domain/chemistry/batch';
-import { formatDeveloper } from '../../domain/combinationLabels';
 import type { PreparedRun } from '../../domain/setup/prepareRun';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { setupChanged } from '../../redux/slices/setupSlice';
@@ -73,7 +72,7 @@ export function BatchRow({ run }: { run: PreparedRun }) {
           <Button
             variant="secondary"
             icon={Plus}
-            label={t('setup.batch.create', { name: formatDeveloper(run.plan) })}
+            label={t('chemistry.newBatch')}
             onPress={createBatch}
           />
         </Sheet>

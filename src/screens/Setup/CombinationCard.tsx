@@ -13,6 +13,7 @@ import {
   type PreparedRun,
 } from '../../domain/setup/prepareRun';
 import { describeAgitation } from '../../i18n/labels';
+import { useTheme } from '../../theme/theme';
 
 interface CombinationCardProps {
   run: PreparedRun;
@@ -21,6 +22,7 @@ interface CombinationCardProps {
 
 export function CombinationCard({ run, onPress }: CombinationCardProps) {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const { combination } = run.input;
   const { scheme } = getDevelopStep(run);
   const inversion = scheme
@@ -29,24 +31,33 @@ export function CombinationCard({ run, onPress }: CombinationCardProps) {
   const agitation = run.plan.settings.adjustments.rotary
     ? t('setup.rotary.label')
     : t('setup.agitation', { pattern: inversion });
+  const agitationText = (
+    <AppText variant="caption" color="secondaryText">
+      {agitation}
+    </AppText>
+  );
   return (
     <Touchable accessibilityHint={t('setup.choose')} onPress={onPress}>
       <Card style={styles.card}>
-        <FilmTile manufacturer={combination.manufacturer} ei={run.plan.ei} />
-        <View style={styles.texts}>
-          <AppText variant="subheading">{formatFilmName(combination)}</AppText>
-          <AppText>{formatDeveloper(combination)}</AppText>
-          <AppText variant="caption" color="secondaryText">
-            {agitation}
-          </AppText>
+        <View style={styles.row}>
+          <FilmTile manufacturer={combination.manufacturer} ei={run.plan.ei} />
+          <View style={styles.texts}>
+            <AppText variant="subheading">
+              {formatFilmName(combination)}
+            </AppText>
+            <AppText>{formatDeveloper(combination)}</AppText>
+            {!isLargeText && agitationText}
+          </View>
+          <Icon icon={ChevronsUpDown} size={20} />
         </View>
-        <Icon icon={ChevronsUpDown} size={20} />
+        {isLargeText && agitationText}
       </Card>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: 12 },
+  card: { gap: 4, paddingVertical: 12 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   texts: { flex: 1 },
 });

@@ -88,7 +88,7 @@ export function MixCard({ run }: { run: PreparedRun }) {
             <AppText
               variant="control"
               color={tank ? 'secondaryText' : 'accentText'}
-              style={styles.shrinking}
+              style={styles.title}
             >
               {title}
             </AppText>
@@ -115,9 +115,9 @@ const styles = StyleSheet.create({
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: 8,
   },
+  title: { flex: 1 },
   amounts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 24 },
   shrinking: { flexShrink: 1 },
 });

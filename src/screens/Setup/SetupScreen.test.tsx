@@ -34,7 +34,7 @@ describe('choosing a combination', () => {
     await renderSetup({});
 
     await press('Choose a combination');
-    await enterText('Film, developer or dilution', 'hp5 id11 1:1');
+    await enterText(/^(Search|Film, developer)/, 'hp5 id11 1:1');
     await press(/ID-11 1\+1, EI 400/);
 
     expect(getButton('Start · 28:30 in all')).toBeOnTheScreen();
@@ -186,6 +186,18 @@ describe('mixing', () => {
     await press('Timer', 'tab');
 
     expect(await screen.findByText('290 ml ID-11')).toBeOnTheScreen();
+  });
+
+  test('keeps a chosen number of rolls when a tank is picked', async () => {
+    await renderPersonalSetup();
+
+    await press(/Choose a tank/);
+    await press('Increase Rolls in the tank');
+    await press(/^Paterson, one 120/, 'radio');
+
+    expect(
+      screen.getByText('Paterson, one 120 · 500 ml · 2 rolls'),
+    ).toBeOnTheScreen();
   });
 
   test('takes any volume in fluid ounces', async () => {

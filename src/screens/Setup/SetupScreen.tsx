@@ -13,6 +13,7 @@ import type { TabScreenProps } from '../../navigation/routes';
 import { selectPreparedRun } from '../../redux/setup/setupSelectors';
 import { chooseCombination } from '../../redux/setup/setupThunks';
 import { selectCatalogueStatus } from '../../redux/slices/catalogueSlice';
+import { useTheme } from '../../theme/theme';
 import { AlertNotices } from '../Run/AlertNotices';
 import { useRunStarter } from '../Run/useRunStarter';
 import { CombinationCard } from './CombinationCard';
@@ -27,11 +28,13 @@ import { TemperatureCard } from './TemperatureCard';
 
 export function SetupScreen({ route, navigation }: TabScreenProps<'Timer'>) {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const dispatch = useAppDispatch();
   const preparedRun = useAppSelector(selectPreparedRun);
   // Even a personal record may take its agitation or its push from the catalogue.
   const isLoading = useAppSelector(selectCatalogueStatus) === 'loading';
   const run = isLoading ? null : preparedRun;
+  const time = run ? formatDuration(computePlanSeconds(run.plan)) : '';
   const { requestStart, dialogs } = useRunStarter();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const openPicker = () => setIsPickerOpen(true);
@@ -47,7 +50,7 @@ export function SetupScreen({ route, navigation }: TabScreenProps<'Timer'>) {
 
   return (
     <ScrollScreen
-      scrollingHeader={
+      header={
         <TabHeader
           title={t('common.tabs.Timer')}
           actions={
@@ -64,9 +67,10 @@ export function SetupScreen({ route, navigation }: TabScreenProps<'Timer'>) {
           <Button
             icon={Play}
             isIconFilled
-            label={t('setup.start', {
-              time: formatDuration(computePlanSeconds(run.plan)),
+            label={t(isLargeText ? 'setup.startShort' : 'setup.start', {
+              time,
             })}
+            aria-label={t('setup.start', { time })}
             onPress={() => requestStart(run.plan)}
           />
         )

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Row } from '../../components/rows/Row';
 import { Touchable } from '../../components/Touchable';
 import { formatDuration } from '../../domain/duration';
 import type { PreparedStep } from '../../domain/setup/prepareRun';
@@ -44,22 +43,22 @@ export function StepRow({ step, index, isCountable, isCounted }: StepRowProps) {
     <>
       <Touchable
         aria-label={[name, time, ...details].join(', ')}
+        style={styles.row}
         onPress={() => setIsSheetOpen(true)}
       >
-        <Row
-          label={name}
-          description={details.join(' · ') || undefined}
-          trailing={
-            <View style={[styles.time, isChanged && styles.changedTime]}>
-              <AppText
-                variant="label"
-                color={isChanged ? 'accentText' : 'text'}
-              >
-                {time}
-              </AppText>
-            </View>
-          }
-        />
+        <View style={styles.texts}>
+          <AppText variant="label">{name}</AppText>
+          {details.length > 0 && (
+            <AppText variant="caption" color="secondaryText">
+              {details.join(' · ')}
+            </AppText>
+          )}
+        </View>
+        <View style={[styles.time, isChanged && styles.changedTime]}>
+          <AppText variant="label" color={isChanged ? 'accentText' : 'text'}>
+            {time}
+          </AppText>
+        </View>
       </Touchable>
       {isSheetOpen && (
         <StepSheet
@@ -73,8 +72,19 @@ export function StepRow({ step, index, isCountable, isCounted }: StepRowProps) {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) =>
+const useStyles = createStylesHook(({ colors, fontScale }) =>
   StyleSheet.create({
+    row: {
+      minHeight: 48,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      alignContent: 'center',
+      justifyContent: 'flex-end',
+      columnGap: 12,
+      paddingVertical: 7,
+    },
+    texts: { flexGrow: 1, flexShrink: 1, flexBasis: 60 * fontScale },
     time: {
       minWidth: 70,
       alignItems: 'flex-end',

@@ -1,16 +1,21 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowCard } from '../../components/Card';
 import { Chip } from '../../components/Chip';
+import { LinkRow } from '../../components/rows/Row';
 import { Section } from '../../components/Section';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { PreparedRun } from '../../domain/setup/prepareRun';
+import { useTheme } from '../../theme/theme';
 import { BetweenStepsSheet } from './BetweenStepsSheet';
 import { StepRow } from './StepRow';
 
 export function StepsSection({ run }: { run: PreparedRun }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openSheet = () => setIsSheetOpen(true);
+  // A chip has one line, which large text would overflow.
+  const { isLargeText } = useTheme();
   const { betweenSteps, pourSeconds, startDelaySeconds, settings } = run.plan;
   const choice = t(`setup.between.summary.${betweenSteps}`, {
     seconds: pourSeconds,
@@ -19,12 +24,14 @@ export function StepsSection({ run }: { run: PreparedRun }) {
     <Section
       title={t('setup.steps.title')}
       action={
-        <Chip
-          label={choice}
-          aria-label={`${t('setup.between.title')}: ${choice}`}
-          icon={ChevronDown}
-          onPress={() => setIsSheetOpen(true)}
-        />
+        !isLargeText && (
+          <Chip
+            label={choice}
+            aria-label={`${t('setup.between.title')}: ${choice}`}
+            icon={ChevronDown}
+            onPress={openSheet}
+          />
+        )
       }
       footnote={
         startDelaySeconds > 0
@@ -42,6 +49,13 @@ export function StepsSection({ run }: { run: PreparedRun }) {
             isCounted={index === run.washIndex && settings.countedWash}
           />
         ))}
+        {isLargeText && (
+          <LinkRow
+            label={t('setup.between.title')}
+            description={t(`setup.between.${betweenSteps}.label`)}
+            onPress={openSheet}
+          />
+        )}
       </RowCard>
       {isSheetOpen && (
         <BetweenStepsSheet onClose={() => setIsSheetOpen(false)} />

@@ -6,7 +6,7 @@ import { VolumeField } from '../../components/fields/VolumeField';
 import { OptionRow } from '../../components/rows/OptionRow';
 import { Section } from '../../components/Section';
 import { isValidVolume } from '../../domain/chemistry/volume';
-import { TANK_PRESETS } from '../../domain/setup/tanks';
+import { TANK_PRESETS, type TankPreset } from '../../domain/setup/tanks';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { usePreference } from '../../hooks/usePreference';
 import { useVolumeFormat } from '../../hooks/useVolumeFormat';
@@ -20,9 +20,22 @@ export function TankSheet({ onClose }: { onClose: () => void }) {
   const { formatVolume } = useVolumeFormat();
   const [tank, setTank] = usePreference('tank');
   const [unit, setUnit] = usePreference('volumeUnit');
+  const [rollCount] = usePreference('rollCount');
+  const [initialRollCount] = useState(rollCount);
   /** Undefined until the user types. */
   const [typedMl, setTypedMl] = useState<number | null>();
   const isValid = typedMl === undefined || isValidVolume(typedMl);
+
+  function choosePreset(preset: TankPreset) {
+    const isRollCountChosen = rollCount !== initialRollCount;
+    dispatch(
+      chooseTankPreset(
+        preset,
+        isRollCountChosen ? rollCount : preset.rollCount,
+      ),
+    );
+    onClose();
+  }
 
   return (
     <InputSheet
@@ -60,10 +73,7 @@ export function TankSheet({ onClose }: { onClose: () => void }) {
               label={t(`chemistry.tanks.${preset.id}`)}
               value={formatVolume(preset.volumeMl)}
               isSelected={typedMl === undefined && preset.id === tank?.presetId}
-              onPress={() => {
-                dispatch(chooseTankPreset(preset));
-                onClose();
-              }}
+              onPress={() => choosePreset(preset)}
             />
           ))}
         </RowCard>

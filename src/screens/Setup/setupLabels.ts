@@ -1,12 +1,10 @@
 import type { TFunction } from 'i18next';
+import { describePush as describeEiChange } from '../../components/combination/useCombinationTags';
 import type { Dilution } from '../../domain/dilution';
-import { formatStops } from '../../domain/exposure';
 
-/** Returns `Push +1` or `Pull −1`. `stops` must not be 0. */
-export function describePush(t: TFunction, stops: number): string {
-  return t(stops > 0 ? 'catalogue.tags.push' : 'catalogue.tags.pull', {
-    stops: formatStops(stops),
-  });
+/** Returns `Push +1` or `Pull −1`, or undefined for 0 stops. */
+export function describePush(t: TFunction, stops: number): string | undefined {
+  return describeEiChange(t, 2 ** stops, 1);
 }
 
 export function getSign(value: number): string {
