@@ -82,6 +82,12 @@ export const setupScenes: Scene[] = [
     entries: [buildSetupEntry(CATALOGUE_IDS.triXInHc110)],
   }),
   buildScene('setup-colour-batch', WITH_BATCH),
+  buildScene('setup-batch-suggestion', {
+    entries: [
+      buildBatchEntry(batch),
+      buildSetupEntry(CATALOGUE_IDS.portraInTetenal),
+    ],
+  }),
   buildScene('setup-warnings', {
     combinations: [rodinal],
     schemes: [buildScheme()],

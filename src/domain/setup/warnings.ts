@@ -8,7 +8,8 @@ const SHORT_TIME_SECONDS = 300;
 
 const WARNING_CONDITIONS = {
   outsideReliableRange: ({ input, plan }) =>
-    input.combination.process === 'bw' && !isInReliableRange(plan.tempC),
+    canCompensateTemperature(input.combination) &&
+    !isInReliableRange(plan.tempC),
   shortTime: run =>
     canCompensateTemperature(run.input.combination) &&
     getDevelopStep(run).seconds < SHORT_TIME_SECONDS,

@@ -1,3 +1,4 @@
+import type { Batch } from '../../domain/chemistry/batch';
 import { getDevelopStep } from '../../domain/setup/prepareRun';
 import {
   type Adjustments,
@@ -90,6 +91,15 @@ export function changeAdjustments(changes: Partial<Adjustments>): AppThunk {
         setupChanged({ adjustments: { ...draft.adjustments, ...changes } }),
       );
     }
+  };
+}
+
+/** Null chooses fresh chemistry. */
+export function chooseBatch(batch: Batch | null): AppThunk {
+  return dispatch => {
+    dispatch(
+      setupChanged({ batch: batch && { id: batch.id, name: batch.name } }),
+    );
   };
 }
 

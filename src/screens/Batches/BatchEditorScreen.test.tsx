@@ -33,7 +33,7 @@ test('creates a batch from the list of published rules', async () => {
 test('applies a chosen batch to every step that it affects', async () => {
   await renderSetup({ entries: [buildBatchEntry(batch), TETENAL_SETUP] });
 
-  await press(/^Chemistry batch\W*Fresh/);
+  await press('Chemistry batch');
   await press(/^January kit/, 'radio');
 
   expect(
@@ -44,10 +44,18 @@ test('applies a chosen batch to every step that it affects', async () => {
   ).toBeOnTheScreen();
 });
 
+test('suggests a batch of the same chemistry while none is chosen', async () => {
+  await renderSetup({ entries: [buildBatchEntry(batch), TETENAL_SETUP] });
+
+  await press('Use batch');
+
+  expect(screen.getByText('Develop 3:45 · adjusted')).toBeOnTheScreen();
+});
+
 test("applies the user's own rule to the setup that created the batch", async () => {
   await renderSetup({ entries: [buildSetupEntry(CATALOGUE_IDS.hp5InId11)] });
   await press(/^More options/);
-  await press(/^Chemistry batch\W*Fresh/);
+  await press('Chemistry batch');
   await press('New batch');
 
   await press('Increase Rolls developed');

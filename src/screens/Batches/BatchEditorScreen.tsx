@@ -15,8 +15,8 @@ import {
   saveBatchInput,
   storeBatches,
 } from '../../redux/batches/batchThunks';
+import { chooseBatch } from '../../redux/setup/setupThunks';
 import { selectBatchesById } from '../../redux/slices/batchesSlice';
-import { setupChanged } from '../../redux/slices/setupSlice';
 import { createId } from '../../services/ids';
 import { BatchFields } from './BatchFields';
 import { ChemistryChoice } from './ChemistryChoice';
@@ -58,7 +58,7 @@ export function BatchEditorScreen({
     );
     // Only Timer setup passes a developer: the new batch is meant for its run.
     if (isBatchUsableFor(saved, { developer, dilution })) {
-      dispatch(setupChanged({ batch: { id: saved.id, name: saved.name } }));
+      dispatch(chooseBatch(saved));
     }
   }
 

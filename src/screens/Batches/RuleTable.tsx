@@ -9,6 +9,7 @@ import {
   type Stage,
 } from '../../domain/chemistry/reuseRule';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTheme } from '../../theme/theme';
 import { describeExtensions } from './batchLabels';
 
 const VISIBLE_STAGE_COUNT = 4;
@@ -17,6 +18,7 @@ const VISIBLE_STAGE_COUNT = 4;
 export function RuleTable({ usage }: { usage: RuleUsage }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  const { isLargeText } = useTheme();
   const capacity = computeCapacity(usage);
   const nextRoll = usage.developedRollCount + 1;
 
@@ -25,6 +27,26 @@ export function RuleTable({ usage }: { usage: RuleUsage }) {
     return (
       describeExtensions(t, stageUsage, formatNumber).join(' · ') ||
       t('chemistry.rule.unchanged')
+    );
+  }
+
+  function renderStage(stage: Stage) {
+    const { firstRoll, lastRoll } = stage;
+    const isNext = nextRoll >= firstRoll && nextRoll <= lastRoll;
+    const nextLabel = t('chemistry.rule.next');
+    return (
+      <Row
+        key={firstRoll}
+        label={t(
+          firstRoll === lastRoll
+            ? 'chemistry.rule.roll'
+            : 'chemistry.rule.rollRange',
+          { firstRoll, lastRoll },
+        )}
+        description={describeStage(stage)}
+        value={isNext && isLargeText ? nextLabel : undefined}
+        trailing={isNext && !isLargeText && <Tag label={nextLabel} />}
+      />
     );
   }
 
@@ -38,24 +60,7 @@ export function RuleTable({ usage }: { usage: RuleUsage }) {
             : t('chemistry.rolls', { count: capacity })
         }
       />
-      {listStages(usage, VISIBLE_STAGE_COUNT).map(stage => (
-        <Row
-          key={stage.firstRoll}
-          label={t(
-            stage.firstRoll === stage.lastRoll
-              ? 'chemistry.rule.roll'
-              : 'chemistry.rule.rollRange',
-            { ...stage },
-          )}
-          description={describeStage(stage)}
-          trailing={
-            nextRoll >= stage.firstRoll &&
-            nextRoll <= stage.lastRoll && (
-              <Tag label={t('chemistry.rule.next')} />
-            )
-          }
-        />
-      ))}
+      {listStages(usage, VISIBLE_STAGE_COUNT).map(renderStage)}
     </RowCard>
   );
 }

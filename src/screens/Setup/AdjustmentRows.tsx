@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { describePush } from '../../components/combination/useCombinationTags';
 import { Row } from '../../components/rows/Row';
 import { SelectRow } from '../../components/rows/SelectRow';
 import { StepperRow } from '../../components/rows/StepperRow';
@@ -11,6 +10,7 @@ import {
 import type { PreparedRun } from '../../domain/setup/prepareRun';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { changeAdjustments } from '../../redux/setup/setupThunks';
+import { describePush } from './setupLabels';
 
 export function PushRow({ run }: { run: PreparedRun }) {
   const { t } = useTranslation();
@@ -19,14 +19,11 @@ export function PushRow({ run }: { run: PreparedRun }) {
   const stopCounts = [0, ...run.pushPullTimes.map(time => time.stops)];
   const options = stopCounts
     .sort((a, b) => a - b)
-    .map(stops => {
-      const pushedEi = computePushedEi(ei, stops);
-      return {
-        value: stops,
-        label: describePush(t, pushedEi, ei) ?? t('setup.push.normal'),
-        description: `EI ${pushedEi}`,
-      };
-    });
+    .map(stops => ({
+      value: stops,
+      label: describePush(t, stops),
+      description: t('catalogue.ei', { ei: computePushedEi(ei, stops) }),
+    }));
   return (
     <SelectRow
       label={t('setup.push.label')}

@@ -10,7 +10,7 @@ import { LinkRow } from '../../components/rows/Row';
 import type { Batch } from '../../domain/chemistry/batch';
 import type { PreparedRun } from '../../domain/setup/prepareRun';
 import { useAppDispatch } from '../../hooks/useAppStore';
-import { setupChanged } from '../../redux/slices/setupSlice';
+import { chooseBatch } from '../../redux/setup/setupThunks';
 import { describeUsage } from '../Batches/batchLabels';
 
 export function BatchRow({ run }: { run: PreparedRun }) {
@@ -21,13 +21,9 @@ export function BatchRow({ run }: { run: PreparedRun }) {
   const { batch: chosenBatch, usableBatches } = run;
   const { developer, dilution } = run.plan;
 
-  function chooseBatch(batch?: Batch) {
+  function selectBatch(batch: Batch | null) {
     setIsSheetOpen(false);
-    dispatch(
-      setupChanged({
-        batch: batch ? { id: batch.id, name: batch.name } : null,
-      }),
-    );
+    dispatch(chooseBatch(batch));
   }
 
   function createBatch() {
@@ -57,7 +53,7 @@ export function BatchRow({ run }: { run: PreparedRun }) {
               label={t('setup.batch.fresh')}
               description={t('setup.batch.freshDescription')}
               isSelected={!chosenBatch}
-              onPress={() => chooseBatch()}
+              onPress={() => selectBatch(null)}
             />
             {usableBatches.map(batch => (
               <OptionRow
@@ -65,7 +61,7 @@ export function BatchRow({ run }: { run: PreparedRun }) {
                 label={batch.name}
                 description={describeUsage(t, batch)}
                 isSelected={batch === chosenBatch}
-                onPress={() => chooseBatch(batch)}
+                onPress={() => selectBatch(batch)}
               />
             ))}
           </RowCard>

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card, Divider } from '../../components/Card';
-import { describePush } from '../../components/combination/useCombinationTags';
 import { Section } from '../../components/Section';
 import { formatDuration } from '../../domain/duration';
 import type { TimeLine } from '../../domain/setup/deriveTime';
@@ -10,7 +9,7 @@ import type { PreparedRun, PreparedStep } from '../../domain/setup/prepareRun';
 import { useFormatters } from '../../hooks/useFormatters';
 import { translateStepName } from '../../i18n/labels';
 import { SaveCombinationButton } from './SaveCombinationButton';
-import { describePercentChange, getSign } from './setupLabels';
+import { describePercentChange, describePush, getSign } from './setupLabels';
 
 function StepDerivation({
   step,
@@ -24,7 +23,7 @@ function StepDerivation({
 
   function describeLine(line: TimeLine) {
     if (line.cause === 'push') {
-      return describePush(t, run.plan.ei, run.input.combination.ei);
+      return describePush(t, run.plan.settings.adjustments.pushStops);
     }
     const cause = t(`setup.derivation.${line.cause}`, {
       temperature: 'tempC' in line ? formatTemperature(line.tempC) : '',

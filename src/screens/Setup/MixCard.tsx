@@ -31,7 +31,12 @@ function Amounts({ run, totalMl }: { run: PreparedRun; totalMl: number }) {
   const { t } = useTranslation();
   const { developer, dilution } = run.plan;
   if (run.batch) {
-    return <Amount ml={totalMl} name={t('setup.mix.fromBatch', run.batch)} />;
+    return (
+      <Amount
+        ml={totalMl}
+        name={t('setup.mix.fromBatch', { name: run.batch.name })}
+      />
+    );
   }
   const volumes = computeMixVolumes(developer, dilution, totalMl);
   if (!volumes) {

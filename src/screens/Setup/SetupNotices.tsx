@@ -1,14 +1,19 @@
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
+import { hasCapacityFor } from '../../domain/chemistry/batch';
 import { formatDuration } from '../../domain/duration';
 import type { PreparedRun } from '../../domain/setup/prepareRun';
-import { listCautions, listWarnings } from '../../domain/setup/warnings';
+import {
+  listCautions,
+  listWarnings,
+  type SetupWarning,
+} from '../../domain/setup/warnings';
 import { RELIABLE_RANGE_C } from '../../domain/temperature';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
-import { changeAdjustments } from '../../redux/setup/setupThunks';
-import { setupChanged } from '../../redux/slices/setupSlice';
+import { changeAdjustments, chooseBatch } from '../../redux/setup/setupThunks';
 
 /** The warnings of a setup, and what the source says about its time. */
 export function SetupNotices({ run }: { run: PreparedRun }) {
@@ -20,12 +25,25 @@ export function SetupNotices({ run }: { run: PreparedRun }) {
     range: formatTemperatureRange(RELIABLE_RANGE_C.min, RELIABLE_RANGE_C.max),
     batch: run.input.settings.batch?.name,
   };
-  const dismissals: Partial<Record<string, () => void>> = {
+  const dismissals: Partial<Record<SetupWarning, () => void>> = {
     pushUnavailable: () => dispatch(changeAdjustments({ pushStops: 0 })),
-    batchUnavailable: () => dispatch(setupChanged({ batch: null })),
+    batchUnavailable: () => dispatch(chooseBatch(null)),
   };
+  const suggestedBatch = run.batch
+    ? undefined
+    : run.usableBatches.find(batch => hasCapacityFor(batch, 1));
   return (
     <>
+      {suggestedBatch && (
+        <Banner
+          icon={FlaskConical}
+          message={t('setup.batch.suggestion', { name: suggestedBatch.name })}
+          action={{
+            label: t('setup.batch.use'),
+            onPress: () => dispatch(chooseBatch(suggestedBatch)),
+          }}
+        />
+      )}
       {listWarnings(run).map(warning => {
         const onPress = dismissals[warning];
         return (

@@ -83,8 +83,8 @@ export function SetupScreen({ route, navigation }: TabScreenProps<'Timer'>) {
           <TemperatureCard run={run} />
           <SetupNotices run={run} />
           <MixCard run={run} />
-          <StepsSection run={run} />
           <AlertNotices plan={run.plan} />
+          <StepsSection run={run} />
           <OptionsCard key={run.plan.combinationId} run={run} />
           <DerivationSection run={run} />
         </>

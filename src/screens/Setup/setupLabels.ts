@@ -2,9 +2,9 @@ import type { TFunction } from 'i18next';
 import { describePush as describeEiChange } from '../../components/combination/useCombinationTags';
 import type { Dilution } from '../../domain/dilution';
 
-/** Returns `Push +1` or `Pull −1`, or undefined for 0 stops. */
-export function describePush(t: TFunction, stops: number): string | undefined {
-  return describeEiChange(t, 2 ** stops, 1);
+/** Returns `Push +1`, `Pull −1` or `Normal`. */
+export function describePush(t: TFunction, stops: number): string {
+  return describeEiChange(t, 2 ** stops, 1) ?? t('setup.push.normal');
 }
 
 export function getSign(value: number): string {
