@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import type { AgitationEvent } from '../../domain/agitationScheme';
 import { TIMER_COMMANDS } from '../../domain/timer/commands';
 import { getRemainingMs } from '../../domain/timer/session';
 import {
@@ -22,7 +23,7 @@ const patternArbitrary = fc.record({
   intervalSeconds: fc.constantFrom(0, 7, 15, 30, 60),
   agitateSeconds: fc.integer({ min: 0, max: 10 }),
   customEvents: fc.oneof(
-    { arbitrary: fc.constant([]), weight: 3 },
+    { arbitrary: fc.constant<AgitationEvent[]>([]), weight: 3 },
     fc.array(fc.record({ offsetSeconds: fc.nat(150), seconds: fc.nat(20) }), {
       maxLength: 5,
     }),

@@ -17,7 +17,7 @@ import { useAnnouncement } from './useAnnouncement';
 import { useRunLayout } from './useRunLayout';
 import { useTickingTime } from './useTickingTime';
 
-const MAX_SIZE = 264;
+const MAX_SIZE = 244;
 /** A smaller ring holds only the countdown, with the caption beside it. */
 const MIN_CAPTIONED_SIZE = 200;
 const MAX_SMALL_SIZE = 124;
@@ -56,14 +56,14 @@ export function Dial({ session }: { session: ActiveSession }) {
     isCaptionInside ? MAX_SIZE : MAX_SMALL_SIZE,
   );
   const captionBox = isCaptionInside
-    ? { width: size * 0.68, height: size * 0.36 }
+    ? { width: size * 0.68, height: size * 0.38 }
     : { width: contentWidth - size - SIDE_GAP, height: availableSize };
   const captionElement = (
     <DialCaption
       {...caption}
       {...captionBox}
       isProminent={isAgitating}
-      maxScale={scaleText(isCaptionInside ? size / 240 : 1.1)}
+      maxScale={scaleText(isCaptionInside ? size / 225 : 1.1)}
     />
   );
   const shownCaption = isAgitating ? (

@@ -7,6 +7,8 @@ const DETAIL_SIZE = 15;
 const HEADLINE_SIZE = 20;
 const PROMINENT_SIZE = 30;
 const CAPITAL_WIDTH_EM = 0.7;
+/** A longer word would become too small, so it may break instead. */
+const MAX_UNBROKEN_WORD_LENGTH = 18;
 const SHRINK_FACTOR = 0.95;
 
 interface Box {
@@ -79,7 +81,12 @@ export function DialCaption({
     { text: headline, size: HEADLINE_SIZE, weight: 'bold' },
     ...buildDetail(after),
   ];
-  const scale = fitScale(paragraphs, box, maxScale);
+  const wordLength = Math.min(
+    Math.max(...headline.split(' ').map(word => word.length)),
+    MAX_UNBROKEN_WORD_LENGTH,
+  );
+  const wordScale = box.width / (wordLength * HEADLINE_SIZE * LETTER_WIDTH_EM);
+  const scale = fitScale(paragraphs, box, Math.min(maxScale, wordScale));
   return (
     <View style={{ width: box.width }}>
       {paragraphs.map(({ text, size, weight }) => (

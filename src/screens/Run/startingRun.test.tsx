@@ -183,6 +183,16 @@ describe('before the start', () => {
     ).toBeOnTheScreen();
   });
 
+  test('a run that outlasts its alerts starts only after a confirmation', async () => {
+    await openSetup({ baseSeconds: 7200 });
+    await press(START);
+    expect(screen.queryByRole('timer')).toBeNull();
+
+    await press('Start anyway');
+
+    expect(screen.getByRole('timer')).toHaveTextContent('2:00:00');
+  });
+
   test('Setup says that a locked, muted iPhone stays silent', async () => {
     await openSetup();
 

@@ -3,8 +3,11 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/overlays/Dialog';
+import { formatDuration } from '../../domain/duration';
+import { computeAlertReachSeconds } from '../../domain/timer/notificationWindow';
 import type { RunPlan } from '../../domain/timer/runPlan';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useEnvironment } from '../../hooks/useEnvironment';
 import { usePreference } from '../../hooks/usePreference';
 import {
   selectIsRunInProgress,
@@ -15,7 +18,7 @@ import {
   startRun,
 } from '../../redux/timer/timerThunks';
 
-type Question = 'replace' | 'permission' | 'closedTank';
+type Question = 'replace' | 'permission' | 'reach' | 'closedTank';
 
 interface RunStarter {
   /** Asks whatever must be asked, then starts `plan` and opens Run. */
@@ -34,6 +37,10 @@ export function useRunStarter(): RunStarter {
   const [isTankNoticeSeen, setIsTankNoticeSeen] = usePreference(
     'closedTankNoticeSeen',
   );
+  const { pendingLimit } = useEnvironment().services.notifications.capabilities;
+  const canNotify =
+    notifyInBackground &&
+    (permission === 'granted' || permission === 'undetermined');
   const [pending, setPending] = useState<{
     plan: RunPlan;
     questions: Question[];
@@ -57,6 +64,9 @@ export function useRunStarter(): RunStarter {
     if (notifyInBackground && permission === 'undetermined') {
       questions.push('permission');
     }
+    if (canNotify && computeAlertReachSeconds(plan, pendingLimit) !== null) {
+      questions.push('reach');
+    }
     if (!isTankNoticeSeen) {
       questions.push('closedTank');
     }
@@ -79,11 +89,20 @@ export function useRunStarter(): RunStarter {
     proceed();
   };
 
+  const message =
+    question === 'reach'
+      ? t('run.alerts.reach', {
+          duration: formatDuration(
+            computeAlertReachSeconds(pending.plan, pendingLimit) ?? 0,
+          ),
+        })
+      : t(`run.start.${question}.message`);
+
   // One dialog asks every question: iOS cannot swap two modals at once.
   const dialogs = (
     <Dialog
       title={t(`run.start.${question}.title`)}
-      message={t(`run.start.${question}.message`)}
+      message={message}
       onClose={cancel}
     >
       <Button
