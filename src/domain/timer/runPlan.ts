@@ -48,19 +48,17 @@ export type RunStep = z.infer<typeof runStepSchema>;
 /** Everything that a run needs, copied so that later edits cannot change it. */
 export type RunPlan = z.infer<typeof runPlanSchema>;
 
-export const finishedRunSchema = z.object({
-  sessionId: z.string(),
-  plan: runPlanSchema,
-  startedAtMs: z.number(),
-  finishedAtMs: z.number(),
+export interface FinishedRun {
+  sessionId: string;
+  plan: RunPlan;
+  startedAtMs: number;
+  finishedAtMs: number;
   /** The whole seconds that each step of `plan` ran; 0 for a skipped step. */
-  actualSeconds: z.array(z.number()),
-});
-
-export type FinishedRun = z.infer<typeof finishedRunSchema>;
+  actualSeconds: number[];
+}
 
 /** What precedes a step: a start delay, a pour countdown or a wait for a tap. */
-export type Gap =
+type Gap =
   { phase: 'startDelay' | 'pour'; seconds: number } | { phase: 'wait' };
 
 /** Returns null when the step at `stepIndex` starts at once. */

@@ -39,7 +39,10 @@ function expectStep(name: string, remaining: string): void {
   expect(screen.getByRole('timer')).toHaveTextContent(remaining);
 }
 
-afterEach(() => jest.clearAllMocks());
+afterEach(() => {
+  jest.clearAllMocks();
+  jest.useRealTimers();
+});
 
 test('a relaunch opens Run on the right step and second', async () => {
   const services = await renderRun();
@@ -261,6 +264,8 @@ describe('accessibility', () => {
 });
 
 test('a tick renders only the countdowns of Run and of its bar', async () => {
+  // Holds back the navigator's own timeouts, which render the tabs after launch.
+  jest.useFakeTimers();
   const renderText = jest.spyOn(appText, 'AppText');
   const services = await renderRun();
   await advanceClock(services, 40_000);
