@@ -41,13 +41,11 @@ func dropStorage(ctx context.Context, databaseURL, redisURL, namespace string) e
 	}
 	defer func() { _ = client.Close() }()
 
-	keys := client.Scan(ctx, 0, "*"+namespace+"*", 1000).Iterator()
-	for keys.Next(ctx) {
-		if err := client.Del(ctx, keys.Val()).Err(); err != nil {
-			return err
-		}
+	keys, err := client.Keys(ctx, "*"+namespace+"*").Result()
+	if len(keys) > 0 {
+		err = client.Del(ctx, keys...).Err()
 	}
-	return errors.Join(keys.Err(), client.SRem(ctx, "asynq:queues", namespace).Err())
+	return errors.Join(err, client.SRem(ctx, "asynq:queues", namespace).Err())
 }
 
 // executeOnDatabase runs statementFormat with the name of the database in

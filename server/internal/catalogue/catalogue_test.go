@@ -19,6 +19,8 @@ import (
 	"wetside/server/internal/servertest"
 )
 
+const curatedSeconds = 444
+
 // fixture is a server that has imported snapshot, and a phone that holds cursor.
 type fixture struct {
 	t        *testing.T
@@ -63,11 +65,11 @@ func (f *fixture) pullDelta() api.CatalogueChanges {
 	return changes
 }
 
-// editFirstRecord sends a curator's new time for the first record.
-func (f *fixture) editFirstRecord(baseSeconds int) uuid.UUID {
+// editFirstRecord sends curatedSeconds as a curator's time for the first record.
+func (f *fixture) editFirstRecord() uuid.UUID {
 	f.t.Helper()
 	record := f.snapshot.Items[0]
-	record.BaseSeconds = baseSeconds
+	record.BaseSeconds = curatedSeconds
 	f.server.SignInCurator("Cleo").Put(buildPath(record.ID), record).RequireSuccess()
 	return record.ID
 }
@@ -113,15 +115,15 @@ func TestDownloadShowsAnEditMadeOnAnotherInstance(t *testing.T) {
 	f := newFixture(t, 3)
 	f.server = f.server.StartPeer()
 
-	f.editFirstRecord(444)
+	f.editFirstRecord()
 
-	assert.Equal(t, 444, f.download().Items[0].BaseSeconds)
+	assert.Equal(t, curatedSeconds, f.download().Items[0].BaseSeconds)
 }
 
 func TestDownloadOmitsMembersRecords(t *testing.T) {
 	f := newFixture(t, 3)
 	f.server.SignIn("Ann").CreateSharedRecord(nil)
-	f.editFirstRecord(444)
+	f.editFirstRecord()
 
 	assert.Len(t, f.download().Items, 3)
 }
@@ -208,12 +210,12 @@ func TestRecordThatReturnsToTheTablesIsRestored(t *testing.T) {
 
 func TestImportKeepsACuratorsEdit(t *testing.T) {
 	f := newFixture(t, 3)
-	id := f.editFirstRecord(444)
+	id := f.editFirstRecord()
 	f.snapshot.Items[0].BaseSeconds = 555
 
 	assert.Equal(t, catalogue.ImportResult{SkippedCount: 1}, f.importSnapshot())
 
-	assert.Equal(t, 444, f.phone.GetRecord(id).BaseSeconds)
+	assert.Equal(t, curatedSeconds, f.phone.GetRecord(id).BaseSeconds)
 }
 
 func TestImportDoesNotRestoreWhatACuratorRetired(t *testing.T) {
@@ -245,7 +247,7 @@ func TestCuratorsEditRestoresARetiredRecord(t *testing.T) {
 	f := newFixture(t, 3)
 	f.server.SignInCurator("Cleo").Delete(buildPath(f.snapshot.Items[0].ID)).RequireSuccess()
 
-	id := f.editFirstRecord(444)
+	id := f.editFirstRecord()
 
 	assert.Equal(t, []uuid.UUID{id}, servertest.ListIDs(f.pullDelta().Items))
 }
@@ -279,7 +281,7 @@ func TestCuratorsEditIsAnnounced(t *testing.T) {
 	f.server.WaitForSubscriptions(1)
 	stream := f.phone.OpenEvents()
 
-	f.editFirstRecord(444)
+	f.editFirstRecord()
 
 	assert.Contains(t, stream.ReadUntil(api.EventTypeCatalogue), api.Event{Type: api.EventTypeCatalogue})
 }
