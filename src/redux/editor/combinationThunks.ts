@@ -1,3 +1,4 @@
+import type { AgitationScheme } from '../../domain/agitationScheme';
 import type { Combination } from '../../domain/combination';
 import {
   type CombinationInput,
@@ -15,6 +16,7 @@ import { replaceSchemeIds } from '../../domain/editing/schemeReferences';
 import { i18n } from '../../i18n';
 import { selectSchemesById } from '../library/selectors';
 import { savePersonalRecords } from '../personal/personalThunks';
+import { selectUserId } from '../slices/accountSlice';
 import { selectCatalogueReference } from '../slices/catalogueSlice';
 import type { AppThunk, RootState } from '../types';
 import { selectEditingContext, selectOwnCombination } from './selectors';
@@ -81,6 +83,17 @@ function describeCredit(
   return origin ? i18n.t('editor.credit', { origin }) : undefined;
 }
 
+/** True for another account's scheme, which the server refuses as a reference. */
+function isForeignScheme(
+  state: RootState,
+  { id, ownerId }: AgitationScheme,
+): boolean {
+  const userId = selectUserId(state);
+  const isOwn =
+    userId === undefined ? id in state.personal.schemes : ownerId === userId;
+  return ownerId !== null && !isOwn;
+}
+
 /** Saves a personal copy of any record, and resolves to the copy's id. */
 export function duplicateToMine(
   original: Combination,
@@ -89,9 +102,8 @@ export function duplicateToMine(
     const state = getState();
     const { combination, schemes } = duplicateCombination(original, {
       ...selectEditingContext(state),
-      foreignSchemes: Object.values(selectSchemesById(state)).filter(
-        ({ id, ownerId }) =>
-          ownerId !== null && !(id in state.personal.schemes),
+      foreignSchemes: Object.values(selectSchemesById(state)).filter(scheme =>
+        isForeignScheme(state, scheme),
       ),
       credit: describeCredit(state, original),
     });
