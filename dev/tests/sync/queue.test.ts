@@ -65,6 +65,19 @@ describe('saving a record', () => {
     );
   });
 
+  test('is not backdated by a slow response before it', async () => {
+    const phone = await testbed.addPhone();
+    testbed.server.setFaults([{ delayMs: 5000, count: 1 }]);
+    await phone.requestSync();
+    await testbed.advanceTime(5000);
+
+    const { id } = await phone.createRecord();
+
+    expect(phone.getRecord(id)?.updatedAt).toBe(
+      testbed.server.state.getTimestamp(),
+    );
+  });
+
   test('reaches the server after the clock was set back', async () => {
     const phone = await testbed.addPhone();
     const record = await phone.createRecord();

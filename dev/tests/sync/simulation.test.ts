@@ -11,9 +11,9 @@ import {
   type TestPhone,
 } from './testbed';
 
-// The fixed seed replays the same scenarios; only the retries' jitter varies.
 const SEED = 20270111;
 const SCENARIO_COUNT = 100;
+const LEHMER_MODULUS = 2 ** 31 - 1;
 const DAY_MS = 86_400_000;
 
 const FAULTS: Fault[] = [
@@ -109,6 +109,17 @@ async function createSimulation(skewsMs: number[]) {
 
   return { testbed, phones, finalVersions, applyStep };
 }
+
+// The retries' jitter is the only input that SEED would not determine.
+beforeEach(() => {
+  let lehmerState = SEED;
+  jest.spyOn(Math, 'random').mockImplementation(() => {
+    lehmerState = (lehmerState * 48_271) % LEHMER_MODULUS;
+    return lehmerState / LEHMER_MODULUS;
+  });
+});
+
+afterEach(() => jest.restoreAllMocks());
 
 test('three phones with lost responses, restarts and skewed clocks converge on every final edit', async () => {
   await fc.assert(

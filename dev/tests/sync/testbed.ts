@@ -7,6 +7,7 @@ import type { AppThunk } from '../../../src/redux/types';
 import { buildCombination } from '../../../src/testing/builders';
 import {
   createFakeClock,
+  type FakeClock,
   flushPromises,
 } from '../../../src/testing/fakes/clock';
 import type { FakeServices } from '../../../src/testing/fakes/services';
@@ -77,6 +78,18 @@ async function startPhone(services: FakeServices) {
   };
 }
 
+/** Shares the timeline of `serverClock`, but has a system time of its own. */
+function createPhoneClock(serverClock: FakeClock): FakeClock {
+  let skewMs = 0;
+  return {
+    ...serverClock,
+    getNowMs: () => serverClock.getNowMs() + skewMs,
+    shiftWallClock(offsetMs) {
+      skewMs += offsetMs;
+    },
+  };
+}
+
 /** A fake server and its phones, on which time passes together. */
 export function createTestbed() {
   const serverClock = createFakeClock();
@@ -84,7 +97,6 @@ export function createTestbed() {
     getNowMs: serverClock.getNowMs,
     catalogue: [],
   });
-  const clocks = [serverClock];
 
   return {
     server,
@@ -98,12 +110,9 @@ export function createTestbed() {
         user: FIXED_USER,
         ...options,
       });
-      services.clock.advanceSuspended(serverClock.getMonotonicMs());
-      clocks.push(services.clock);
+      Object.assign(services.clock, createPhoneClock(serverClock));
       return startPhone(services);
     },
-    async advanceTime(durationMs: number) {
-      await Promise.all(clocks.map(clock => clock.advance(durationMs)));
-    },
+    advanceTime: serverClock.advance,
   };
 }

@@ -1,19 +1,26 @@
-import { REQUEST_TIMEOUT_MS } from '../../services/api/client';
 import { clockOffsetChanged } from '../slices/syncSlice';
 import type { AppThunk } from '../types';
 
-/** Runs `sendRequest`, and updates the clock offset from its `serverTime`. */
+/**
+ * Runs `sendRequest`, and corrects the clock offset by its `serverTime`. That
+ * time lies between sending and receiving, which bounds the offset. An offset
+ * within the bounds stays, so a slow response cannot spoil a precise one.
+ */
 export function measureClockOffset<Body extends { serverTime: string }>(
   sendRequest: () => Promise<Body>,
 ): AppThunk<Promise<Body>> {
-  return async (dispatch, _getState, { services: { clock } }) => {
+  return async (dispatch, getState, { services: { clock } }) => {
     const sentAtMs = clock.getNowMs();
     const body = await sendRequest();
-    const receivedAtMs = clock.getNowMs();
-    // After a longer time, the app was suspended and `serverTime` is stale.
-    if (receivedAtMs - sentAtMs <= REQUEST_TIMEOUT_MS) {
-      dispatch(clockOffsetChanged(Date.parse(body.serverTime) - receivedAtMs));
-    }
+    const serverMs = Date.parse(body.serverTime);
+    const minOffsetMs = serverMs - clock.getNowMs();
+    const maxOffsetMs = serverMs - sentAtMs;
+    const { clockOffsetMs } = getState().sync;
+    dispatch(
+      clockOffsetChanged(
+        Math.min(Math.max(clockOffsetMs, minOffsetMs), maxOffsetMs),
+      ),
+    );
     return body;
   };
 }

@@ -47,7 +47,9 @@ export function ProfileRow({ user }: { user: User }) {
             <AppText variant="subheading" style={styles.name}>
               {user.displayName}
             </AppText>
-            <Icon icon={Pencil} size={16} color="secondaryText" />
+            <View>
+              <Icon icon={Pencil} size={16} color="secondaryText" />
+            </View>
           </View>
           <AppText variant="caption" color="secondaryText">
             {user.email}

@@ -8,7 +8,7 @@ import type { Network } from '../device/types';
 import { ApiError, convertAxiosError } from './apiError';
 import type { Session } from './types';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 /** Every failed request rejects with an `ApiError`. */
 export type ApiClient = AxiosInstance;
