@@ -3,11 +3,12 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StatusBar } from 'react-native';
 import { ToastHost } from '../components/overlays/toast';
 import { DarkroomThemeProvider } from '../components/ThemeProviders';
 import { useAppSelector } from '../hooks/useAppStore';
+import { useEnvironment } from '../hooks/useEnvironment';
 import { selectSession } from '../redux/slices/timerSlice';
 import { SignInSheet } from '../screens/Account/SignInSheet';
 import { useTheme } from '../theme/theme';
@@ -26,6 +27,9 @@ export function AppNavigation() {
   const [isRunShown, setIsRunShown] = useState(false);
   const trackRoute = () =>
     setIsRunShown(navigationRef.getCurrentRoute()?.name === 'Run');
+
+  const { systemBars } = useEnvironment().services;
+  useEffect(() => systemBars.setScheme(scheme), [systemBars, scheme]);
 
   const navigationTheme = useMemo(
     () => ({

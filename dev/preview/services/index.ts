@@ -67,7 +67,7 @@ export function createPreviewServices(
     soundPlayer: createPreviewSoundPlayer(clock),
     vibrator: { vibrate() {} },
     keepAwake: { setEnabled() {} },
-    systemBars: { setHidden() {} },
+    systemBars: { setHidden() {}, setScheme() {} },
     locale: {
       getLanguageCodes: () =>
         navigator.languages.map(tag => new Intl.Locale(tag).language),

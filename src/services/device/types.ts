@@ -115,6 +115,10 @@ export interface Notifications {
   /** Replaces a pending notification with the same id. Rejects a past `atMs`. */
   schedule(notification: ScheduledNotification): Promise<void>;
   cancel(ids: string[]): Promise<void>;
+  /** Removes the delivered cues from the notification list. */
+  dismissDelivered(): Promise<void>;
+  /** Reports each notification that iOS muted because the app was on screen. */
+  subscribeToMuted(listener: (id: string) => void): Unsubscribe;
   /** Shows or updates the silent countdown. No effect on iOS. */
   showCountdown(countdown: CountdownNotification): Promise<void>;
   hideCountdown(): Promise<void>;
@@ -137,6 +141,8 @@ export interface KeepAwake {
 
 export interface SystemBars {
   setHidden(isHidden: boolean): void;
+  /** Matches Android's navigation bar to the app's theme. */
+  setScheme(scheme: 'light' | 'dark'): void;
 }
 
 export interface Locale {

@@ -26,6 +26,8 @@ export function createFakeNotifications(
 ) {
   const pending = new Map<string, ScheduledNotification>();
   const delivered: ScheduledNotification[] = [];
+  const mutedListeners = new Set<(id: string) => void>();
+  let dismissedCount = 0;
   const state = {
     permission: 'granted' as NotificationPermission,
     /** The user's answer to the system prompt. */
@@ -68,6 +70,14 @@ export function createFakeNotifications(
       listPending();
       ids.forEach(id => pending.delete(id));
     },
+    async dismissDelivered() {
+      listPending();
+      dismissedCount = delivered.length;
+    },
+    subscribeToMuted(listener) {
+      mutedListeners.add(listener);
+      return () => mutedListeners.delete(listener);
+    },
     async showCountdown(countdown) {
       state.countdown = countdown;
     },
@@ -83,6 +93,17 @@ export function createFakeNotifications(
     listDelivered(): ScheduledNotification[] {
       listPending();
       return [...delivered];
+    },
+    listDisplayed(): ScheduledNotification[] {
+      listPending();
+      return delivered.slice(dismissedCount);
+    },
+    /** Reports the latest delivered notification as muted. */
+    reportMuted(): void {
+      listPending();
+      for (const { id } of delivered.slice(-1)) {
+        mutedListeners.forEach(listener => listener(id));
+      }
     },
   };
 }

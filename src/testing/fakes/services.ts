@@ -56,7 +56,10 @@ export function createFakeServices({
     },
     vibrator: { vibrate: mockFunction<Vibrator['vibrate']>(() => {}) },
     keepAwake: { setEnabled: jest.fn<void, [boolean]>() },
-    systemBars: { setHidden: jest.fn<void, [boolean]>() },
+    systemBars: {
+      setHidden: jest.fn<void, [boolean]>(),
+      setScheme: jest.fn<void, ['light' | 'dark']>(),
+    },
     locale: {
       getLanguageCodes: () => languageCodes,
       uses24HourClock: () => true,

@@ -242,3 +242,20 @@ describe('background events', () => {
     expect(listener).toHaveBeenCalledTimes(expectedCallCount);
   });
 });
+
+test('dismissing the delivered cues keeps the countdown', async () => {
+  jest.spyOn(notifee, 'getDisplayedNotifications').mockResolvedValue(
+    ['countdown', 'cue-1'].map(id => ({
+      id,
+      notification: { id },
+      trigger: { type: TriggerType.TIMESTAMP, timestamp: NOW_MS },
+    })),
+  );
+  const cancel = jest
+    .spyOn(notifee, 'cancelDisplayedNotification')
+    .mockResolvedValue();
+
+  await notifications.dismissDelivered();
+
+  expect(cancel.mock.calls).toEqual([['cue-1']]);
+});

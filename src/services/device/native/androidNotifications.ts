@@ -116,6 +116,17 @@ export function createAndroidNotifications(
       );
     },
 
+    async dismissDelivered() {
+      for (const { id } of await notifee.getDisplayedNotifications()) {
+        if (id && id !== COUNTDOWN_ID) {
+          await notifee.cancelDisplayedNotification(id);
+        }
+      }
+    },
+
+    // Android mutes no notification in the foreground.
+    subscribeToMuted: () => () => {},
+
     async showCountdown({ title, body, endAtMs }) {
       const channelId = await createCountdownChannel();
       await notifee.displayNotification(

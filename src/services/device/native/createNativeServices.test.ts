@@ -22,7 +22,7 @@ jest.mock('@sayem314/react-native-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(),
 }));
 jest.mock('@zoontek/react-native-navigation-bar', () => ({
-  NavigationBar: { setHidden: jest.fn() },
+  NavigationBar: { setHidden: jest.fn(), setBarStyle: jest.fn() },
 }));
 jest.mock('react-native-haptic-feedback', () => ({}));
 jest.mock('react-native-image-picker', () => ({}));
@@ -83,6 +83,15 @@ test('hiding the system bars hides the status and navigation bars', () => {
 
   expect(setStatusBarHidden).toHaveBeenCalledWith(true, 'fade');
   expect(NavigationBar.setHidden).toHaveBeenCalledWith(true);
+});
+
+test.each([
+  ['light', 'dark-content'],
+  ['dark', 'light-content'],
+] as const)('the %s theme gives the navigation bar %s', (scheme, expected) => {
+  createNativeServices().systemBars.setScheme(scheme);
+
+  expect(NavigationBar.setBarStyle).toHaveBeenCalledWith(expected);
 });
 
 test("language codes keep the user's order", () => {

@@ -1,5 +1,6 @@
 import notifee, {
   AuthorizationStatus,
+  EventType,
   type NotificationSettings,
   TriggerType,
 } from '@notifee/react-native';
@@ -112,4 +113,34 @@ test("opening settings shows the app's page", async () => {
   await iosNotifications.openSettings('denied');
 
   expect(Linking.openSettings).toHaveBeenCalledWith();
+});
+
+test('dismissing the delivered cues removes every displayed notification', async () => {
+  const cancel = jest
+    .spyOn(notifee, 'cancelDisplayedNotifications')
+    .mockResolvedValue();
+
+  await iosNotifications.dismissDelivered();
+
+  expect(cancel).toHaveBeenCalledWith();
+});
+
+test('only a delivery in the foreground is reported as muted', () => {
+  const subscribe = jest
+    .spyOn(notifee, 'onForegroundEvent')
+    .mockReturnValue(() => {});
+  const listener = jest.fn();
+  iosNotifications.subscribeToMuted(listener);
+  const emitEvent = subscribe.mock.lastCall?.[0];
+
+  emitEvent?.({
+    type: EventType.PRESS,
+    detail: { notification: { id: 'cue-1' } },
+  });
+  emitEvent?.({
+    type: EventType.DELIVERED,
+    detail: { notification: { id: 'cue-2' } },
+  });
+
+  expect(listener.mock.calls).toEqual([['cue-2']]);
 });

@@ -1,5 +1,6 @@
 import notifee, {
   AuthorizationStatus,
+  EventType,
   TriggerType,
 } from '@notifee/react-native';
 import { Linking } from 'react-native';
@@ -68,6 +69,15 @@ export const iosNotifications: Notifications = {
       },
     );
   },
+
+  dismissDelivered: () => notifee.cancelDisplayedNotifications(),
+
+  subscribeToMuted: listener =>
+    notifee.onForegroundEvent(({ type, detail }) => {
+      if (type === EventType.DELIVERED && detail.notification?.id) {
+        listener(detail.notification.id);
+      }
+    }),
 
   // An iOS notification cannot display a running countdown.
   showCountdown: async () => {},

@@ -8,4 +8,8 @@ export const systemBars: SystemBars = {
     StatusBar.setHidden(isHidden, 'fade');
     NavigationBar.setHidden(isHidden);
   },
+  setScheme: scheme =>
+    NavigationBar.setBarStyle(
+      scheme === 'dark' ? 'light-content' : 'dark-content',
+    ),
 };
