@@ -14,6 +14,13 @@ export function createServerState(getNowMs: () => number) {
     schemes: new Map<string, ApiSchemas['AgitationScheme']>(),
     /** Stars by user id, by combination id. */
     ratings: new Map<string, Map<string, number>>(),
+    /** The open reports, by id. */
+    reports: new Map<
+      string,
+      Omit<ApiSchemas['Report'], 'combination'> & { combinationId: string }
+    >(),
+    /** The blocked members' ids, by the id of the user who blocked them. */
+    blocks: new Map<string, Set<string>>(),
     appliedMutationIds: new Set<string>(),
     countedSessionIds: new Set<string>(),
     latestRevision: 0,

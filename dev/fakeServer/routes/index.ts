@@ -1,12 +1,14 @@
 import type { Routes } from '../route';
 import { accountRoutes } from './account';
 import { catalogueRoutes } from './catalogue';
+import { communityRoutes } from './community';
 import { sharingRoutes } from './sharing';
 import { syncRoutes } from './sync';
 
 export const ROUTES: Routes = {
   ...accountRoutes,
   ...catalogueRoutes,
+  ...communityRoutes,
   ...sharingRoutes,
   ...syncRoutes,
 };

@@ -1,25 +1,31 @@
 import { z } from 'zod';
-import type { AgitationScheme } from '../../domain/agitationScheme';
 import { publishedCombinationSchema } from '../../domain/catalogueSchemas';
-import type { Combination } from '../../domain/combination';
+import type { Recipe } from '../../domain/community/recipeChanges';
 import { agitationSchemeSchema } from '../../domain/recordSchemas';
 import type { RecordType } from './recordType';
 
 /** A copy of a catalogue or community record, with all it needs to run. */
-export interface SavedCombination {
-  combination: Combination;
-  schemes: AgitationScheme[];
+export interface SavedCombination extends Recipe {
   /** ISO 8601 in UTC. */
   savedAt: string;
+  /** The author's version, while it would change a run and is not accepted. */
+  update?: Recipe;
+  /** True when the community no longer has the record. */
+  isWithdrawn?: boolean;
 }
+
+export const recipeSchema = z.object({
+  combination: publishedCombinationSchema,
+  schemes: z.array(
+    agitationSchemeSchema.extend({ slug: z.string().optional() }),
+  ),
+});
 
 export const savedCombinationRecord: RecordType<SavedCombination> = {
   name: 'saved',
-  schema: z.object({
-    combination: publishedCombinationSchema,
-    schemes: z.array(
-      agitationSchemeSchema.extend({ slug: z.string().optional() }),
-    ),
+  schema: recipeSchema.extend({
     savedAt: z.string(),
+    update: recipeSchema.optional(),
+    isWithdrawn: z.boolean().optional(),
   }),
 };
