@@ -1,6 +1,7 @@
 import { accountFeature } from './account/accountFeature';
 import { catalogueFeature } from './catalogue/catalogueFeature';
 import { batchesFeature } from './batches/batchesFeature';
+import { communityFeature } from './community/communityFeature';
 import { deviceStateFeature } from './deviceStateFeature';
 import { editorFeature } from './editor/editorFeature';
 import { libraryFeature } from './library/libraryFeature';
@@ -24,6 +25,7 @@ export const FEATURES: Feature[] = [
   liveUpdatesFeature,
   libraryFeature,
   catalogueFeature,
+  communityFeature,
   logFeature,
   { restore: restorePersonalRecords },
   setupFeature,

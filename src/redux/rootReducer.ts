@@ -2,6 +2,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { accountSlice } from './slices/accountSlice';
 import { appSlice } from './slices/appSlice';
 import { catalogueSlice } from './slices/catalogueSlice';
+import { communitySlice } from './slices/communitySlice';
 import { editorSlice } from './slices/editorSlice';
 import { librarySlice } from './slices/librarySlice';
 import { logSlice } from './slices/logSlice';
@@ -17,6 +18,7 @@ export const rootReducer = combineSlices(
   appSlice,
   timerSlice,
   catalogueSlice,
+  communitySlice,
   editorSlice,
   librarySlice,
   logSlice,

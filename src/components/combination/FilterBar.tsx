@@ -7,20 +7,19 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { FilmFormat, Process, Source } from '../../domain/combination';
 import {
-  type CountedOption,
   type FilterName,
   type Filters,
   hasActiveFilter,
 } from '../../domain/search/filters';
 import { Chip, ChipRow } from '../Chip';
-import { FilterSheet } from './FilterSheet';
+import { FilterSheet, type ListedOption } from './FilterSheet';
 
 interface FilterBarProps {
   names: FilterName[];
   hasManufacturerOnly?: boolean;
   filters: Filters;
   onChange: (filters: Filters) => void;
-  listOptions: (name: FilterName) => CountedOption[];
+  listOptions: (name: FilterName) => ListedOption[];
 }
 
 function translateLabel(t: TFunction, name: FilterName, label: string): string {

@@ -13,9 +13,12 @@ import { OptionRow } from '../rows/OptionRow';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 7;
 
+/** A list that the server filters has no counts. */
+export type ListedOption = FilterOption & Partial<CountedOption>;
+
 interface FilterSheetProps {
   title: string;
-  options: CountedOption[];
+  options: ListedOption[];
   selected: FilterOption | undefined;
   /** Receives undefined for "All". */
   onChange: (option: FilterOption | undefined) => void;
@@ -33,12 +36,12 @@ export function FilterSheet({
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
 
-  function renderOption(option?: CountedOption) {
+  function renderOption(option?: ListedOption) {
     return (
       <OptionRow
         key={option?.value ?? ''}
         label={option?.label ?? t('catalogue.filters.all')}
-        value={option && String(option.recordCount)}
+        value={option?.recordCount?.toString()}
         isSelected={option?.value === selected?.value}
         onPress={() => {
           onClose();
