@@ -1,4 +1,5 @@
 import type { Publication, PublishedTime } from './catalogue';
+import type { Photo } from './photo';
 
 export const SOURCES = ['catalogue', 'mine', 'community'] as const;
 export const FILM_FORMATS = ['35mm', '120', 'sheet', 'other'] as const;
@@ -81,4 +82,6 @@ export interface Combination {
   publication?: Publication;
   /** The owner's display name, on community records. */
   authorName?: string;
+  /** Shared records only. */
+  photos?: Photo[];
 }

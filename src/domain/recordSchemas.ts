@@ -7,6 +7,7 @@ import {
   SOURCES,
   STEP_KINDS,
 } from './combination';
+import { photoSchema } from './photo';
 
 // These schemas check the structure of stored records. They leave out the
 // editors' limits, so that a stricter limit never makes a record unreadable.
@@ -75,4 +76,5 @@ export const combinationSchema = z.object({
   updatedAt: z.string(),
   deleted: z.boolean(),
   authorName: z.string().optional(),
+  photos: z.array(photoSchema).optional(),
 }) satisfies z.ZodType<Combination>;

@@ -14,6 +14,7 @@ import { SignInSheet } from '../screens/Account/SignInSheet';
 import { useTheme } from '../theme/theme';
 import { RootNavigator } from './RootNavigator';
 import type { RootStackParamList } from './routes';
+import { useIncomingLinks } from './useIncomingLinks';
 
 const RUN_STATE = { index: 1, routes: [{ name: 'Tabs' }, { name: 'Run' }] };
 
@@ -24,9 +25,11 @@ export function AppNavigation() {
   const hasSession = useAppSelector(state => selectSession(state) !== null);
   // A relaunch opens Run at once: a bright screen must not show first.
   const [initialState] = useState(hasSession ? RUN_STATE : undefined);
-  const [isRunShown, setIsRunShown] = useState(false);
+  // Undefined until the navigator is ready.
+  const [isRunShown, setIsRunShown] = useState<boolean>();
   const trackRoute = () =>
     setIsRunShown(navigationRef.getCurrentRoute()?.name === 'Run');
+  useIncomingLinks(navigationRef, isRunShown ?? true);
 
   const { systemBars } = useEnvironment().services;
   useEffect(() => systemBars.setScheme(scheme), [systemBars, scheme]);
@@ -52,7 +55,7 @@ export function AppNavigation() {
         barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
       />
       <RootNavigator />
-      <SignInSheet isSuspended={isRunShown} />
+      <SignInSheet isSuspended={isRunShown ?? hasSession} />
       {isRunShown ? (
         <DarkroomThemeProvider>
           <ToastHost />

@@ -8,6 +8,7 @@ import { librarySlice } from './slices/librarySlice';
 import { logSlice } from './slices/logSlice';
 import { batchesSlice } from './slices/batchesSlice';
 import { personalSlice } from './slices/personalSlice';
+import { photosSlice } from './slices/photosSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
 import { setupSlice } from './slices/setupSlice';
 import { syncSlice } from './slices/syncSlice';
@@ -24,6 +25,7 @@ export const rootReducer = combineSlices(
   logSlice,
   batchesSlice,
   personalSlice,
+  photosSlice,
   preferencesSlice,
   setupSlice,
   syncSlice,

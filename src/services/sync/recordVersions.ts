@@ -9,12 +9,13 @@ export const UNPUBLISHED_FIELDS = {
   ratingAvg: 0,
   ratingCount: 0,
   useCount: 0,
+  photos: undefined,
 };
 
 /** Returns the fields that only the server changes. */
 export function pickServerFields(combination: Combination) {
-  const { shared, ratingAvg, ratingCount, useCount } = combination;
-  return { shared, ratingAvg, ratingCount, useCount };
+  const { shared, ratingAvg, ratingCount, useCount, photos } = combination;
+  return { shared, ratingAvg, ratingCount, useCount, photos };
 }
 
 /** An edit is later than the version it replaces, whatever `nowMs` is. */
