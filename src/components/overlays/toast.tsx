@@ -15,14 +15,24 @@ import { Icon, type IconComponent } from '../Icon';
 const BRIEF_VISIBILITY_MS = 2500;
 const LONG_VISIBILITY_MS = 7000;
 
-interface ToastContent {
+export interface ToastContent {
   message: string;
   isError?: boolean;
   icon?: IconComponent;
   action?: { label: string; onPress: () => void };
 }
 
+let latestContent: ToastContent | undefined;
+
+/** Hides `content`, unless another toast has replaced it. */
+export function hideToast(content: ToastContent): void {
+  if (content === latestContent) {
+    Toast.hide();
+  }
+}
+
 export function showToast(content: ToastContent): void {
+  latestContent = content;
   AccessibilityInfo.announceForAccessibility(content.message);
   Toast.show({
     type: 'app',
