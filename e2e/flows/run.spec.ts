@@ -119,3 +119,14 @@ for (const name of ['Hold to unlock', 'Unlock the controls']) {
     await expect(page.getByRole('button', { name: 'Pause' })).toBeEnabled();
   });
 }
+
+test('Undo is 64 high on the smallest phone', async ({ phone, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await launchRun(phone, buildRunPlan(), 5);
+  await phone.press('Next step');
+
+  await expect(page.getByRole('button', { name: 'Undo' })).toHaveCSS(
+    'height',
+    '64px',
+  );
+});

@@ -1,3 +1,4 @@
+import type { SetupDraft } from '../../src/domain/setup/setupDraft';
 import { buildCountedWashSteps } from '../../src/domain/timer/countedWash';
 import type { RunPlan } from '../../src/domain/timer/runPlan';
 import {
@@ -62,7 +63,7 @@ const RUN_SCENES: Record<string, RunScene> = {
     seconds: 40,
     plan: { steps: [buildRunStep({ isRotary: true })] },
   },
-  'counted-wash': { seconds: 4, plan: { steps: buildCountedWashSteps() } },
+  'counted-wash': { seconds: 6, plan: { steps: buildCountedWashSteps() } },
   paused: {
     seconds: 144,
     act: phone => phone.press(phone.t('run.controls.pause')),
@@ -111,16 +112,20 @@ const storedRunScenes: Scene[] = Object.entries(RUN_SCENES).map(
   }),
 );
 
-async function openSetup(phone: Phone, options: LaunchOptions): Promise<void> {
+async function openSetup(
+  phone: Phone,
+  options: LaunchOptions,
+  draft: Partial<SetupDraft> = {},
+): Promise<void> {
   await phone.launch({
     ...options,
-    entries: [buildSetupEntry(CATALOGUE_IDS.hp5InId11, {})],
+    entries: [buildSetupEntry(CATALOGUE_IDS.hp5InId11, draft)],
   });
   await phone.openTab('Timer');
 }
 
-const pressStart = (phone: Phone) =>
-  phone.press(phone.t('setup.start', { time: '28:30' }));
+const pressStart = (phone: Phone, time = '28:30') =>
+  phone.press(phone.t('setup.start', { time }));
 
 export const runScenes: Scene[] = [
   ...storedRunScenes,
@@ -136,6 +141,17 @@ export const runScenes: Scene[] = [
     async open(phone) {
       await openSetup(phone, { platform: 'ios' });
       await pressStart(phone);
+    },
+  },
+  {
+    name: 'run-start-reach',
+    async open(phone) {
+      const stepOverrides = [
+        { stepIndex: 0, stepName: 'Develop', seconds: 7200 },
+      ];
+      await openSetup(phone, { platform: 'ios' }, { stepOverrides });
+      await pressStart(phone, '2:15:30');
+      await phone.page.getByText(phone.t('run.start.reach.title')).waitFor();
     },
   },
   {

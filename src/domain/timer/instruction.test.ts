@@ -56,7 +56,7 @@ test.each<[string, number, Partial<RunPlan>, object]>([
   ],
   [
     'a counted wash counts inversions',
-    4,
+    6,
     { steps: buildCountedWashSteps() },
     { kind: 'invert', inversion: 3, inversionCount: 5 },
   ],

@@ -2,8 +2,8 @@ import { buildAgitationEvents } from '../agitation';
 import type { AgitationEvent } from '../agitationScheme';
 import type { RunPlan, RunStep } from './runPlan';
 
-/** Ilford's four inversions in 10 s, for a scheme that does not count them. */
-const DEFAULT_SECONDS_PER_INVERSION = 2.5;
+/** Ilford's four inversions in 10 s. */
+export const DEFAULT_SECONDS_PER_INVERSION = 2.5;
 
 /** Returns the agitation of `step` when it lasts `stepSeconds`. */
 export function listStepAgitations(

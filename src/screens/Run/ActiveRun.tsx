@@ -48,9 +48,11 @@ function DetailsDialog({
 /** Renders on a transition only: each countdown below ticks by itself. */
 export function ActiveRun({ session }: { session: ActiveSession }) {
   const { top, bottom } = useSafeAreaInsets();
-  const { contentWidth, gap } = useRunLayout();
+  const { contentWidth, gap, isCompact } = useRunLayout();
   const touchLock = useTouchLock();
   const notice = useRunNotice();
+  // On a small screen, a notice leaves room only for the essentials.
+  const hasSpareRoom = !(isCompact && notice);
   const [dialog, setDialog] = useState<'end' | Details | null>(null);
   const closeDialog = () => setDialog(null);
 
@@ -87,8 +89,8 @@ export function ActiveRun({ session }: { session: ActiveSession }) {
           isLocked={touchLock.isLocked}
           onOpenNote={setDialog}
         />
-        <StepCountdown session={session} />
-        <StepTimeline session={session} />
+        <StepCountdown session={session} isScalable={hasSpareRoom} />
+        {hasSpareRoom && <StepTimeline session={session} />}
         <Dial session={session} />
         <RunOutlook session={session} />
         <RunControls progress={session.progress} touchLock={touchLock} />

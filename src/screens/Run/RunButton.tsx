@@ -4,9 +4,7 @@ import { Touchable, type TouchableProps } from '../../components/Touchable';
 import { RADII } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 import { RunText } from './RunText';
-import { useRunLayout } from './useRunLayout';
-
-const MIN_HEIGHT = 64;
+import { MIN_CONTROL_HEIGHT, useRunLayout } from './useRunLayout';
 
 interface RunButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
@@ -26,7 +24,7 @@ export function RunButton({
   const styles = useStyles();
   const { isCompact, contentWidth, scaleText } = useRunLayout();
   const isStep = variant === 'step';
-  const height = isCompact || isStep ? MIN_HEIGHT : 80;
+  const height = isCompact || isStep ? MIN_CONTROL_HEIGHT : 80;
   const textSize = isStep
     ? Math.min(scaleText(12.5), contentWidth / 22.5)
     : Math.min(scaleText(contentWidth / 17), contentWidth / 15.5);

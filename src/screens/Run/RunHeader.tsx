@@ -15,7 +15,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { RADII } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 import { RunText } from './RunText';
-import { useRunLayout } from './useRunLayout';
+import { MIN_CONTROL_HEIGHT, useRunLayout } from './useRunLayout';
 import { useTimerCommand } from './useTimerCommand';
 import type { TouchLock } from './useTouchLock';
 
@@ -32,7 +32,7 @@ export function RunHeader({ session, touchLock, onEnd }: RunHeaderProps) {
   const navigation = useNavigation();
   const sendCommand = useTimerCommand();
   const { formatTemperatureRange } = useFormatters();
-  const { isCompact, scaleText } = useRunLayout();
+  const { scaleText } = useRunLayout();
   const { plan, progress } = session;
   const { isLocked } = touchLock;
   const step = getStep(plan, progress.stepIndex);
@@ -42,7 +42,7 @@ export function RunHeader({ session, touchLock, onEnd }: RunHeaderProps) {
   );
 
   return (
-    <View style={[styles.header, isCompact && styles.compact]}>
+    <View style={styles.header}>
       <IconButton
         variant="plain"
         icon={ChevronDown}
@@ -103,12 +103,11 @@ export function RunHeader({ session, touchLock, onEnd }: RunHeaderProps) {
 const useStyles = createStylesHook(({ colors }) =>
   StyleSheet.create({
     header: {
-      height: 64,
+      height: MIN_CONTROL_HEIGHT,
       flexDirection: 'row',
       alignItems: 'center',
       marginHorizontal: -10,
     },
-    compact: { height: 48 },
     title: { flex: 1, paddingLeft: 4 },
     subtitle: { flexDirection: 'row' },
     shrink: { flexShrink: 1 },

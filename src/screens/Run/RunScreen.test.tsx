@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Dimensions, StyleSheet } from 'react-native';
 import * as appText from '../../components/AppText';
+import type { Preferences } from '../../domain/preferences';
 import { buildCountedWashSteps } from '../../domain/timer/countedWash';
 import type { RunPlan } from '../../domain/timer/runPlan';
 import { createSession } from '../../domain/timer/transitions';
@@ -21,7 +22,10 @@ import { buildRunPlan, buildRunStep } from '../../testing/timerBuilders';
 const ONE_STEP = { steps: [buildRunStep()] };
 
 /** Launches the app on a run that has just started. */
-async function renderRun(plan: Partial<RunPlan> = {}) {
+async function renderRun(
+  plan: Partial<RunPlan> = {},
+  preferences: Partial<Preferences> = {},
+) {
   const services = createFakeServices();
   const session = createSession(
     'session',
@@ -29,7 +33,10 @@ async function renderRun(plan: Partial<RunPlan> = {}) {
     services.clock.getNowMs(),
   );
   await services.storage.setMany(
-    buildStoredValues({ entries: [buildEntry(timerSessionRecord, session)] }),
+    buildStoredValues({
+      preferences,
+      entries: [buildEntry(timerSessionRecord, session)],
+    }),
   );
   return renderApp(services);
 }
@@ -131,7 +138,7 @@ describe('between steps', () => {
 
 test('a counted wash shows the inversion', async () => {
   const services = await renderRun({ steps: buildCountedWashSteps() });
-  await advanceClock(services, 4000);
+  await advanceClock(services, 6000);
 
   expect(screen.getByText('3/5')).toBeOnTheScreen();
 });
@@ -183,6 +190,15 @@ describe('leaving', () => {
 
     await press('Minimise');
     expect(systemBars.setHidden).toHaveBeenLastCalledWith(false);
+  });
+
+  test('the system bars are shown in the background, so that hiding them again takes effect', async () => {
+    const { systemBars, appLifecycle } = await renderRun();
+    systemBars.setHidden.mockClear();
+    await act(async () => appLifecycle.setActive(false));
+    await act(async () => appLifecycle.setActive(true));
+
+    expect(systemBars.setHidden.mock.calls).toEqual([[false], [true]]);
   });
 
   test('End run can be cancelled', async () => {
@@ -241,6 +257,19 @@ describe('accessibility', () => {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       'Stop. AGITATE',
     );
+  });
+
+  test('a larger font scale enlarges the countdown', async () => {
+    // React Native's mock has a system font scale of 2, which is the maximum.
+    Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
+    const measureDigits = async (fontScale: number) => {
+      await renderRun({}, { fontScale });
+      const { style } = screen.getByRole('timer').props;
+      screen.unmount();
+      return StyleSheet.flatten(style).fontSize;
+    };
+
+    expect(await measureDigits(1.2)).toBeGreaterThan(await measureDigits(1));
   });
 
   test('AGITATE flashes once a second', async () => {

@@ -10,19 +10,21 @@ import { selectSession } from '../../redux/slices/timerSlice';
 import { ActiveRun } from './ActiveRun';
 import { Done } from './Done';
 
-/** Android shows the bars again on every return to the app. */
+/**
+ * Android may show the bars again on a return to the app, and its navigation
+ * bar library skips a call that repeats the previous one.
+ */
 function useHiddenSystemBars(): void {
   const { systemBars } = useEnvironment().services;
   const isAppActive = useAppSelector(selectIsActive);
   useFocusEffect(
     useCallback(() => {
-      if (isAppActive) {
-        systemBars.setHidden(true);
+      if (!isAppActive) {
+        return;
       }
+      systemBars.setHidden(true);
+      return () => systemBars.setHidden(false);
     }, [systemBars, isAppActive]),
-  );
-  useFocusEffect(
-    useCallback(() => () => systemBars.setHidden(false), [systemBars]),
   );
 }
 

@@ -1,10 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { formatDuration } from '../../domain/duration';
 import { getStepRemainingSeconds } from '../../domain/timer/instruction';
-import {
-  type ActiveSession,
-  getStepDurationMs,
-} from '../../domain/timer/session';
+import type { ActiveSession } from '../../domain/timer/session';
 import { LINE_HEIGHT_RATIO, RunText } from './RunText';
 import { useRunLayout } from './useRunLayout';
 import { useTickingTime } from './useTickingTime';
@@ -21,19 +18,37 @@ function measureWidthEm(seconds: number): number {
   );
 }
 
-/** The step's remaining time, in the largest digits that fit every step. */
-export function StepCountdown({ session }: { session: ActiveSession }) {
-  const { contentWidth, height, isCompact } = useRunLayout();
-  const nowMs = useTickingTime(session.progress);
+interface StepCountdownProps {
+  session: ActiveSession;
+  /** False when the screen has no room for the font scale. */
+  isScalable: boolean;
+}
+
+/**
+ * The step's remaining time, in the largest digits that fit every step. The
+ * font scale enlarges them as far as the current time fits.
+ */
+export function StepCountdown({ session, isScalable }: StepCountdownProps) {
+  const { contentWidth, height, isCompact, scaleText } = useRunLayout();
+  const remainingSeconds = getStepRemainingSeconds(
+    session,
+    useTickingTime(session.progress),
+  );
   const fitDigits = (seconds: number) => contentWidth / measureWidthEm(seconds);
 
-  const longestSeconds = Math.max(...session.plan.steps.map(s => s.seconds));
-  const slotSize = Math.min(
+  const longestSeconds = Math.max(
+    ...session.plan.steps.map(step => step.seconds),
+  );
+  const baseSize = Math.min(
     fitDigits(longestSeconds),
     height * (isCompact ? 0.19 : 0.2),
   );
-  // Added time can lengthen the text; it then shrinks within the same slot.
-  const size = Math.min(slotSize, fitDigits(getStepDurationMs(session) / 1000));
+  const slotSize = Math.min(
+    isScalable ? scaleText(baseSize) : baseSize,
+    fitDigits(0),
+  );
+  // A longer text shrinks within the same slot, so that nothing else moves.
+  const size = Math.min(slotSize, fitDigits(remainingSeconds));
   return (
     <View style={[styles.slot, { height: slotSize * SLOT_HEIGHT_EM }]}>
       <RunText
@@ -42,7 +57,7 @@ export function StepCountdown({ session }: { session: ActiveSession }) {
         weight="bold"
         style={[styles.digits, { height: Math.ceil(size * LINE_HEIGHT_RATIO) }]}
       >
-        {formatDuration(getStepRemainingSeconds(session, nowMs))}
+        {formatDuration(remainingSeconds)}
       </RunText>
     </View>
   );

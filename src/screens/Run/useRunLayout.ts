@@ -6,6 +6,9 @@ import { useTheme } from '../../theme/theme';
 const COMPACT_HEIGHT = 700;
 const MAX_CONTENT_WIDTH = 520;
 
+/** Large enough for a wet finger. */
+export const MIN_CONTROL_HEIGHT = 64;
+
 /** Run never scrolls, so its sizes follow the screen and never the state. */
 export function useRunLayout() {
   const window = useWindowDimensions();
@@ -14,7 +17,8 @@ export function useRunLayout() {
   const height = window.height - top - bottom;
   const isCompact = height < COMPACT_HEIGHT;
   const gutter = isCompact ? 12 : GUTTER;
-  const textScale = Math.min(fontScale, isCompact ? 1.25 : 1.5);
+  // Every step of the font scale has an effect, within the room that Run has.
+  const textScale = 1 + (fontScale - 1) * (isCompact ? 0.25 : 0.5);
   return {
     isCompact,
     height,
