@@ -6,6 +6,8 @@ import type { NotificationPermission } from '../../services/device/types';
 
 interface TimerState {
   session: TimerSession | null;
+  /** The session that was closed last. */
+  closedSession: TimerSession | null;
   /** Null until it is first read. */
   permission: NotificationPermission | null;
   /** True when the system refused a notification of the latest update. */
@@ -14,6 +16,7 @@ interface TimerState {
 
 const initialState: TimerState = {
   session: null,
+  closedSession: null,
   permission: null,
   hasSchedulingFailed: false,
 };
@@ -29,6 +32,7 @@ export const timerSlice = createSlice({
       state.session = action.payload;
     },
     sessionClosed(state) {
+      state.closedSession = state.session;
       state.session = null;
     },
     timeReached(state, action: PayloadAction<{ nowMs: number }>) {

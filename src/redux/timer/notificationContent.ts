@@ -74,9 +74,15 @@ function describeCue(plan: RunPlan, cue: NotifiedCue): NotificationText {
   };
 }
 
-/** Reads the cue's time from the id of its notification. */
-export function parseCueTimeMs(notificationId: string): number {
-  return parseInt(notificationId, 10);
+/** Reads a cue from the id that `buildCueNotification` gave it. */
+export function parseNotificationId(
+  id: string,
+): Pick<NotifiedCue, 'atMs' | 'kind'> {
+  const [atMs, kind] = id.split('/');
+  return {
+    atMs: Number(atMs),
+    kind: kind === 'stepEnd' ? kind : 'agitationStart',
+  };
 }
 
 /** The id changes with the content, so comparing ids finds what is outdated. */

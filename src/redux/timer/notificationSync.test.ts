@@ -38,6 +38,17 @@ test('ending the run cancels them and the countdown', async () => {
   expect(timer.services.notifications.state.countdown).toBeNull();
 });
 
+test('returning to the app removes the delivered cues', async () => {
+  const timer = await startTimer();
+  await timer.setActive(false);
+  await timer.advance(130);
+  expect(timer.services.notifications.listDisplayed()).toHaveLength(2);
+
+  await timer.setActive(true);
+
+  expect(timer.services.notifications.listDisplayed()).toEqual([]);
+});
+
 test('removed time reschedules only the step end', async () => {
   const timer = await startTimer({ plan: ONE_STEP });
   await timer.send('removeTime');
@@ -155,6 +166,43 @@ describe('on Android', () => {
     expect(timer.listDelivered()).toEqual([181]);
   });
 
+  test('a cue that falls due while its notification is being restored is not lost', async () => {
+    const services = createAndroidServices();
+    const timer = await startTimer({ plan: ONE_STEP, services });
+    await timer.advance(179.9);
+    services.appLifecycle.setActive(false);
+    services.clock.advanceSuspended(200);
+    await timer.advance(10);
+
+    expect(timer.listDelivered()).toEqual([182.1]);
+  });
+
+  test('a refill keeps a cue that the system delivers a few seconds late', async () => {
+    const services = createAndroidServices();
+    const timer = await startTimer({ plan: ONE_STEP, services });
+    await timer.setActive(false);
+    for (const notification of services.notifications.listPending()) {
+      await services.notifications.schedule({
+        ...notification,
+        atMs: notification.atMs + 5000,
+      });
+    }
+    await timer.advance(184);
+    await refillNotifications(services);
+
+    expect(timer.listPending()).toEqual([185]);
+  });
+
+  test('a late refill does not double the cue that the open app is about to play', async () => {
+    const services = createAndroidServices();
+    const timer = await startTimer({ plan: ONE_STEP, services });
+    await timer.advance(59);
+    await refillNotifications(services);
+    await timer.advance(10);
+
+    expect(timer.listDelivered()).toEqual([]);
+  });
+
   test('the countdown follows the step', async () => {
     const timer = await startTimer({ services: createAndroidServices() });
     await timer.advance(181);
@@ -168,6 +216,7 @@ describe('on Android', () => {
 
   test('the background handler refills the window without the app', async () => {
     const timer = await startTimer({ services: createAndroidServices(5) });
+    await timer.setActive(false);
     timer.kill();
     await timer.advance(210);
     await refillNotifications(timer.services);

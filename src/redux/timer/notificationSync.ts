@@ -11,17 +11,17 @@ import {
 } from './reconcileNotifications';
 import { readNotificationPermission } from './timerThunks';
 
-function selectTarget({
-  timer,
-  preferences,
-  app,
-}: RootState): NotificationTarget {
+function selectTarget(
+  { timer, preferences, app }: RootState,
+  requestedAtMs: number,
+): NotificationTarget {
   const isAllowed =
     preferences.notifyInBackground && timer.permission === 'granted';
   return {
     session: isAllowed ? timer.session : null,
     options: preferences,
     isAppActive: app.isActive,
+    requestedAtMs,
   };
 }
 
@@ -42,35 +42,34 @@ export function startNotificationSync(context: FeatureContext): void {
   let latestRequestId = 0;
 
   /** Wakes shortly before the next cue to hand it over, and at it to refill. */
-  function scheduleWakeUp(): void {
+  function scheduleWakeUp({
+    session,
+    isAppActive,
+    requestedAtMs,
+  }: NotificationTarget): void {
     cancelWakeUp();
-    const { session, isAppActive } = selectTarget(getState());
-    const nowMs = clock.getNowMs();
-    const dueMs = (
-      session && isAppActive ? listNotifiedCues(session, nowMs) : []
-    )
+    const cues =
+      session && isAppActive ? listNotifiedCues(session, requestedAtMs) : [];
+    const dueTimesMs = cues
       .flatMap(cue => [cue.atMs - MIN_LEAD_MS, cue.atMs])
-      .reduce(
-        (min, atMs) => (atMs > nowMs ? Math.min(min, atMs) : min),
-        Infinity,
+      .filter(atMs => atMs > requestedAtMs);
+    if (dueTimesMs.length > 0) {
+      cancelWakeUp = clock.scheduleTimeout(
+        syncNotifications,
+        Math.min(...dueTimesMs) - requestedAtMs,
       );
-    if (dueMs !== Infinity) {
-      cancelWakeUp = clock.scheduleTimeout(syncNotifications, dueMs - nowMs);
     }
   }
 
   async function syncNotifications(): Promise<void> {
-    scheduleWakeUp();
+    const target = selectTarget(getState(), clock.getNowMs());
+    scheduleWakeUp(target);
     const requestId = ++latestRequestId;
     const isOutdated = () => requestId !== latestRequestId;
     const result = await enqueueNotificationTask(notifications, async () =>
       isOutdated()
         ? null
-        : reconcileNotifications(
-            services,
-            selectTarget(getState()),
-            isOutdated,
-          ),
+        : reconcileNotifications(services, target, isOutdated),
     ).catch(() => ({ hasFailed: true }));
     if (result && !isOutdated()) {
       dispatch(schedulingCompleted(result));

@@ -13,7 +13,7 @@ import type {
 import {
   buildCountdownNotification,
   buildCueNotification,
-  parseCueTimeMs,
+  parseNotificationId,
 } from './notificationContent';
 
 /**
@@ -22,6 +22,9 @@ import {
  */
 export const MIN_LEAD_MS = 2000;
 
+/** Android delivers no alarm sooner than 5 s after it was scheduled. */
+const MAX_DELIVERY_DELAY_MS = 6000;
+
 type Services = Pick<DeviceServices, 'notifications' | 'clock'>;
 
 export interface NotificationTarget {
@@ -29,6 +32,8 @@ export interface NotificationTarget {
   session: TimerSession | null;
   options: AlertOptions;
   isAppActive: boolean;
+  /** When the update was requested. Every later cue needs a notification. */
+  requestedAtMs: number;
 }
 
 const queues = new WeakMap<Notifications, Promise<unknown>>();
@@ -49,8 +54,7 @@ export function enqueueNotificationTask<Result>(
 
 function listExpectedNotifications(
   { notifications: { capabilities } }: Services,
-  { session, options, isAppActive }: NotificationTarget,
-  nowMs: number,
+  { session, options, isAppActive, requestedAtMs }: NotificationTarget,
 ): ScheduledNotification[] {
   if (!session) {
     return [];
@@ -58,7 +62,7 @@ function listExpectedNotifications(
   // The app plays an imminent cue itself, and Android would sound it too.
   const handoverMs =
     isAppActive && capabilities.soundsInForeground ? MIN_LEAD_MS : 0;
-  const cues = listNotifiedCues(session, nowMs + handoverMs);
+  const cues = listNotifiedCues(session, requestedAtMs + handoverMs);
   return selectCueWindow(cues, capabilities.pendingLimit).map(cue =>
     buildCueNotification(session, cue, cues[cues.indexOf(cue) + 1], options),
   );
@@ -98,16 +102,19 @@ function updateCountdown(
 export async function reconcileNotifications(
   services: Services,
   target: NotificationTarget,
-  isOutdated: () => boolean = () => false,
+  isOutdated: () => boolean,
 ): Promise<{ hasFailed: boolean }> {
-  const { notifications, clock } = services;
+  const { notifications } = services;
   const pendingIds = await notifications.getScheduledIds();
-  const nowMs = clock.getNowMs();
-  const expected = listExpectedNotifications(services, target, nowMs);
+  const expected = listExpectedNotifications(services, target);
   const expectedIds = new Set(expected.map(({ id }) => id));
   const isAwaitingDelivery = (id: string) => {
-    const delayMs = nowMs - parseCueTimeMs(id);
-    return target.session !== null && delayMs >= 0 && delayMs <= MIN_LEAD_MS;
+    const delayMs = target.requestedAtMs - parseNotificationId(id).atMs;
+    return (
+      target.session !== null &&
+      delayMs >= 0 &&
+      delayMs <= MAX_DELIVERY_DELAY_MS
+    );
   };
 
   await notifications.cancel(
@@ -127,5 +134,9 @@ export async function reconcileNotifications(
     }
   }
   await updateCountdown(services, target.session);
+  // An old instruction would mislead, and Android may mute what follows it.
+  if (target.isAppActive) {
+    await notifications.dismissDelivered();
+  }
   return { hasFailed };
 }

@@ -5,6 +5,8 @@ import { flushPromises } from '../../testing/fakes/clock';
 import { createFakeServices } from '../../testing/fakes/services';
 import { startTimer, type TestTimer } from '../../testing/startTimer';
 import { buildRunPlan, buildRunStep } from '../../testing/timerBuilders';
+import { saveLogEntry } from '../log/logThunks';
+import { saveRetryRequested } from '../slices/appSlice';
 import { selectLogEntries } from '../slices/logSlice';
 import { preferencesChanged } from '../slices/preferencesSlice';
 import { noteChanged } from '../slices/timerSlice';
@@ -143,6 +145,48 @@ describe('a finished run', () => {
     await flushPromises();
 
     expect(listLogEntries(timer)).toHaveLength(1);
+  });
+
+  test('whose entry was deleted is not logged again at a relaunch', async () => {
+    const timer = await startTimer({ plan: ONE_STEP });
+    await timer.advance(180);
+    for (const entry of listLogEntries(timer)) {
+      await timer
+        .getStore()
+        .dispatch(saveLogEntry({ ...entry, deleted: true }));
+    }
+    await timer.relaunch(60);
+
+    expect(listLogEntries(timer)).toEqual([]);
+  });
+
+  describe('that is closed after its log entry failed to save', () => {
+    async function closeUnloggedRun() {
+      const timer = await startTimer({ plan: ONE_STEP });
+      const { faults } = timer.services.storage;
+      faults.failWrites = true;
+      await timer.advance(180);
+      faults.failWrites = false;
+      timer.getStore().dispatch(closeRun());
+      await flushPromises();
+      return timer;
+    }
+
+    test('is logged at the next launch', async () => {
+      const timer = await closeUnloggedRun();
+      await timer.relaunch(60);
+
+      expect(listLogEntries(timer)).toHaveLength(1);
+    });
+
+    test('does not reopen once a retry has saved the entry', async () => {
+      const timer = await closeUnloggedRun();
+      timer.getStore().dispatch(saveRetryRequested());
+      await flushPromises();
+      await timer.relaunch(60);
+
+      expect(timer.getSession()).toBeNull();
+    });
   });
 
   test('keeps its note through a relaunch and the start of another run', async () => {

@@ -1,5 +1,10 @@
 import { shallowEqual } from 'react-redux';
-import { summarizeSession } from '../../domain/timer/session';
+import {
+  summarizeSession,
+  type TimerSession,
+} from '../../domain/timer/session';
+import { logEntryRecord } from '../../services/storage/logRecords';
+import { buildKey } from '../../services/storage/recordType';
 import { timerSessionRecord } from '../../services/storage/timerSessionRecord';
 import { persistDocument } from '../persistDocument';
 import {
@@ -19,6 +24,15 @@ function restoreSession(): AppThunk<Promise<void>> {
       dispatch(sessionRestored(session));
     }
   };
+}
+
+/** A closed run stays stored until its log entry is, so a relaunch logs it. */
+function selectSessionToStore({ timer, app }: RootState): TimerSession | null {
+  const { session, closedSession } = timer;
+  const isUnlogged =
+    closedSession !== null &&
+    app.unsavedDocuments.includes(buildKey(logEntryRecord, closedSession.id));
+  return session ?? (isUnlogged ? closedSession : null);
 }
 
 /** Runs `effect` now, and again whenever one of the selected values changes. */
@@ -97,7 +111,7 @@ function announceFinishedRuns(context: FeatureContext): void {
 export const timerFeature: Feature = {
   restore: restoreSession,
   start(context) {
-    persistDocument(context, timerSessionRecord, selectSession);
+    persistDocument(context, timerSessionRecord, selectSessionToStore);
     keepSoundsLoaded(context);
     startTimerLoop(context);
     startNotificationSync(context);

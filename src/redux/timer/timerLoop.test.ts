@@ -43,6 +43,35 @@ test('a cue that falls due just before a press still sounds', async () => {
   expect(timer.listPlayed('agitationStart')).toEqual([0, 60.02]);
 });
 
+test('a cue that falls due just before the phone locks still sounds', async () => {
+  const timer = await startTimer();
+  await timer.advance(59.9);
+  timer.services.clock.advanceSuspended(120);
+  await timer.setActive(false);
+
+  expect(timer.listPlayed('agitationStart')).toEqual([0, 60.02]);
+});
+
+describe('a notification that iOS muted', () => {
+  test('is played when its cue fell due while the phone was unlocking', async () => {
+    const timer = await startTimer({ plan: ONE_STEP });
+    await timer.setActive(false);
+    await timer.advance(180.3);
+    await timer.setActive(true);
+    timer.services.notifications.reportMuted();
+
+    expect(timer.listPlayed('stepEnd')).toEqual([180.3]);
+  });
+
+  test('does not repeat a cue that the app played', async () => {
+    const timer = await startTimer({ plan: ONE_STEP });
+    await timer.advance(181);
+    timer.services.notifications.reportMuted();
+
+    expect(timer.listPlayed('stepEnd')).toEqual([180]);
+  });
+});
+
 test('returning after several step ends replays no cue', async () => {
   const timer = await startTimer();
   await timer.setActive(false);

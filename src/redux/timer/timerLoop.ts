@@ -4,7 +4,6 @@ import type { TimerCommand } from '../../domain/timer/commands';
 import { compareImportance, listCues } from '../../domain/timer/cues';
 import { getPhaseStartMs, isActiveSession } from '../../domain/timer/session';
 import { advanceSession } from '../../domain/timer/transitions';
-import { activityChanged } from '../slices/appSlice';
 import {
   commandApplied,
   selectSession,
@@ -13,6 +12,7 @@ import {
   timeReached,
 } from '../slices/timerSlice';
 import type { FeatureContext, RootState } from '../types';
+import { parseNotificationId } from './notificationContent';
 import { playAlert } from './timerThunks';
 
 /** The longest sleep, and so the longest that a clock change goes unnoticed. */
@@ -60,6 +60,7 @@ export function startTimerLoop(context: FeatureContext): void {
   let cursorMs = 0;
   /** The wall clock minus the monotonic clock, at the last reading. */
   let clockOffsetMs = 0;
+  let resumedAtMs = 0;
 
   function resetCursor(nowMs: number): void {
     cursorMs = nowMs;
@@ -127,15 +128,30 @@ export function startTimerLoop(context: FeatureContext): void {
 
   /** Cues that fell due in the background belonged to the notifications. */
   function resumeLoop(): void {
-    resetCursor(clock.getNowMs());
-    applyDueTransitions(cursorMs);
+    resumedAtMs = clock.getNowMs();
+    resetCursor(resumedAtMs);
+    applyDueTransitions(resumedAtMs);
     scheduleWakeUp();
   }
 
+  /** Android stops timeouts before it reports that the app has left the screen. */
+  function suspendLoop(): void {
+    cancelWakeUp();
+    playDueCue(cursorMs, clock.getNowMs());
+  }
+
+  /** iOS mutes notifications while it unlocks, before the loop has resumed. */
+  function playMutedCue(notificationId: string): void {
+    const { atMs, kind } = parseNotificationId(notificationId);
+    if (atMs <= resumedAtMs && atMs > resumedAtMs - MAX_CUE_DELAY_MS) {
+      dispatch(playAlert(kind));
+    }
+  }
+
   startListening({
-    actionCreator: activityChanged,
-    effect: ({ payload: isActive }) =>
-      isActive ? resumeLoop() : cancelWakeUp(),
+    predicate: (_action, state, previous) =>
+      state.app.isActive !== previous.app.isActive,
+    effect: () => (getState().app.isActive ? resumeLoop() : suspendLoop()),
   });
   startListening({
     actionCreator: sessionStarted,
@@ -158,6 +174,7 @@ export function startTimerLoop(context: FeatureContext): void {
       scheduleWakeUp();
     },
   });
+  context.onStop(services.notifications.subscribeToMuted(playMutedCue));
   context.onStop(() => cancelWakeUp());
   resumeLoop();
 }
