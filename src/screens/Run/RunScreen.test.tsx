@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Dimensions, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import * as appText from '../../components/AppText';
 import type { Preferences } from '../../domain/preferences';
 import { buildCountedWashSteps } from '../../domain/timer/countedWash';
@@ -260,8 +260,6 @@ describe('accessibility', () => {
   });
 
   test('a larger font scale enlarges the countdown', async () => {
-    // React Native's mock has a system font scale of 2, which is the maximum.
-    Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
     const measureDigits = async (fontScale: number) => {
       await renderRun({}, { fontScale });
       const { style } = screen.getByRole('timer').props;
