@@ -10,6 +10,7 @@ import { files } from './files';
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/caches',
   readFile: jest.fn(async () => 'film,developer'),
+  stat: jest.fn(async () => ({ size: 5000 })),
   writeFile: jest.fn(),
   unlink: jest.fn(),
 }));
@@ -41,6 +42,14 @@ describe('pickFile', () => {
       byteCount: 14,
     });
     expect(keepLocalCopy).not.toHaveBeenCalled();
+  });
+
+  test('a size that the provider does not report is taken from a copy', async () => {
+    jest
+      .mocked<() => Promise<unknown>>(pick)
+      .mockResolvedValueOnce([{ uri: 'content://document/1', size: null }]);
+
+    expect(await files.pickFile()).toMatchObject({ byteCount: 5000 });
   });
 
   test('the text is read from a temporary copy', async () => {

@@ -1,6 +1,7 @@
 import {
   CachesDirectoryPath,
   readFile,
+  stat,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
@@ -31,7 +32,11 @@ async function resolveCancellationToNull<Result>(
   }
 }
 
-async function readPickedText(uri: string): Promise<string> {
+/** Calls `read` with the path of a temporary copy of the document `uri`. */
+async function readLocalCopy<Result>(
+  uri: string,
+  read: (path: string) => Promise<Result>,
+): Promise<Result> {
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: 'import' }],
     destination: 'cachesDirectory',
@@ -41,7 +46,7 @@ async function readPickedText(uri: string): Promise<string> {
   }
   const path = decodeURI(copy.localUri);
   try {
-    return await readFile(path, 'utf8');
+    return await read(path);
   } finally {
     await unlink(path);
   }
@@ -57,8 +62,9 @@ export const files: Files = {
     const [{ uri, name, size }] = pickedFiles;
     return {
       name: name ?? '',
-      byteCount: size ?? 0,
-      readText: () => readPickedText(uri),
+      // Some document providers report no size, or 0.
+      byteCount: size || (await readLocalCopy(uri, stat)).size,
+      readText: () => readLocalCopy(uri, path => readFile(path, 'utf8')),
     };
   },
 
