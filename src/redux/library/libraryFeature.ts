@@ -1,7 +1,10 @@
 import { catalogueReplaced } from '../slices/catalogueSlice';
+import { entriesReceived, entryWithdrawn } from '../slices/communitySlice';
 import type { Feature } from '../types';
 import {
+  applyAuthorVersions,
   applyCatalogueCorrections,
+  markSavedAsWithdrawn,
   restoreSavedCombinations,
 } from './libraryThunks';
 
@@ -11,6 +14,14 @@ export const libraryFeature: Feature = {
     startListening({
       actionCreator: catalogueReplaced,
       effect: () => dispatch(applyCatalogueCorrections()),
+    });
+    startListening({
+      actionCreator: entriesReceived,
+      effect: ({ payload }) => dispatch(applyAuthorVersions(payload)),
+    });
+    startListening({
+      actionCreator: entryWithdrawn,
+      effect: ({ payload }) => dispatch(markSavedAsWithdrawn(payload)),
     });
   },
 };

@@ -1,5 +1,9 @@
 import type { AgitationScheme } from '../../domain/agitationScheme';
 import type { Combination } from '../../domain/combination';
+import {
+  findRecipeChanges,
+  type Recipe,
+} from '../../domain/community/recipeChanges';
 import { listSchemeIds } from '../../domain/editing/schemeReferences';
 import { buildEntry, buildKey } from '../../services/storage/recordType';
 import {
@@ -77,29 +81,86 @@ export function removeFromLibrary(
   };
 }
 
-/** Replaces the saved copies that differ from the catalogue's records. */
-export function applyCatalogueCorrections(): AppThunk<Promise<void>> {
+/** Stores the result of `revise` for each saved copy that it changes. */
+function reviseSavedCombinations(
+  revise: (saved: SavedCombination, state: RootState) => SavedCombination,
+): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const state = getState();
     // Parsing gives both sides the same key order.
     const serialize = (item: SavedCombination) =>
       JSON.stringify(savedCombinationRecord.schema.parse(item));
 
-    const corrected = selectSavedCombinations(state).flatMap(saved => {
-      const combination = state.catalogue.recordsById[saved.combination.id];
-      if (!combination) {
-        return [];
-      }
-      const schemes = selectSchemesOf(state, combination);
-      const current = { ...saved, combination, schemes };
-      return serialize(current) === serialize(saved) ? [] : [current];
+    const revised = selectSavedCombinations(state).flatMap(saved => {
+      const current = revise(saved, state);
+      return current === saved || serialize(current) === serialize(saved)
+        ? []
+        : [current];
     });
-    if (corrected.length > 0) {
-      // Library shows the correction even if the write fails; the next launch
+    if (revised.length > 0) {
+      // Library shows the revision even if the write fails; the next launch
       // then finds the difference again.
-      await dispatch(storeSavedCombinations(corrected)).catch(() =>
-        dispatch(savedCombinationsStored(corrected)),
+      await dispatch(storeSavedCombinations(revised)).catch(() =>
+        dispatch(savedCombinationsStored(revised)),
       );
+    }
+  };
+}
+
+/** Replaces the saved copies that differ from the catalogue's records. */
+export function applyCatalogueCorrections(): AppThunk<Promise<void>> {
+  return reviseSavedCombinations((saved, state) => {
+    const combination = state.catalogue.recordsById[saved.combination.id];
+    return combination
+      ? { ...saved, combination, schemes: selectSchemesOf(state, combination) }
+      : saved;
+  });
+}
+
+/**
+ * Brings saved community records up to date. A version that would change a run
+ * waits in `update` for `acceptAuthorUpdate`.
+ */
+export function applyAuthorVersions(
+  versions: Recipe[],
+): AppThunk<Promise<void>> {
+  return reviseSavedCombinations(saved => {
+    const { combination, schemes, savedAt } = saved;
+    const latest = versions.find(
+      item => item.combination.id === combination.id,
+    );
+    if (latest?.combination.source !== 'community') {
+      return saved;
+    }
+    const update = { combination: latest.combination, schemes: latest.schemes };
+    if (!findRecipeChanges(saved, update)) {
+      return { ...update, savedAt };
+    }
+    const { ratingAvg, ratingCount, useCount } = update.combination;
+    return {
+      combination: { ...combination, ratingAvg, ratingCount, useCount },
+      schemes,
+      savedAt,
+      update,
+    };
+  });
+}
+
+export function markSavedAsWithdrawn(id: string): AppThunk<Promise<void>> {
+  return reviseSavedCombinations(saved =>
+    saved.combination.id === id && saved.combination.source === 'community'
+      ? { ...saved, isWithdrawn: true }
+      : saved,
+  );
+}
+
+/** Replaces a saved copy with its pending `update`. Rejects on a failed write. */
+export function acceptAuthorUpdate(id: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const saved = getState().library.savedById[id];
+    if (saved?.update) {
+      const { update, ...previous } = saved;
+      await dispatch(storeSavedCombinations([{ ...previous, ...update }]));
     }
   };
 }

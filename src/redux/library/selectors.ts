@@ -1,8 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { AgitationScheme } from '../../domain/agitationScheme';
 import type { Combination } from '../../domain/combination';
+import type { Recipe } from '../../domain/community/recipeChanges';
 import { indexById } from '../../domain/indexById';
 import { selectCatalogueReference } from '../slices/catalogueSlice';
+import {
+  selectCommunityEntries,
+  selectIsWithdrawn,
+} from '../slices/communitySlice';
 import { selectPersonalCombinations } from '../slices/personalSlice';
 import type { RootState } from '../types';
 
@@ -15,7 +20,15 @@ export function selectIsSaved(state: RootState, id: string): boolean {
   return id in state.library.savedById;
 }
 
+function selectCachedCombination(state: RootState, id: string) {
+  const combination = selectCommunityEntries(state)[id]?.combination;
+  return combination?.source === 'community' && !selectIsWithdrawn(state, id)
+    ? combination
+    : undefined;
+}
+
 /**
+ * A saved community record takes precedence over its author's latest version.
  * Returns undefined for a deleted record, and for an unsaved catalogue record
  * while the catalogue status is `loading`.
  */
@@ -26,17 +39,34 @@ export function selectCombinationById(
   const combination =
     state.personal.combinations[id] ??
     state.catalogue.recordsById[id] ??
-    state.library.savedById[id]?.combination;
+    state.library.savedById[id]?.combination ??
+    selectCachedCombination(state, id);
   return combination?.deleted ? undefined : combination;
+}
+
+/** Of several versions of one scheme, the latest wins. */
+function indexSchemes(recipes: Recipe[]): Record<string, AgitationScheme> {
+  return indexById(
+    recipes
+      .flatMap(({ schemes }) => schemes)
+      .sort((a, b) => Date.parse(a.updatedAt) - Date.parse(b.updatedAt)),
+  );
 }
 
 /** Includes deleted personal schemes, which a record may still refer to. */
 export const selectSchemesById = createSelector(
+  selectCommunityEntries,
   selectSavedCombinations,
   selectCatalogueReference,
   (state: RootState) => state.personal.schemes,
-  (saved, reference, personalSchemes): Record<string, AgitationScheme> => ({
-    ...indexById(saved.flatMap(({ schemes }) => schemes)),
+  (
+    entriesById,
+    saved,
+    reference,
+    personalSchemes,
+  ): Record<string, AgitationScheme> => ({
+    ...indexSchemes(Object.values(entriesById)),
+    ...indexSchemes(saved),
     ...indexById(reference.schemes),
     ...personalSchemes,
   }),

@@ -5,6 +5,7 @@ import { Banner } from '../../components/Banner';
 import type { Combination } from '../../domain/combination';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectIsRetired } from '../../redux/catalogue/selectors';
+import { SavedCopyNotices } from '../Community/SavedCopyNotices';
 
 export function DetailNotices({ combination }: { combination: Combination }) {
   const { t } = useTranslation();
@@ -14,6 +15,7 @@ export function DetailNotices({ combination }: { combination: Combination }) {
   const caution = combination.publication?.caution;
   return (
     <>
+      <SavedCopyNotices combination={combination} />
       {isRetired && (
         <Banner
           icon={Archive}

@@ -1,20 +1,32 @@
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { showToast } from '../../components/overlays/toast';
 import { ScrollScreen } from '../../components/Screen';
-import { useAppSelector } from '../../hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import type { StackScreenProps } from '../../navigation/routes';
-import { selectCombinationById } from '../../redux/library/selectors';
+import { saveToLibrary } from '../../redux/library/libraryThunks';
+import {
+  selectCombinationById,
+  selectIsSaved,
+} from '../../redux/library/selectors';
 import { CombinationActions } from '../CombinationEditor/CombinationActions';
 import { DeleteCombinationButton } from '../CombinationEditor/DeleteCombinationButton';
+import { useLatestVersion } from '../Community/useLatestVersion';
 import { CombinationLogSection } from '../Log/CombinationLogSection';
 import { AgitationSection } from './AgitationSection';
+import { AuthorSection } from './AuthorSection';
+import { CommunityTimesSection } from './CommunityTimesSection';
 import { DetailHero, DetailToolbar } from './DetailHero';
 import { DetailNotices } from './DetailNotices';
 import { DetailTags } from './DetailTags';
 import { MissingDetail } from './MissingDetail';
 import { NotesSection } from './NotesSection';
+import { PublishedComparisonCard } from './PublishedComparisonCard';
+import { RatingSection } from './RatingSection';
 import { SaveButton } from './SaveButton';
+import { SharingSection } from './SharingSection';
+import { showErrorToast } from './showErrorToast';
 import { SourceSection } from './SourceSection';
 import { StepsSection } from './StepsSection';
 import { TimesSection } from './TimesSection';
@@ -24,12 +36,23 @@ export function DetailScreen({
   route,
 }: StackScreenProps<'Detail'>) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const { combinationId } = route.params;
   const combination = useAppSelector(state =>
     selectCombinationById(state, combinationId),
   );
+  const isSaved = useAppSelector(state => selectIsSaved(state, combinationId));
+  const isPrivate = combination?.source === 'mine' && !combination.shared;
+  const request = useLatestVersion(combinationId, !isPrivate);
 
   function openTimer(tempC?: number) {
+    // A saved copy cannot change or disappear between setup and the next run.
+    if (combination?.source === 'community' && !isSaved) {
+      dispatch(saveToLibrary(combination)).then(
+        () => showToast({ message: t('detail.saved') }),
+        error => showErrorToast(error, t),
+      );
+    }
     navigation.popTo('Tabs', {
       screen: 'Timer',
       params: { combinationId, tempC },
@@ -37,7 +60,7 @@ export function DetailScreen({
   }
 
   if (!combination) {
-    return <MissingDetail />;
+    return <MissingDetail request={request} />;
   }
   return (
     <ScrollScreen
@@ -59,12 +82,21 @@ export function DetailScreen({
     >
       <DetailTags combination={combination} />
       <DetailNotices combination={combination} />
+      {combination.source === 'community' && (
+        <PublishedComparisonCard combination={combination} />
+      )}
       <TimesSection combination={combination} onSelect={openTimer} />
       <AgitationSection combination={combination} />
       <StepsSection combination={combination} />
       <NotesSection combination={combination} />
+      <SharingSection combination={combination} />
+      <RatingSection combination={combination} />
+      {combination.source === 'catalogue' && (
+        <CommunityTimesSection combination={combination} />
+      )}
       <CombinationLogSection combinationId={combination.id} />
       <SourceSection combination={combination} />
+      <AuthorSection combination={combination} />
       <DeleteCombinationButton combinationId={combinationId} />
     </ScrollScreen>
   );

@@ -1,0 +1,52 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OfflineTag } from '../../components/OfflineTag';
+import { Section } from '../../components/Section';
+import type { Combination } from '../../domain/combination';
+import type { CommunityQuery } from '../../domain/community/communityQuery';
+import { isSameDilution } from '../../domain/dilution';
+import { compactText } from '../../domain/search/text';
+import { isUnreachableError } from '../../services/api/apiError';
+import { CommunityRow } from '../Community/CommunityRow';
+import { useCommunityList } from '../Community/useCommunityList';
+import { useListedCombinations } from '../Community/useListedCombinations';
+import { usePushDetail } from './usePushDetail';
+
+const MAX_ROW_COUNT = 3;
+
+/** The best-rated shared times for a catalogue record's materials, if any. */
+export function CommunityTimesSection({
+  combination: { film, manufacturer, developer, dilution, ei },
+}: {
+  combination: Combination;
+}) {
+  const { t } = useTranslation();
+  const pushDetail = usePushDetail();
+  const query = useMemo<CommunityQuery>(
+    () => ({ sort: 'rating', film, developer, ei }),
+    [film, developer, ei],
+  );
+  const list = useCommunityList(query);
+  const matches = useListedCombinations(query, list).filter(
+    record =>
+      compactText(manufacturer).startsWith(compactText(record.manufacturer)) &&
+      isSameDilution(developer, dilution, record.dilution),
+  );
+  if (matches.length === 0) {
+    return null;
+  }
+  return (
+    <Section
+      title={t('detail.communityTimes')}
+      action={isUnreachableError(list.error) && <OfflineTag />}
+    >
+      {matches.slice(0, MAX_ROW_COUNT).map(record => (
+        <CommunityRow
+          key={record.id}
+          combination={record}
+          onPress={pushDetail}
+        />
+      ))}
+    </Section>
+  );
+}
