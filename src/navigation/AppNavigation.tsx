@@ -34,13 +34,15 @@ export function AppNavigation() {
   const { systemBars } = useEnvironment().services;
   useEffect(() => systemBars.setScheme(scheme), [systemBars, scheme]);
 
+  // The native stack shows this colour until its first screen is attached.
+  const background = (isRunShown ?? hasSession) ? 'black' : colors.background;
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,
       dark: scheme === 'dark',
-      colors: { ...DefaultTheme.colors, background: colors.background },
+      colors: { ...DefaultTheme.colors, background },
     }),
-    [colors, scheme],
+    [background, scheme],
   );
 
   return (
