@@ -15,9 +15,9 @@ export type LogListItem = MonthHeading | { type: 'entry'; entry: LogEntry };
 const searchTextByEntry = new WeakMap<LogEntry, string>();
 
 function getSearchText(entry: LogEntry): string {
-  const text =
-    searchTextByEntry.get(entry) ??
-    [
+  let text = searchTextByEntry.get(entry);
+  if (text === undefined) {
+    text = [
       entry.manufacturer + entry.film,
       `ei${entry.ei}`,
       formatDeveloper(entry),
@@ -26,8 +26,14 @@ function getSearchText(entry: LogEntry): string {
     ]
       .map(compactText)
       .join(' ');
-  searchTextByEntry.set(entry, text);
+    searchTextByEntry.set(entry, text);
+  }
   return text;
+}
+
+/** Caches what `searchLog` would otherwise compute in its first call. */
+export function indexLogEntries(entries: LogEntry[]): void {
+  entries.forEach(getSearchText);
 }
 
 /** Keeps the entries that contain every word, ignoring case, accents and marks. */

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -27,7 +28,8 @@ import { selectIsRepeatable } from '../../redux/log/logSelectors';
 import { saveLogEntry } from '../../redux/log/logThunks';
 import { useTheme } from '../../theme/theme';
 import { useDevelopAgain } from '../Setup/useDevelopAgain';
-import { LogEntryHeading, RunDetails } from './LogEntryDetails';
+import { LogEntryHeading } from './LogEntryHeading';
+import { RunDetails } from './RunDetails';
 
 export function LogEntryForm({ entry }: { entry: LogEntry }) {
   const { t } = useTranslation();
@@ -46,9 +48,10 @@ export function LogEntryForm({ entry }: { entry: LogEntry }) {
   });
   const { isDirty, isValid, isSubmitting, errors } = formState;
   const { discardDialog, allowLeaving } = useDiscardGuard(isDirty);
+  const [isDeleting, setIsDeleting] = useState(false);
 
   /** Resolves to false after showing a failed write. */
-  async function trySave(changedEntry: LogEntry): Promise<boolean> {
+  async function trySaveEntry(changedEntry: LogEntry): Promise<boolean> {
     try {
       await dispatch(saveLogEntry(changedEntry));
       return true;
@@ -59,24 +62,34 @@ export function LogEntryForm({ entry }: { entry: LogEntry }) {
   }
 
   async function saveInput(input: LogEntryInput): Promise<void> {
-    if (await trySave(applyLogEntryInput(entry, input))) {
+    if (await trySaveEntry(applyLogEntryInput(entry, input))) {
       reset(input);
       showToast({ message: t('log.entry.saved') });
     }
   }
 
-  async function deleteEntry(): Promise<void> {
-    if (await trySave({ ...entry, deleted: true })) {
-      allowLeaving();
-      navigation.goBack();
+  async function restoreEntry(): Promise<void> {
+    await dispatch(saveLogEntry({ ...entry, deleted: false })).catch(() =>
       showToast({
-        message: t('log.entry.deleted'),
-        action: {
-          label: t('common.undo'),
-          onPress: () => trySave({ ...entry, deleted: false }),
-        },
-      });
+        isError: true,
+        message: t('common.storage.saveFailed'),
+        action: { label: t('common.retry'), onPress: restoreEntry },
+      }),
+    );
+  }
+
+  async function deleteEntry(): Promise<void> {
+    setIsDeleting(true);
+    if (!(await trySaveEntry({ ...entry, deleted: true }))) {
+      setIsDeleting(false);
+      return;
     }
+    allowLeaving();
+    navigation.goBack();
+    showToast({
+      message: t('log.entry.deleted'),
+      action: { label: t('common.undo'), onPress: restoreEntry },
+    });
   }
 
   const header = (
@@ -86,7 +99,7 @@ export function LogEntryForm({ entry }: { entry: LogEntry }) {
         <IconButton
           icon={Trash}
           label={t('common.delete')}
-          disabled={entry.deleted}
+          disabled={isDeleting || entry.deleted}
           onPress={deleteEntry}
         />
       }

@@ -19,6 +19,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { GUTTER } from '../../theme/metrics';
 import { LogRow } from './LogRow';
 import { styles } from './LogScreen.styles';
+import { useSearchIndexing } from './useSearchIndexing';
 
 /** A search field and the matching entries by month. Fills its parent. */
 export function LogList({ entries }: { entries: LogEntry[] }) {
@@ -33,6 +34,7 @@ export function LogList({ entries }: { entries: LogEntry[] }) {
     [entries, appliedQuery],
   );
 
+  useSearchIndexing(entries);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [appliedQuery]);

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { LogEntry } from '../../domain/log/logEntry';
 import { createRunSettings } from '../../domain/setup/runSettings';
 import {
@@ -6,6 +6,7 @@ import {
   buildScheme,
   buildStoredValues,
 } from '../../testing/builders';
+import { flushPromises } from '../../testing/fakes/clock';
 import { createFakeServices } from '../../testing/fakes/services';
 import { buildLogEntry, buildStoredLog } from '../../testing/logBuilders';
 import {
@@ -166,6 +167,27 @@ test('Undo brings a deleted entry back', async () => {
   await openEntry();
   await press('Delete');
   await press('Undo');
+
+  expect(screen.getByText('Harbour at dusk')).toBeOnTheScreen();
+});
+
+test('a double tap on Delete leaves only the entry', async () => {
+  await openEntry();
+  fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+  await act(flushPromises);
+
+  expect(screen.getByText('Tri-X 400')).toBeOnTheScreen();
+});
+
+test('an Undo that could not be stored can be retried', async () => {
+  const services = await openEntry();
+  await press('Delete');
+  services.storage.faults.failWrites = true;
+  await press('Undo');
+
+  services.storage.faults.failWrites = false;
+  await press('Try again');
 
   expect(screen.getByText('Harbour at dusk')).toBeOnTheScreen();
 });
