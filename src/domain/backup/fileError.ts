@@ -30,3 +30,13 @@ export class FileError extends Error {
     this.details = details;
   }
 }
+
+/** A backup that is not written, because a restore would refuse it. */
+export class BackupSizeError extends Error {
+  readonly maxMegabytes: number;
+
+  constructor(maxMegabytes: number) {
+    super(`The backup is larger than ${maxMegabytes} MB`);
+    this.maxMegabytes = maxMegabytes;
+  }
+}

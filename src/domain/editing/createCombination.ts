@@ -95,7 +95,12 @@ export function applyCombinationInput(
       order: index + 1,
       ...(step.kind === 'develop' && {
         seconds: input.baseSeconds,
-        ...(step.tempC !== undefined && { tempC: input.baseTempC }),
+        // A published range holds only for the temperature that it starts at.
+        ...(step.tempC !== undefined &&
+          step.tempC !== input.baseTempC && {
+            tempC: input.baseTempC,
+            tempCMax: undefined,
+          }),
       }),
     })),
   };

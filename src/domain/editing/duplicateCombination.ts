@@ -3,7 +3,7 @@ import type { Combination } from '../combination';
 import { extractCombinationValues } from './combinationValues';
 import { createCombination, type EditingContext } from './createCombination';
 import { countCharacters, isWithinLimit } from './limits';
-import { listSchemeIds, replaceSchemeIds } from './schemeReferences';
+import { copySchemes } from './schemeReferences';
 
 interface DuplicationOptions extends EditingContext {
   /** Schemes that the copy must not reference: those of another member. */
@@ -39,15 +39,6 @@ export function duplicateCombination(
   options: DuplicationOptions,
 ): { combination: Combination; schemes: AgitationScheme[] } {
   const { createId, foreignSchemes, credit } = options;
-  const usedSchemeIds = listSchemeIds(original);
-  const schemeCopies = new Map(
-    foreignSchemes
-      .filter(scheme => usedSchemeIds.includes(scheme.id))
-      .map(scheme => [
-        scheme.id,
-        { ...scheme, id: createId(), ownerId: null, deleted: false },
-      ]),
-  );
   const values = extractCombinationValues(original, options);
   const copy = createCombination(
     {
@@ -58,8 +49,5 @@ export function duplicateCombination(
     },
     options,
   );
-  return {
-    combination: replaceSchemeIds(copy, id => schemeCopies.get(id)?.id ?? id),
-    schemes: [...schemeCopies.values()],
-  };
+  return copySchemes(copy, foreignSchemes, createId);
 }

@@ -1,3 +1,5 @@
+import type { AgitationScheme } from '../agitationScheme';
+
 interface SchemeReferences {
   agitationSchemeId: string;
   steps: { agitationSchemeId?: string }[];
@@ -26,5 +28,26 @@ export function replaceSchemeIds<T extends SchemeReferences>(
             agitationSchemeId: getReplacementId(step.agitationSchemeId),
           },
     ),
+  };
+}
+
+/** Copies each of `schemes` that `combination` uses, and references the copies. */
+export function copySchemes<T extends SchemeReferences>(
+  combination: T,
+  schemes: AgitationScheme[],
+  createId: () => string,
+): { combination: T; schemes: AgitationScheme[] } {
+  const usedIds = listSchemeIds(combination);
+  const copies = new Map(
+    schemes
+      .filter(scheme => usedIds.includes(scheme.id))
+      .map(scheme => [
+        scheme.id,
+        { ...scheme, id: createId(), ownerId: null, deleted: false },
+      ]),
+  );
+  return {
+    combination: replaceSchemeIds(combination, id => copies.get(id)?.id ?? id),
+    schemes: [...copies.values()],
   };
 }

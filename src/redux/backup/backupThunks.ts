@@ -1,5 +1,10 @@
 import type { AgitationScheme } from '../../domain/agitationScheme';
 import type { BackupRecords } from '../../domain/backup/backupRecords';
+import { BackupSizeError } from '../../domain/backup/fileError';
+import {
+  BYTES_PER_MEGABYTE,
+  MAX_BACKUP_MEGABYTES,
+} from '../../domain/backup/fileLimits';
 import type { Combination } from '../../domain/combination';
 import type { KeyValueStorage } from '../../services/device/types';
 import {
@@ -44,15 +49,24 @@ async function readUnreadableValues(
   );
 }
 
-/** Resolves to the text of a backup file. The log must be loaded. */
+/**
+ * Resolves to the text of a backup file, or rejects with a `BackupSizeError`.
+ * The log must be loaded.
+ */
 export function createBackup(): AppThunk<Promise<string>> {
-  return async (_dispatch, getState, { services }) =>
-    serializeBackup({
+  return async (_dispatch, getState, { services }) => {
+    const text = serializeBackup({
       exportedAt: new Date(services.clock.getNowMs()).toISOString(),
       unreadable: await readUnreadableValues(services.storage),
       preferences: getState().preferences,
       ...selectExportedRecords(getState()),
     });
+    const byteCount = new TextEncoder().encode(text).length;
+    if (byteCount > MAX_BACKUP_MEGABYTES * BYTES_PER_MEGABYTE) {
+      throw new BackupSizeError(MAX_BACKUP_MEGABYTES);
+    }
+    return text;
+  };
 }
 
 /**

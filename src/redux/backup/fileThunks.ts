@@ -1,4 +1,9 @@
 import { FileError } from '../../domain/backup/fileError';
+import {
+  BYTES_PER_MEGABYTE,
+  MAX_BACKUP_MEGABYTES,
+  MAX_CSV_MEGABYTES,
+} from '../../domain/backup/fileLimits';
 import { type ImportPlan, planImport } from '../../domain/csv/planImport';
 import type { Files } from '../../services/device/types';
 import {
@@ -9,31 +14,20 @@ import { selectEditingContext } from '../editor/selectors';
 import { selectPersonalCombinations } from '../slices/personalSlice';
 import type { AppThunk } from '../types';
 
-const BYTES_PER_MEGABYTE = 1_000_000;
-
-export const MAX_BACKUP_MEGABYTES = 20;
-export const MAX_CSV_MEGABYTES = 1;
-
 async function pickText(
   files: Files,
   maxMegabytes: number,
 ): Promise<string | null> {
-  function checkSize(byteCount: number): void {
-    if (byteCount > maxMegabytes * BYTES_PER_MEGABYTE) {
-      throw new FileError('tooLarge', { limit: maxMegabytes });
-    }
-  }
   const rejectUnreadable = () => Promise.reject(new FileError('unreadable'));
 
   const file = await files.pickFile().catch(rejectUnreadable);
   if (!file) {
     return null;
   }
-  checkSize(file.byteCount);
-  const text = await file.readText().catch(rejectUnreadable);
-  // Some document providers report no size.
-  checkSize(text.length);
-  return text;
+  if (file.byteCount > maxMegabytes * BYTES_PER_MEGABYTE) {
+    throw new FileError('tooLarge', { limit: maxMegabytes });
+  }
+  return file.readText().catch(rejectUnreadable);
 }
 
 /** Resolves to null when the user cancels. Rejects with a `FileError`. */

@@ -12,8 +12,12 @@ import {
   DEFAULT_SCHEME_ID,
 } from '../../domain/editing/createCombination';
 import { duplicateCombination } from '../../domain/editing/duplicateCombination';
-import { replaceSchemeIds } from '../../domain/editing/schemeReferences';
+import {
+  copySchemes,
+  replaceSchemeIds,
+} from '../../domain/editing/schemeReferences';
 import { i18n } from '../../i18n';
+import { createId } from '../../services/ids';
 import { selectSchemesById } from '../library/selectors';
 import { savePersonalRecords } from '../personal/personalThunks';
 import { selectUserId } from '../slices/accountSlice';
@@ -38,6 +42,16 @@ function replaceDeletedSchemes(
   );
 }
 
+/** Lists other accounts' schemes, which the server refuses as a reference. */
+function listForeignSchemes(state: RootState): AgitationScheme[] {
+  const userId = selectUserId(state);
+  return Object.values(selectSchemesById(state)).filter(({ id, ownerId }) => {
+    const isOwn =
+      userId === undefined ? id in state.personal.schemes : ownerId === userId;
+    return ownerId !== null && !isOwn;
+  });
+}
+
 /** Keeps what sync changed in the other fields, unless the mix is invalid. */
 function mergeEdit(
   state: RootState,
@@ -59,13 +73,19 @@ export function saveCombinationEdit(
   return (dispatch, getState) => {
     const state = getState();
     const stored = selectOwnCombination(state, id);
-    const combination = stored
+    const edited = stored
       ? mergeEdit(state, stored, edit)
       : applyCombinationInput(buildNewRecordMetadata(id), edit.input);
+    // Another account's record keeps the references to that account's schemes.
+    const isUsersRecord =
+      edited.ownerId === null || edited.ownerId === selectUserId(state);
+    const { combination, schemes } = copySchemes(
+      replaceDeletedSchemes(state, edited),
+      isUsersRecord ? listForeignSchemes(state) : [],
+      createId,
+    );
     return dispatch(
-      savePersonalRecords({
-        combinations: [replaceDeletedSchemes(state, combination)],
-      }),
+      savePersonalRecords({ combinations: [combination], schemes }),
     );
   };
 }
@@ -83,17 +103,6 @@ function describeCredit(
   return origin ? i18n.t('editor.credit', { origin }) : undefined;
 }
 
-/** True for another account's scheme, which the server refuses as a reference. */
-function isForeignScheme(
-  state: RootState,
-  { id, ownerId }: AgitationScheme,
-): boolean {
-  const userId = selectUserId(state);
-  const isOwn =
-    userId === undefined ? id in state.personal.schemes : ownerId === userId;
-  return ownerId !== null && !isOwn;
-}
-
 /** Saves a personal copy of any record, and resolves to the copy's id. */
 export function duplicateToMine(
   original: Combination,
@@ -102,9 +111,7 @@ export function duplicateToMine(
     const state = getState();
     const { combination, schemes } = duplicateCombination(original, {
       ...selectEditingContext(state),
-      foreignSchemes: Object.values(selectSchemesById(state)).filter(scheme =>
-        isForeignScheme(state, scheme),
-      ),
+      foreignSchemes: listForeignSchemes(state),
       credit: describeCredit(state, original),
     });
     await dispatch(

@@ -16,7 +16,12 @@ import {
   type FakeServices,
 } from '../../testing/fakes/services';
 import { buildLogEntry, buildStoredLog } from '../../testing/logBuilders';
-import { press, relaunchApp, renderApp } from '../../testing/renderApp';
+import {
+  advanceClock,
+  press,
+  relaunchApp,
+  renderApp,
+} from '../../testing/renderApp';
 
 const HP5 = buildCombination();
 const TRI_X = buildCombination({ film: 'Tri-X 400' });
@@ -38,13 +43,19 @@ async function openBackup(data: StoredData = {}) {
   return services;
 }
 
+/** Presses a control whose work starts after its spinner has rendered. */
+async function runAction(services: FakeServices, name: string | RegExp) {
+  await press(name);
+  await advanceClock(services, 0);
+}
+
 async function pickFile(
   services: FakeServices,
   rowLabel: string,
   text: string,
 ) {
   services.files.pickFile.mockResolvedValueOnce(buildPickedFile(text));
-  await press(new RegExp(`^${rowLabel}`));
+  await runAction(services, new RegExp(`^${rowLabel}`));
 }
 
 function getSavedFile(services: FakeServices) {
@@ -54,7 +65,7 @@ function getSavedFile(services: FakeServices) {
 
 test('Save a backup writes one dated file with the records', async () => {
   const services = await openBackup({ combinations: [HP5] });
-  await press('Save a backup');
+  await runAction(services, 'Save a backup');
 
   const { name, text } = getSavedFile(services);
   expect(name).toMatch(/^wetside-backup-2027-01-1\d\.json$/);
@@ -64,9 +75,37 @@ test('Save a backup writes one dated file with the records', async () => {
 test('a file that could not be saved is reported', async () => {
   const services = await openBackup();
   services.files.saveFile.mockRejectedValueOnce(new Error('Disk is full'));
-  await press('Save a backup');
+  await runAction(services, 'Save a backup');
 
   expect(screen.getByText('The file was not saved')).toBeOnTheScreen();
+});
+
+test('a backup that is too large to restore is not written', async () => {
+  // Each character has three bytes in UTF-8.
+  const services = await openBackup({
+    entries: [{ key: 'unreadable/combination/1', value: '写'.repeat(7e6) }],
+  });
+  await runAction(services, 'Save a backup');
+
+  expect(screen.getByText(/larger than 20 MB/)).toBeOnTheScreen();
+  expect(services.files.saveFile).not.toHaveBeenCalled();
+});
+
+test('an export is shown as busy before its work starts', async () => {
+  const services = await openBackup();
+  await press('Save a backup');
+
+  expect(screen.getByRole('button', { name: 'Save a backup' })).toBeBusy();
+  expect(services.files.saveFile).not.toHaveBeenCalled();
+});
+
+test('a restore is shown as busy before its work starts', async () => {
+  const services = await openBackup();
+  await pickFile(services, 'Restore a backup', BACKUP_TEXT);
+  await press('Restore 2 items');
+
+  expect(screen.getByRole('button', { name: 'Restore 2 items' })).toBeBusy();
+  expect(services.storage.values.has(`combination/${HP5.id}`)).toBe(false);
 });
 
 test('the preview counts new and unchanged records, and writes nothing', async () => {
@@ -80,7 +119,7 @@ test('the preview counts new and unchanged records, and writes nothing', async (
 test('an empty phone restores the records and the settings', async () => {
   const services = await openBackup();
   await pickFile(services, 'Restore a backup', BACKUP_TEXT);
-  await press('Restore 2 items');
+  await runAction(services, 'Restore 2 items');
   await relaunchApp(services);
 
   expect(
@@ -91,7 +130,7 @@ test('an empty phone restores the records and the settings', async () => {
 test('a phone in use keeps its settings by default', async () => {
   const services = await openBackup({ combinations: [HP5] });
   await pickFile(services, 'Restore a backup', BACKUP_TEXT);
-  await press('Restore 1 item');
+  await runAction(services, 'Restore 1 item');
   await relaunchApp(services);
 
   expect(
@@ -103,11 +142,11 @@ test('a failed restore is shown and can be repeated', async () => {
   const services = await openBackup();
   await pickFile(services, 'Restore a backup', BACKUP_TEXT);
   services.storage.faults.failWrites = true;
-  await press('Restore 2 items');
+  await runAction(services, 'Restore 2 items');
   expect(screen.getByText(/Could not save to this phone/)).toBeOnTheScreen();
 
   services.storage.faults.failWrites = false;
-  await press('Restore 2 items');
+  await runAction(services, 'Restore 2 items');
   expect(screen.getByText('Backup restored')).toBeOnTheScreen();
 });
 
@@ -124,7 +163,7 @@ test.each([
       byteCount: megabytes * 1e6 + 1,
       readText,
     });
-    await press(row);
+    await runAction(services, row);
 
     expect(
       screen.getByText(`It is larger than the limit of ${megabytes} MB.`),
@@ -153,7 +192,7 @@ test.each([
 test('importing adds the valid rows to Library', async () => {
   const services = await openBackup();
   await pickFile(services, 'Import combinations', SHEET);
-  await press('Import 1 combination');
+  await runAction(services, 'Import 1 combination');
   await relaunchApp(services);
 
   expect(
@@ -164,7 +203,7 @@ test('importing adds the valid rows to Library', async () => {
 test('a second import of the file has nothing to add', async () => {
   const services = await openBackup();
   await pickFile(services, 'Import combinations', SHEET);
-  await press('Import 1 combination');
+  await runAction(services, 'Import 1 combination');
   await pickFile(services, 'Import combinations', SHEET);
 
   expect(
@@ -179,7 +218,10 @@ test.each(LANGUAGES)(
       combinations: [HP5],
       preferences: { language, unit: 'F' },
     });
-    await press(new RegExp(`^${i18n.t('backup.template.label')}`));
+    await runAction(
+      services,
+      new RegExp(`^${i18n.t('backup.template.label')}`),
+    );
     await pickFile(
       services,
       i18n.t('backup.import.open'),
@@ -196,7 +238,7 @@ test('the log is exported with durations, and with users’ text as text', async
   const date = new Date(2027, 0, 3, 18, 5).toISOString();
   const entry = buildLogEntry({ date, dilution: '1:1', note: '=1+1' });
   const services = await openBackup({ entries: buildStoredLog([entry]) });
-  await press(/^Export the log/);
+  await runAction(services, /^Export the log/);
 
   expect(getSavedFile(services).text.split('\r\n')).toEqual([
     '\ufeffDate,Film,EI,Developer,Dilution,Time,Temperature (°C),Rolls,Tank,Batch,Adjustments,Times run,Note',

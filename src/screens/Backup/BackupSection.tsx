@@ -5,13 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card, RowCard } from '../../components/Card';
+import { MAX_BACKUP_MEGABYTES } from '../../domain/backup/fileLimits';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { selectExportedRecords } from '../../redux/backup/backupSelectors';
 import { createBackup } from '../../redux/backup/backupThunks';
-import {
-  MAX_BACKUP_MEGABYTES,
-  openBackupFile,
-} from '../../redux/backup/fileThunks';
+import { openBackupFile } from '../../redux/backup/fileThunks';
 import type { ParsedBackup } from '../../services/storage/backupFile';
 import { CountStrip } from './CountStrip';
 import { FileAction, FileActionRow } from './FileAction';

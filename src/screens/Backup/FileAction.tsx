@@ -5,7 +5,9 @@ import { ActivityIndicator } from 'react-native';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/overlays/Dialog';
 import { LinkRow, type RowProps } from '../../components/rows/Row';
-import { FileError } from '../../domain/backup/fileError';
+import { BackupSizeError, FileError } from '../../domain/backup/fileError';
+import { useEnvironment } from '../../hooks/useEnvironment';
+import { yieldToEventLoop } from '../../services/yieldToEventLoop';
 import { useTheme } from '../../theme/theme';
 
 function describeFileError(t: TFunction, { code, details }: FileError): string {
@@ -20,6 +22,19 @@ function describeFileError(t: TFunction, { code, details }: FileError): string {
   });
 }
 
+function describeFailure(t: TFunction, error: unknown) {
+  if (error instanceof FileError) {
+    return { title: t('backup.refused'), message: describeFileError(t, error) };
+  }
+  return {
+    title: t('backup.notSaved.title'),
+    message:
+      error instanceof BackupSizeError
+        ? t('backup.notSaved.tooLarge', { limit: error.maxMegabytes })
+        : t('backup.notSaved.message'),
+  };
+}
+
 interface FileActionProps {
   /** Reads or saves a file. A rejection is shown in a dialog. */
   action: () => Promise<void>;
@@ -28,23 +43,19 @@ interface FileActionProps {
 
 export function FileAction({ action, renderControl }: FileActionProps) {
   const { t } = useTranslation();
+  const { clock } = useEnvironment().services;
   const [isBusy, setIsBusy] = useState(false);
   const [failure, setFailure] = useState<{ title: string; message: string }>();
   const dismissFailure = () => setFailure(undefined);
 
   async function runAction(): Promise<void> {
     setIsBusy(true);
+    // A large file blocks the JavaScript thread, so the spinner renders first.
+    await yieldToEventLoop(clock);
     try {
       await action();
     } catch (error) {
-      setFailure(
-        error instanceof FileError
-          ? { title: t('backup.refused'), message: describeFileError(t, error) }
-          : {
-              title: t('backup.notSaved.title'),
-              message: t('backup.notSaved.message'),
-            },
-      );
+      setFailure(describeFailure(t, error));
     } finally {
       setIsBusy(false);
     }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { ConfirmFooter } from '../../components/overlays/ConfirmFooter';
 import { Sheet } from '../../components/overlays/Sheet';
 import { showToast } from '../../components/overlays/toast';
 import {
@@ -12,7 +13,6 @@ import {
 } from '../../domain/csv/planImport';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { savePersonalRecords } from '../../redux/personal/personalThunks';
-import { ConfirmFooter } from './ConfirmFooter';
 import { CountStrip } from './CountStrip';
 import { ImportRowCard } from './ImportRowCard';
 

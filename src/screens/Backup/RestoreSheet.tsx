@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { RowCard } from '../../components/Card';
+import { ConfirmFooter } from '../../components/overlays/ConfirmFooter';
 import { Sheet } from '../../components/overlays/Sheet';
 import { showToast } from '../../components/overlays/toast';
 import { Row } from '../../components/rows/Row';
@@ -19,7 +20,6 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { selectRestorePlan } from '../../redux/backup/backupSelectors';
 import { restoreBackup } from '../../redux/backup/backupThunks';
 import type { ParsedBackup } from '../../services/storage/backupFile';
-import { ConfirmFooter } from './ConfirmFooter';
 
 interface RestoreSheetProps {
   backup: ParsedBackup;
@@ -51,7 +51,7 @@ export function RestoreSheet({
       .join('\n');
   }
 
-  async function restore(): Promise<void> {
+  async function applyBackup(): Promise<void> {
     await dispatch(restoreBackup({ ...backup, preferences }));
     onClose();
     showToast({ message: t('backup.restore.done') });
@@ -69,7 +69,7 @@ export function RestoreSheet({
               : t('backup.restore.actionWithCount', { count: changeCount })
           }
           disabled={changeCount === 0 && !preferences}
-          onConfirm={restore}
+          onConfirm={applyBackup}
         />
       }
     >

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
+import { ConfirmFooter } from '../../components/overlays/ConfirmFooter';
 import { Sheet } from '../../components/overlays/Sheet';
 import type { AgitationScheme } from '../../domain/agitationScheme';
 import type { Combination } from '../../domain/combination';
@@ -34,16 +33,14 @@ export function DeleteSchemeSheet({
   const personalSchemes = useAppSelector(selectSortedPersonalSchemes);
   const catalogueSchemes = useAppSelector(selectCatalogueReference).schemes;
   const [replacementId, setReplacementId] = useState(DEFAULT_SCHEME_ID);
-  const [status, setStatus] = useState<'idle' | 'busy' | 'failed'>('idle');
+  // The server refuses a reference to another account's scheme.
+  const replacements = personalSchemes.filter(
+    ({ id, ownerId }) => id !== scheme.id && ownerId === scheme.ownerId,
+  );
 
-  async function confirm(): Promise<void> {
-    setStatus('busy');
-    try {
-      await dispatch(deleteScheme(scheme, replacementId));
-      onDeleted();
-    } catch {
-      setStatus('failed');
-    }
+  async function confirmDeletion(): Promise<void> {
+    await dispatch(deleteScheme(scheme, replacementId));
+    onDeleted();
   }
 
   return (
@@ -51,17 +48,11 @@ export function DeleteSchemeSheet({
       title={t('schemes.delete.title')}
       onClose={onClose}
       footer={
-        <>
-          {status === 'failed' && (
-            <Banner tone="error" message={t('common.storage.saveFailed')} />
-          )}
-          <Button
-            variant="destructive"
-            label={t('common.delete')}
-            isBusy={status === 'busy'}
-            onPress={confirm}
-          />
-        </>
+        <ConfirmFooter
+          variant="destructive"
+          label={t('common.delete')}
+          onConfirm={confirmDeletion}
+        />
       }
     >
       <AppText color="secondaryText">
@@ -76,10 +67,7 @@ export function DeleteSchemeSheet({
       {combinations.length > 0 && (
         <SchemeOptions
           title={t('schemes.delete.replacement')}
-          schemes={[
-            ...personalSchemes.filter(({ id }) => id !== scheme.id),
-            ...catalogueSchemes,
-          ]}
+          schemes={[...replacements, ...catalogueSchemes]}
           selectedId={replacementId}
           onSelect={setReplacementId}
         />

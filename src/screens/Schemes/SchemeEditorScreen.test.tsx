@@ -5,7 +5,7 @@ import {
   renderAppWith,
 } from '../../testing/editorActions';
 import type { FakeServices } from '../../testing/fakes/services';
-import { enterText, press } from '../../testing/renderApp';
+import { advanceClock, enterText, press } from '../../testing/renderApp';
 
 const KODAK_SCHEME_ID = 'a622f70b-fa88-5af4-85fe-deac307736c5';
 
@@ -86,6 +86,7 @@ test('deleting a scheme in use gives its combinations the chosen one', async () 
 
   await press('Kodak', 'radio');
   await press('Delete');
+  await advanceClock(services, 0);
 
   expect(listStoredCombinations(services)).toMatchObject([
     { agitationSchemeId: KODAK_SCHEME_ID },

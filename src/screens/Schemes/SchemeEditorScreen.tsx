@@ -69,16 +69,16 @@ export function SchemeEditorScreen({
   const [confirmation, setConfirmation] = useState<'save' | 'delete'>();
   const [saveError, setSaveError] = useState<string>();
 
-  function leave(): void {
+  function closeEditor(): void {
     allowLeaving();
     navigation.goBack();
   }
 
-  const save = form.handleSubmit(async input => {
+  const submitForm = form.handleSubmit(async input => {
     setConfirmation(undefined);
     try {
       await dispatch(saveScheme(id, input));
-      leave();
+      closeEditor();
     } catch {
       setSaveError(t('common.storage.saveFailed'));
     }
@@ -98,7 +98,9 @@ export function SchemeEditorScreen({
       saveError={saveError}
       isSaving={isSubmitting}
       onSave={() =>
-        isDirty && combinations.length > 0 ? setConfirmation('save') : save()
+        isDirty && combinations.length > 0
+          ? setConfirmation('save')
+          : submitForm()
       }
     >
       <SchemeFields form={form} values={values} />
@@ -115,7 +117,7 @@ export function SchemeEditorScreen({
         <ConfirmDialog
           title={t('schemes.saveTitle')}
           confirmLabel={t('schemes.saveConfirm')}
-          onConfirm={() => save()}
+          onConfirm={() => submitForm()}
           onClose={() => setConfirmation(undefined)}
         >
           <SchemeUsage combinations={combinations} />
@@ -127,7 +129,7 @@ export function SchemeEditorScreen({
           combinations={combinations}
           onClose={() => setConfirmation(undefined)}
           onDeleted={() => {
-            leave();
+            closeEditor();
             showToast({ message: t('schemes.delete.done') });
           }}
         />

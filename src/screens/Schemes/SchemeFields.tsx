@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { SegmentedControl } from '../../components/fields/SegmentedControl';
 import { TextField } from '../../components/fields/TextField';
-import { showToast } from '../../components/overlays/toast';
+import { useUndoToast } from '../../components/overlays/useUndoToast';
 import { Section } from '../../components/Section';
 import {
   AGITATION_MODES,
@@ -25,6 +25,7 @@ interface SchemeFieldsProps {
 
 export function SchemeFields({ form, values }: SchemeFieldsProps) {
   const { t } = useTranslation();
+  const showUndoToast = useUndoToast();
   const { control } = form;
 
   function applyChanges(changes: Partial<SchemeValues>): void {
@@ -40,13 +41,9 @@ export function SchemeFields({ form, values }: SchemeFieldsProps) {
     applyChanges(preset);
     // Custom events take long to type again.
     if (previousValues.customEvents.length > 0) {
-      showToast({
-        message: t('schemes.presetApplied'),
-        action: {
-          label: t('common.undo'),
-          onPress: () => applyChanges(previousValues),
-        },
-      });
+      showUndoToast(t('schemes.presetApplied'), () =>
+        applyChanges(previousValues),
+      );
     }
   }
 
@@ -63,6 +60,7 @@ export function SchemeFields({ form, values }: SchemeFieldsProps) {
     <>
       <TextField
         label={t('schemes.name')}
+        placeholder={t('schemes.namePlaceholder')}
         {...toTextProps(useField(control, 'name'))}
       />
       <Section title={t('schemes.presets')}>

@@ -55,7 +55,7 @@ export function SchemePicker({
     }
   }, [personalSchemes, pendingId, onChange]);
 
-  function select(id: string | undefined): void {
+  function selectScheme(id: string | undefined): void {
     setIsOpen(false);
     onChange(id);
   }
@@ -99,7 +99,7 @@ export function SchemePicker({
               <OptionRow
                 label={t('schemes.inherit')}
                 isSelected={schemeId === undefined}
-                onPress={() => select(undefined)}
+                onPress={() => selectScheme(undefined)}
               />
             </RowCard>
           )}
@@ -107,13 +107,13 @@ export function SchemePicker({
             title={t('schemes.mine')}
             schemes={isCatalogueOnly ? [] : personalSchemes}
             selectedId={scheme?.id}
-            onSelect={select}
+            onSelect={selectScheme}
           />
           <SchemeOptions
             title={t('schemes.makers')}
             schemes={catalogueSchemes}
             selectedId={scheme?.id}
-            onSelect={select}
+            onSelect={selectScheme}
           />
         </Sheet>
       )}

@@ -72,6 +72,14 @@ test('a synced combination without steps is intact', () => {
   ).toBe(0);
 });
 
+test('a combination whose steps have no develop step is damaged', () => {
+  const steps = buildCombination().steps.slice(1);
+  const combinations = [buildCombination({ steps })];
+  expect(
+    parseBackup(serializeBackup({ ...BACKUP, combinations })).damagedCount,
+  ).toBe(1);
+});
+
 test('every catalogue record is intact as a saved record', () => {
   const saved = snapshot.items.map(combination => ({
     combination,

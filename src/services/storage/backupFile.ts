@@ -1,10 +1,7 @@
 import { z } from 'zod';
 import type { BackupRecords } from '../../domain/backup/backupRecords';
 import { FileError } from '../../domain/backup/fileError';
-import {
-  combinationInputSchema,
-  stepInputSchema,
-} from '../../domain/editing/combinationInput';
+import { combinationInputSchema } from '../../domain/editing/combinationInput';
 import { schemeInputSchema } from '../../domain/editing/schemeInput';
 import { type Preferences, preferencesSchema } from '../../domain/preferences';
 import { batchRecord } from './batchRecord';
@@ -52,10 +49,10 @@ const versionSchema = z.object({
   updatedAt: z.iso.datetime({ offset: true }),
 });
 
-/** Has no rule across fields: the server also stores a record without steps. */
+/** Has no rule across fields. A record without steps runs the default steps. */
 const combinationLimitsSchema = z.object({
   ...combinationInputSchema.shape,
-  steps: z.array(stepInputSchema),
+  steps: combinationInputSchema.shape.steps.or(z.tuple([])),
 });
 
 function isSatisfied(schema: z.ZodType, value: unknown): boolean {
