@@ -23,6 +23,13 @@ export const stepInputSchema = z.object({
   note: createTextRule('stepNote').optional(),
 });
 
+const attributionSchema = z.object({
+  citation: createTextRule('citation'),
+  byManufacturer: z.boolean(),
+});
+
+export type Attribution = z.output<typeof attributionSchema>;
+
 /** Every field that a user can edit. It also accepts a whole `Combination`. */
 export const combinationInputSchema = z
   .object({
@@ -38,6 +45,8 @@ export const combinationInputSchema = z
     temperatureCompensated: z.boolean(),
     agitationSchemeId: z.string(),
     notes: createTextRule('notes'),
+    /** Only a curator's form has it. */
+    attribution: attributionSchema.optional(),
     variations: z
       .array(variationInputSchema)
       .max(INPUT_LIMITS.variations.max, 'variations'),

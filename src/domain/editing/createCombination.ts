@@ -80,7 +80,8 @@ export function buildNewRecordMetadata(id: string): RecordMetadata {
 /** Returns `record` with `input`, and with everything that follows the base. */
 export function applyCombinationInput(
   record: RecordMetadata,
-  input: CombinationInput,
+  // `buildCatalogueRecord` turns the attribution into a publication.
+  { attribution: _attribution, ...input }: CombinationInput,
 ): Combination {
   return {
     ...record,

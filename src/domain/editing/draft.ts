@@ -31,6 +31,10 @@ export const draftSchema: z.ZodType<CombinationDraft> = z.object({
       temperatureCompensated: z.boolean(),
       agitationSchemeId: z.string(),
       notes: z.string(),
+      attribution: z.object({
+        citation: z.string(),
+        byManufacturer: z.boolean(),
+      }),
       variations: z.array(
         variationSchema.extend({
           tempC: optionalNumber,

@@ -9,6 +9,7 @@ interface ApiSchema {
   minimum?: number;
   maximum?: number;
   properties?: Record<string, ApiSchema>;
+  allOf?: ApiSchema[];
 }
 
 const { readFileSync } = jest.requireActual<{
@@ -29,6 +30,7 @@ const API_SCHEMAS: Record<LimitName, ApiSchema | undefined> = {
   baseSeconds: schemas.RecipeInput?.properties?.baseSeconds,
   tempC: schemas.TempC,
   notes: schemas.RecipeInput?.properties?.notes,
+  citation: schemas.Publication?.allOf?.[1]?.properties?.citation,
   variations: schemas.RecipeInput?.properties?.variations,
   variationSeconds: schemas.VariationInput?.properties?.seconds,
   steps: schemas.RecipeInput?.properties?.steps,

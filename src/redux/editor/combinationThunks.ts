@@ -53,7 +53,7 @@ function listForeignSchemes(state: RootState): AgitationScheme[] {
 }
 
 /** Keeps what sync changed in the other fields, unless the mix is invalid. */
-function mergeEdit(
+export function mergeEdit(
   state: RootState,
   stored: Combination,
   { input, changes }: CombinationEdit,
