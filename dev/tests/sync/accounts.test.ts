@@ -3,6 +3,7 @@ import {
   signIn,
   signOut,
 } from '../../../src/redux/account/accountThunks';
+import { duplicateToMine } from '../../../src/redux/editor/combinationThunks';
 import {
   selectIsCurator,
   selectSignInPrompt,
@@ -13,6 +14,7 @@ import {
   rateCombination,
   setCombinationShared,
 } from '../../../src/redux/sync/queueThunks';
+import { buildScheme } from '../../../src/testing/builders';
 import { buildSession, FIXED_USER, OTHER_USER } from '../../fakeServer/users';
 import { buildRecord, createTestbed, type TestPhone } from './testbed';
 
@@ -176,6 +178,18 @@ describe('two accounts on one phone', () => {
     await testbed.advanceTime(5000);
 
     expect(testbed.getServerRecord(waiting.id)).toBeUndefined();
+  });
+
+  test('the second syncs a duplicate of a record of the first, with its scheme', async () => {
+    const phone = await testbed.addPhone();
+    const scheme = buildScheme();
+    await phone.saveRecords({ schemes: [scheme] });
+    const record = await phone.createRecord({ agitationSchemeId: scheme.id });
+    await switchToOtherUser(phone);
+
+    const copyId = await phone.runThunk(duplicateToMine(record));
+
+    expect(testbed.getServerRecord(copyId)?.ownerId).toBe(OTHER_USER.id);
   });
 
   test('the second cannot share a record of the first', async () => {
