@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildScheme } from '../../../src/testing/builders';
 import {
   advanceClock,
   enterText,
@@ -10,7 +11,7 @@ import {
   createPhoneServices,
   type PhoneOptions,
 } from '../../fakeServer/testing';
-import { FIXED_USER } from '../../fakeServer/users';
+import { FIXED_USER, OTHER_USER } from '../../fakeServer/users';
 import { buildRecord } from './testbed';
 
 let server: FakeServer;
@@ -144,6 +145,33 @@ describe('the account section', () => {
       screen.getByText('Not synced: HP5 Plus · ID-11 1+1'),
     ).toBeOnTheScreen();
     expect(screen.getByText(/did not accept: EI, steps/)).toBeOnTheScreen();
+  });
+
+  test('re-creates records whose ids another account has, with their scheme', async () => {
+    const scheme = buildScheme();
+    const record = buildRecord({ agitationSchemeId: scheme.id });
+    server.seedData({
+      schemes: [{ ...scheme, ownerId: OTHER_USER.id }],
+      combinations: [{ ...record, ownerId: OTHER_USER.id }],
+    });
+    await openSettings({
+      user: FIXED_USER,
+      schemes: [scheme],
+      combinations: [record],
+    });
+
+    await act(async () =>
+      screen
+        .getAllByText('Keep as mine')
+        .slice(0, 1)
+        .forEach(button => fireEvent.press(button)),
+    );
+
+    expect(await screen.findByText('Up to date')).toBeOnTheScreen();
+    expect([...server.state.combinations.values()]).toMatchObject([
+      { id: record.id, ownerId: OTHER_USER.id, deleted: false },
+      { film: record.film, ownerId: FIXED_USER.id, deleted: false },
+    ]);
   });
 
   test('changes the display name', async () => {

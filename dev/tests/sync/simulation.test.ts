@@ -78,7 +78,9 @@ async function createSimulation(skewsMs: number[]) {
   }
 
   async function applyStep(phone: TestPhone, { action, choice }: Step) {
-    const records = selectPersonalCombinations(phone.getState());
+    const records = [...selectPersonalCombinations(phone.getState())].sort(
+      (a, b) => a.id.localeCompare(b.id),
+    );
     const record = records[choice % records.length];
     switch (action) {
       case 'toggleConnection':

@@ -7,6 +7,10 @@ import { formatCombinationTitle } from '../../domain/combinationLabels';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useRequest } from '../../hooks/useRequest';
 import { discardEntry } from '../../redux/sync/queueThunks';
+import {
+  hasIdConflict,
+  recreateConflictingRecords,
+} from '../../redux/sync/recreateRecords';
 import { selectPendingChanges } from '../../redux/sync/syncSelectors';
 import type { RootState } from '../../redux/types';
 import {
@@ -38,8 +42,15 @@ function RejectedChange({ entry }: { entry: RejectedEntry }) {
   const { operation, rejection } = entry;
   const { kind, recordId } = operation;
   const title = useAppSelector(state => selectRecordTitle(state, operation));
-  const discard = useRequest(() => dispatch(discardEntry(entry)));
-  const isRecord = kind === 'combination' || kind === 'scheme';
+  const isIdConflict = hasIdConflict(entry);
+  const remedy = useRequest(() =>
+    dispatch(isIdConflict ? recreateConflictingRecords() : discardEntry(entry)),
+  );
+  const needsEditing =
+    !isIdConflict && (kind === 'combination' || kind === 'scheme');
+  const cause = isIdConflict
+    ? t('account.rejected.idConflict')
+    : describeRejection(rejection, t);
 
   function openRecord(): void {
     if (kind === 'scheme') {
@@ -53,11 +64,16 @@ function RejectedChange({ entry }: { entry: RejectedEntry }) {
     <Banner
       tone="error"
       title={t(`account.rejected.titles.${kind}`, { title })}
-      message={discard.errorMessage ?? describeRejection(rejection, t)}
+      message={remedy.errorMessage ?? cause}
       action={
-        isRecord
+        needsEditing
           ? { label: t('account.rejected.open'), onPress: openRecord }
-          : { label: t('common.dismiss'), onPress: () => discard.sendRequest() }
+          : {
+              label: t(
+                isIdConflict ? 'account.rejected.keepAsMine' : 'common.dismiss',
+              ),
+              onPress: () => remedy.sendRequest(),
+            }
       }
     />
   );
