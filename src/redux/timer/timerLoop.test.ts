@@ -52,6 +52,15 @@ test('a cue that falls due just before the phone locks still sounds', async () =
   expect(timer.listPlayed('agitationStart')).toEqual([0, 60.02]);
 });
 
+test('a step end still sounds after the open app stalled for 5 s', async () => {
+  const timer = await startTimer({ plan: ONE_STEP });
+  await timer.advance(179);
+  timer.services.clock.advanceSuspended(5000);
+  await timer.advance(1);
+
+  expect(timer.listPlayed('stepEnd')).toEqual([184]);
+});
+
 describe('a notification that iOS muted', () => {
   test('is played when its cue fell due while the phone was unlocking', async () => {
     const timer = await startTimer({ plan: ONE_STEP });

@@ -1,7 +1,7 @@
 import { createAction, createSelector } from '@reduxjs/toolkit';
 import { clamp } from '../../domain/numbers';
 import type { TimerCommand } from '../../domain/timer/commands';
-import { compareImportance, listCues } from '../../domain/timer/cues';
+import { compareImportance, type Cue, listCues } from '../../domain/timer/cues';
 import { getPhaseStartMs, isActiveSession } from '../../domain/timer/session';
 import { advanceSession } from '../../domain/timer/transitions';
 import {
@@ -21,6 +21,8 @@ const MAX_SLEEP_MS = 1000;
 const MAX_CLOCK_DRIFT_MS = 500;
 /** A cue that is later than this would mislead, so it is dropped. */
 const MAX_CUE_DELAY_MS = 2000;
+/** The bath must be drained even if the app stalled at the end of the step. */
+const MAX_STEP_END_DELAY_MS = 10_000;
 
 /** The user pressed a control. The loop applies it at the corrected time. */
 export const commandRequested = createAction<TimerCommand>(
@@ -36,6 +38,10 @@ const selectCues = createSelector(
   (session, leadInSeconds, inversionTicks) =>
     session ? listCues(session, { leadInSeconds, inversionTicks }) : [],
 );
+
+function getMaxDelayMs({ kind }: Cue): number {
+  return kind === 'stepEnd' ? MAX_STEP_END_DELAY_MS : MAX_CUE_DELAY_MS;
+}
 
 /** Returns the index of the step that starts running exactly at `atMs`. */
 function findStepStartingAt(state: RootState, atMs: number): number | null {
@@ -77,9 +83,9 @@ export function startTimerLoop(context: FeatureContext): void {
 
   /** Plays the most important cue after `afterMs`, up to `nowMs`. */
   function playDueCue(afterMs: number, nowMs: number): void {
-    const earliestMs = Math.max(afterMs, nowMs - MAX_CUE_DELAY_MS);
     const [cue] = selectCues(getState())
-      .filter(({ atMs }) => atMs > earliestMs && atMs <= nowMs)
+      .filter(({ atMs }) => atMs > afterMs && atMs <= nowMs)
+      .filter(cue => nowMs - cue.atMs < getMaxDelayMs(cue))
       .sort(compareImportance);
     if (cue) {
       dispatch(playAlert(cue.kind));
