@@ -83,12 +83,12 @@ export function startTimerLoop(context: FeatureContext): void {
 
   /** Plays the most important cue after `afterMs`, up to `nowMs`. */
   function playDueCue(afterMs: number, nowMs: number): void {
-    const [cue] = selectCues(getState())
+    const [dueCue] = selectCues(getState())
       .filter(({ atMs }) => atMs > afterMs && atMs <= nowMs)
       .filter(cue => nowMs - cue.atMs < getMaxDelayMs(cue))
       .sort(compareImportance);
-    if (cue) {
-      dispatch(playAlert(cue.kind));
+    if (dueCue) {
+      dispatch(playAlert(dueCue.kind));
     }
   }
 
