@@ -20,7 +20,11 @@ import { refreshCatalogue } from './catalogueThunks';
 import { selectIsCatalogueOffline } from './selectors';
 
 const [first, second] = snapshot.items as [Combination, Combination];
-const corrected = { ...first, baseSeconds: first.baseSeconds + 60 };
+const corrected = {
+  ...first,
+  baseSeconds: first.baseSeconds + 60,
+  updatedAt: '2027-06-01T00:00:00.000Z',
+};
 const EMPTY_DELTA = { items: [], deletedIds: [], nextCursor: '1' };
 
 /** Starts a phone whose server has `items` and, after cursor 1, `server.delta`. */
@@ -193,12 +197,17 @@ describe('the cache', () => {
     expect(state.app.unreadableKeys).toEqual([]);
   });
 
-  it('does not hide the snapshot of a newer app version', async () => {
+  it('keeps corrections and withdrawals across an app update', async () => {
+    const { applyDelta, relaunchOffline } = await startSyncedRuntime();
+    await applyDelta({ items: [corrected], deletedIds: [second.id] });
+    const { state } = await relaunchOffline('1.1.0');
+    expect(selectCatalogueCombinations(state)).toEqual([corrected]);
+  });
+
+  it('has no cursor after an app update, so the next sync is complete', async () => {
     const { relaunchOffline } = await startSyncedRuntime();
     const { state } = await relaunchOffline('1.1.0');
-    expect(selectCatalogueCombinations(state)).toHaveLength(
-      snapshot.items.length,
-    );
+    expect(state.catalogue.cursor).toBeNull();
   });
 });
 
@@ -219,6 +228,16 @@ describe('a saved catalogue record', () => {
     await applyDelta({ items: [corrected] });
     const { stateAtFirstScreen } = await relaunchOffline();
     expect(selectLibraryCombinations(stateAtFirstScreen)).toEqual([corrected]);
+  });
+
+  it('keeps its correction when the cache is unreadable', async () => {
+    const { store, services, applyDelta, relaunchOffline } =
+      await startSyncedRuntime();
+    await store.dispatch(saveToLibrary(first));
+    await applyDelta({ items: [corrected] });
+    services.storage.values.delete('catalogue/manifest');
+    const { state } = await relaunchOffline();
+    expect(selectCombinationById(state, first.id)).toEqual(corrected);
   });
 
   it('is not rewritten by a launch without corrections', async () => {

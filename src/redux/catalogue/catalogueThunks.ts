@@ -8,6 +8,8 @@ import {
   type Catalogue,
   readCatalogueCache,
 } from '../../services/storage/catalogueCache';
+import type { SavedCombination } from '../../services/storage/savedCombinationRecord';
+import { selectSavedCombinations } from '../library/selectors';
 import {
   catalogueLoadFailed,
   catalogueLoadStarted,
@@ -24,13 +26,33 @@ async function importSnapshot(): Promise<Catalogue> {
   return { recordsById: indexById(items), reference, cursor: null };
 }
 
+/**
+ * A saved copy is newer than the catalogue's record when the cache that held
+ * its correction was lost or could not be written.
+ */
+function keepSavedCorrections(
+  catalogue: Catalogue,
+  saved: SavedCombination[],
+): Catalogue {
+  const recordsById = { ...catalogue.recordsById };
+  for (const { combination } of saved) {
+    const record = recordsById[combination.id];
+    if (record && record.updatedAt < combination.updatedAt) {
+      recordsById[combination.id] = combination;
+    }
+  }
+  return { ...catalogue, recordsById };
+}
+
 /** Loads the cache, or else the bundled snapshot, and then refreshes it. */
 export function loadCatalogue(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services, config }) => {
+  return async (dispatch, getState, { services, config }) => {
     dispatch(catalogueLoadStarted());
     try {
       const cache = await readCatalogueCache(services, config.appVersion);
-      dispatch(catalogueReplaced(cache ?? (await importSnapshot())));
+      const catalogue = cache ?? (await importSnapshot());
+      const saved = selectSavedCombinations(getState());
+      dispatch(catalogueReplaced(keepSavedCorrections(catalogue, saved)));
     } catch {
       dispatch(catalogueLoadFailed());
     }

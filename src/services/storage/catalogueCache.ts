@@ -70,8 +70,7 @@ export function buildCatalogueEntries(
 }
 
 /**
- * Resolves to null when the cache is absent or unreadable, or was written by
- * another `appVersion`, whose bundled snapshot may have been older. It bypasses
+ * Resolves to null when the cache is absent or unreadable. It bypasses
  * `Database`, which would report a disposable cache as lost user data.
  */
 export async function readCatalogueCache(
@@ -86,9 +85,6 @@ export async function readCatalogueCache(
 
   try {
     const manifest = await readValue(manifestRecord);
-    if (manifest.appVersion !== appVersion) {
-      return null;
-    }
     const recordsById: Catalogue['recordsById'] = {};
     for (const index of CHUNK_INDEXES) {
       await yieldToEventLoop(clock);
@@ -99,7 +95,8 @@ export async function readCatalogueCache(
     return {
       recordsById,
       reference: manifest.reference,
-      cursor: manifest.cursor,
+      // Another version may have dropped fields, so the next sync is complete.
+      cursor: manifest.appVersion === appVersion ? manifest.cursor : null,
     };
   } catch {
     return null;
