@@ -1,18 +1,25 @@
 import { compactText, foldText } from './text';
 import type { Vocabulary } from './vocabulary';
 
-/** A lone 1 and the separator after it, as in `1:50`, `1 + 50` or `1 50`. */
-const RATIO_START_PATTERN = /(^|[^\d:+])1(?:\s*[:+/-]\s*|\s+(?=\d))/g;
+/** A lone 1 and the separator after it, as in `1:50`, `1 + 50` or `1 to 50`. */
+const RATIO_START_PATTERN =
+  /(^|[^\d:+])1(?:\s*[:+/-]\s*|\s+(?:(?:to|zu)\s+)?(?=\d))/g;
 const RATIO_PATTERN = /^\d+(\+\d*)+$/;
 const EI_PREFIX_PATTERN = /\b(?:ei|iso|asa)(?=\d)/g;
 /** Every record is listed at its base temperature, so `20°C` is ignored. */
-const TEMPERATURE_PATTERN = /(^|\s)\d\d(?:\s?°\s?[cf]?|[cf])(?=\s|$)/g;
+const TEMPERATURE_PATTERN =
+  /(^|\s)\d\d(?:\s?°\s?[cf]?|[cf]| degrees| grad)(?=\s|$)/g;
+/** A number of stops, as in `+2`, `push +2` or `pushed 2`. */
+const PUSH_PATTERN = /(^|\s)(?:push(?:ed)?\s*\+?|\+)([1-5])(?=\s|$)/g;
+const PULL_PATTERN = /(^|\s)(?:pull(?:ed)?\s*-?|-)([1-3])(?=\s|$)/g;
+/** The separator inside one word, as in `1,600` or `35 mm`. */
+const INNER_SEPARATOR_PATTERN = /(\d)(?:[,.](?=\d00\b)| (?=mm\b))/g;
 const MIN_JOINED_TERM_LENGTH = 3;
 
 /** Words that people write between the names, in the app's four languages. */
 const STOP_WORDS = [
   ...['in', 'at', 'with', 'to', 'and', 'rated', 'shot', 'stops', 'box'],
-  ...['ei', 'iso', 'asa', 'speed', 'dilution', 'film', 'developer'],
+  ...['ei', 'iso', 'asa', 'speed', 'dilution', 'film', 'developer', 'format'],
   ...['mit', 'bei', 'auf', 'dans', 'avec', 'en', 'con'],
 ];
 
@@ -26,9 +33,12 @@ export interface QueryToken {
 export function splitQuery(query: string): string[] {
   return foldText(query)
     .replace(EI_PREFIX_PATTERN, '')
+    .replace(INNER_SEPARATOR_PATTERN, '$1')
     .replace(TEMPERATURE_PATTERN, '$1')
     .replace(RATIO_START_PATTERN, '$1 1+')
     .replace(/(\d):/g, '$1+')
+    .replace(PUSH_PATTERN, '$1push$2')
+    .replace(PULL_PATTERN, '$1pull$2')
     .split(/[\s,;@()]+/)
     .map(word => (RATIO_PATTERN.test(word) ? word : compactText(word)))
     .filter(word => word !== '');

@@ -22,12 +22,12 @@ const DEFAULT_WEIGHT = 2;
 
 const FORMAT_NAMES = {
   '35mm': ['35mm', '135'],
-  '120': ['120'],
-  sheet: ['sheet', '4x5', '5x7', '8x10'],
+  '120': ['120', 'medium'],
+  sheet: ['sheet', 'large', '4x5', '5x7', '8x10'],
   other: [],
 };
 const PROCESS_NAMES = { bw: ['bw'], c41: ['c41'], e6: ['e6', 'slide'] };
-const STOCK_NAMES = ['stock', 'undiluted', '1+0'];
+const STOCK_NAMES = ['stock', 'undiluted', '1+0', 'Stammlösung'];
 
 /** A film or developer, under its catalogue name where it has one. */
 export interface ProductField extends Field {
