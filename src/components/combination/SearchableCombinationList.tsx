@@ -3,11 +3,12 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Combination } from '../../domain/combination';
 import { type FilterName, hasActiveFilter } from '../../domain/search/filters';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { GUTTER } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { SearchField } from '../fields/SearchField';
@@ -23,11 +24,17 @@ const FILTER_NAMES: Record<SearchScope, FilterName[]> = {
   catalogue: ['film', 'developer', 'ei', 'manufacturer', 'format', 'process'],
 };
 
+/** On a shorter window, a fixed header would leave too little room for rows. */
+const MIN_FIXED_HEADER_WINDOW_HEIGHT = 700;
+
 interface SearchableCombinationListProps {
   scope: SearchScope;
   onSelect: (combination: Combination) => void;
   initialQuery?: string;
-  /** Scrolls above the first row, and is hidden during a search. */
+  /**
+   * Stands above the search field where there is room, or else scrolls above
+   * the first row. A search hides it.
+   */
   header?: ReactNode;
   /** Returns further buttons for a search without results. */
   renderNoResultActions?: (query: string) => ReactNode;
@@ -51,6 +58,11 @@ export function SearchableCombinationList({
   const { appliedQuery, filters } = search;
   const isCatalogue = scope === 'catalogue';
   const isFiltered = hasActiveFilter(filters);
+  const { isLargeText } = useTheme();
+  const { height } = useWindowDimensions();
+  const isHeaderFixed =
+    height >= MIN_FIXED_HEADER_WINDOW_HEIGHT && !isLargeText;
+  const isHeaderShown = appliedQuery === '' && !isFiltered;
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -111,6 +123,7 @@ export function SearchableCombinationList({
   return (
     <View style={[styles.container, isInSheet && styles.inSheet]}>
       <View style={styles.controls}>
+        {isHeaderShown && isHeaderFixed && header}
         <SearchField
           placeholder={t('catalogue.searchPlaceholder')}
           value={search.query}
@@ -139,7 +152,7 @@ export function SearchableCombinationList({
           paddingBottom: GUTTER + (isInSheet ? 0 : bottomInset),
         }}
         ListHeaderComponent={
-          appliedQuery === '' && !isFiltered ? <>{header}</> : null
+          isHeaderShown && !isHeaderFixed ? <>{header}</> : null
         }
         ListEmptyComponent={
           isCatalogue ? <CatalogueGate>{noResults}</CatalogueGate> : noResults

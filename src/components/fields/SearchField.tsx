@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SHADOWS } from '../../theme/metrics';
-import { createStylesHook } from '../../theme/theme';
+import { createStylesHook, useTheme } from '../../theme/theme';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Input } from './Input';
@@ -11,6 +11,7 @@ import { Input } from './Input';
 const MAX_QUERY_LENGTH = 100;
 
 interface SearchFieldProps {
+  /** Also the accessible name. Large text shows a shorter placeholder. */
   placeholder: string;
   value: string;
   onChangeText: (query: string) => void;
@@ -22,11 +23,12 @@ export function SearchField({
   onChangeText,
 }: SearchFieldProps) {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   return (
     <Input
       role="searchbox"
       aria-label={placeholder}
-      placeholder={placeholder}
+      placeholder={isLargeText ? t('catalogue.search') : placeholder}
       value={value}
       onChangeText={onChangeText}
       autoCapitalize="none"
