@@ -1,6 +1,12 @@
 import { isDeveloperNamed } from './chemistry/developerName';
 import { parseDecimal, roundToTenth, sum } from './numbers';
 
+/** A developer at a dilution, both as typed. */
+export interface Solution {
+  developer: string;
+  dilution: string;
+}
+
 export interface Dilution {
   /** One entry, or part A and part B. */
   concentrateParts: number[];

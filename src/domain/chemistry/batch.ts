@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { isSameDilution } from '../dilution';
+import { isSameDilution, type Solution } from '../dilution';
 import { isDeveloperNamed } from './developerName';
 import { findPublishedRule } from './publishedRules';
 import { computeCapacity, reuseRuleSchema } from './reuseRule';
@@ -24,10 +24,7 @@ export const batchSchema = z.object({
 export type Batch = z.infer<typeof batchSchema>;
 
 /** A rule holds for one developer at one dilution, however they are spelled. */
-export function isBatchUsableFor(
-  batch: Batch,
-  solution: { developer: string; dilution: string },
-): boolean {
+export function isBatchUsableFor(batch: Batch, solution: Solution): boolean {
   const publishedRule = findPublishedRule(batch);
   if (publishedRule) {
     return publishedRule === findPublishedRule(solution);

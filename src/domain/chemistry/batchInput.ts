@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { formatDeveloper } from '../combinationLabels';
+import type { Solution } from '../dilution';
 import { createTextRule } from '../editing/rules';
 import type { Batch } from './batch';
 import { EMPTY_RULE, findPublishedRule } from './publishedRules';
@@ -57,8 +58,6 @@ export const batchInputSchema = z.object({
 export type BatchValues = z.input<typeof batchInputSchema>;
 export type BatchInput = z.output<typeof batchInputSchema>;
 export type RuleValues = z.input<typeof ruleInputSchema>;
-
-type Solution = Pick<Batch, 'developer' | 'dilution'>;
 
 export function getDefaultRule(solution: Solution): ReuseRule {
   return findPublishedRule(solution)?.rule ?? EMPTY_RULE;

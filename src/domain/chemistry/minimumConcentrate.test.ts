@@ -15,6 +15,10 @@ test('accepts the volume that it gave', () => {
   expect(findConcentrateShortage(RODINAL, 505, 1)).toBeNull();
 });
 
+test('accepts 500 ml, whose measured amount is the minimum of 5.0 ml', () => {
+  expect(findConcentrateShortage(RODINAL, 500, 1)).toBeNull();
+});
+
 test('multiplies the minimum by the rolls', () => {
   const xtol = { developer: 'Xtol', dilution: '1+3' };
 

@@ -2,6 +2,7 @@ import {
   computeConcentrateFractions,
   isSameDilution,
   parseDilution,
+  type Solution,
 } from '../dilution';
 import { roundToTenth, sum } from '../numbers';
 import { isDeveloperNamed } from './developerName';
@@ -60,7 +61,7 @@ export interface ConcentrateShortage {
 
 /** Returns null when the volume suffices or no minimum is known. */
 export function findConcentrateShortage(
-  { developer, dilution }: { developer: string; dilution: string },
+  { developer, dilution }: Solution,
   volumeMl: number,
   rollCount: number,
 ): ConcentrateShortage | null {
@@ -75,16 +76,17 @@ export function findConcentrateShortage(
   }
   const fraction = sum(computeConcentrateFractions(parsed));
   const minimumMl = minimum.mlPerRoll * rollCount;
-  // Rounding first keeps a floating-point error from adding a millilitre.
-  const requiredVolumeMl = Math.ceil(roundToTenth(minimumMl / fraction));
-  if (volumeMl >= requiredVolumeMl) {
+  // Rounded like the amount that the user is told to measure.
+  const concentrateMl = roundToTenth(volumeMl * fraction);
+  if (concentrateMl >= minimumMl) {
     return null;
   }
   const { source, alternative } = minimum;
   return {
-    concentrateMl: roundToTenth(volumeMl * fraction),
+    concentrateMl,
     minimumMl,
-    requiredVolumeMl,
+    // Rounding first keeps a floating-point error from adding a millilitre.
+    requiredVolumeMl: Math.ceil(roundToTenth(minimumMl / fraction)),
     source,
     alternativePercent:
       alternative && volumeMl >= alternative.solutionMlPerRoll * rollCount

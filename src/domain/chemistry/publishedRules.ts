@@ -1,6 +1,13 @@
-import { isSameDilution } from '../dilution';
+import { isSameDilution, type Solution } from '../dilution';
 import { isDeveloperNamed } from './developerName';
 import type { Bath, Extension, ReuseRule } from './reuseRule';
+
+type RuleNote =
+  | 'notForPush'
+  | 'discardAfterPush'
+  | 'within24Hours'
+  | 'ratedEight'
+  | 'editionsDiffer';
 
 export interface PublishedRule {
   manufacturer: string;
@@ -10,13 +17,7 @@ export interface PublishedRule {
   rule: ReuseRule;
   /** References a `SourceDocument` of the catalogue. */
   sourceId: string;
-  notes?: (
-    | 'notForPush'
-    | 'discardAfterPush'
-    | 'within24Hours'
-    | 'ratedEight'
-    | 'editionsDiffer'
-  )[];
+  notes?: RuleNote[];
 }
 
 const LITRE_ML = 1000;
@@ -278,13 +279,14 @@ export const PUBLISHED_RULES: PublishedRule[] = [
 export function findPublishedRule({
   developer,
   dilution,
-}: {
-  developer: string;
-  dilution: string;
-}): PublishedRule | undefined {
+}: Solution): PublishedRule | undefined {
   return PUBLISHED_RULES.find(
     entry =>
       isDeveloperNamed(developer, entry.names, entry.manufacturer) &&
       isSameDilution(developer, entry.dilution, dilution),
   );
+}
+
+export function hasRuleNote(solution: Solution, note: RuleNote): boolean {
+  return findPublishedRule(solution)?.notes?.includes(note) ?? false;
 }

@@ -1,6 +1,20 @@
 import type { Combination } from '../combination';
 import { isWithinLimit } from '../editing/limits';
-import { getDevelopStep, prepareRun, type SetupInput } from './prepareRun';
+import { hasCause } from './deriveTime';
+import { getDevelopStep, type PreparedRun, prepareRun } from './prepareRun';
+
+/** An override of a step that the batch extends stands for used chemistry. */
+function prepareFreshRun({ input, steps }: PreparedRun): PreparedRun {
+  const stepOverrides = input.settings.stepOverrides.filter(({ stepIndex }) => {
+    const step = steps[stepIndex];
+    return step && !hasCause(step, 'batch');
+  });
+  return prepareRun({
+    ...input,
+    settings: { ...input.settings, stepOverrides },
+    batches: [],
+  });
+}
 
 /**
  * Returns the combination with the times of the setup as its own, ready to be
@@ -8,11 +22,11 @@ import { getDevelopStep, prepareRun, type SetupInput } from './prepareRun';
  * extension is left out, since a later run with the batch adds it again.
  */
 export function buildAdjustedCombination(
-  input: SetupInput,
+  adjustedRun: PreparedRun,
   continuousSchemeId: string | undefined,
 ): Combination | null {
-  const { combination } = input;
-  const run = prepareRun({ ...input, batches: [] });
+  const { combination } = adjustedRun.input;
+  const run = prepareFreshRun(adjustedRun);
   const { plan, steps } = run;
   const baseSeconds = getDevelopStep(run).seconds;
   if (

@@ -4,31 +4,48 @@ import type { CatalogueReference, PushPullTime } from '../catalogue';
 import { isDeveloperNamed } from '../chemistry/developerName';
 import type { Combination } from '../combination';
 import { findFilm } from '../exposure';
-import { canCompensateTemperature } from '../temperature';
+import { canCompensateTemperature, type KnownTime } from '../temperature';
 
 /** Ilford's upper bound. Kodak publishes no reduction. */
 export const MAX_ROTARY_REDUCTION_PERCENT = 15;
 
 export const PERCENT_RANGE = { min: -50, max: 200 };
 
+export function isForContinuousAgitation(
+  combination: Combination,
+  developPattern: AgitationPattern | undefined,
+): boolean {
+  return (
+    !!combination.publication?.rotary ||
+    (developPattern !== undefined && isContinuous(developPattern))
+  );
+}
+
 /** A time for rotary or continuous agitation already includes the reduction. */
 export function canReduceForRotary(
   combination: Combination,
   developPattern: AgitationPattern | undefined,
 ): boolean {
-  const isForContinuousAgitation =
-    combination.publication?.rotary ||
-    (developPattern !== undefined && isContinuous(developPattern));
-  return canCompensateTemperature(combination) && !isForContinuousAgitation;
+  return (
+    canCompensateTemperature(combination) &&
+    !isForContinuousAgitation(combination, developPattern)
+  );
+}
+
+export function computePushedSeconds(
+  normalSeconds: number,
+  push: PushPullTime,
+): number {
+  return push.seconds ?? normalSeconds + (push.deltaSeconds ?? 0);
 }
 
 /**
- * Returns the kit's published pushes and pulls at `tempC`. A record that is
- * itself a push or a pull has none.
+ * Returns the kit's published pushes that lengthen `normalTime` and pulls that
+ * shorten it. A record that is itself a push or a pull has none.
  */
 export function listPushPullTimes(
   combination: Combination,
-  tempC: number,
+  normalTime: KnownTime,
   { kits, films }: Pick<CatalogueReference, 'kits' | 'films'>,
 ): PushPullTime[] {
   const kit = kits.find(({ developer }) =>
@@ -44,8 +61,17 @@ export function listPushPullTimes(
     boxIso === undefined
       ? combination.baseSeconds === kitSeconds
       : combination.ei === boxIso;
+  if (!isNormalProcess) {
+    return [];
+  }
+  const { tempC, seconds } = normalTime;
   return kit.pushPullTimes
-    .filter(time => isNormalProcess && time.tempC === tempC)
+    .filter(
+      time =>
+        time.tempC === tempC &&
+        Math.sign(computePushedSeconds(seconds, time) - seconds) ===
+          Math.sign(time.stops),
+    )
     .sort((a, b) => a.stops - b.stops);
 }
 

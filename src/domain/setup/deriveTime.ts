@@ -3,6 +3,7 @@ import type { Batch } from '../chemistry/batch';
 import { computeExtensionAmount, getBath } from '../chemistry/reuseRule';
 import { INPUT_LIMITS } from '../editing/limits';
 import type { StepContent } from '../steps';
+import { computePushedSeconds } from './adjustments';
 import type { DevelopTime } from './developTime';
 import type { Adjustments } from './runSettings';
 
@@ -49,7 +50,7 @@ function applyPush(time: Derivation, push?: PushPullTime): Derivation {
   if (!push) {
     return time;
   }
-  const seconds = push.seconds ?? time.seconds + (push.deltaSeconds ?? 0);
+  const seconds = computePushedSeconds(time.seconds, push);
   return addLine(time.lines, { cause: 'push' }, seconds);
 }
 
@@ -124,4 +125,18 @@ export function deriveTime(
   return overrideSeconds === undefined
     ? time
     : addLine(time.lines, { cause: 'override' }, overrideSeconds);
+}
+
+export function hasCause(
+  { lines }: Derivation,
+  cause: TimeLine['cause'],
+): boolean {
+  return lines.some(line => line.cause === cause);
+}
+
+/** Returns the time that the step has without its override. */
+export function getCalculatedSeconds({ lines, seconds }: Derivation): number {
+  return (
+    lines.filter(line => line.cause !== 'override').at(-1)?.seconds ?? seconds
+  );
 }

@@ -1,9 +1,15 @@
-import { findPublishedRule } from '../chemistry/publishedRules';
+import { findPublishedRule, hasRuleNote } from '../chemistry/publishedRules';
 import type { Combination, StepKind } from '../combination';
 import { parseDilution } from '../dilution';
 import type { RunStep } from '../timer/runPlan';
 
 type Disposal = RunStep['disposal'];
+
+export interface DeveloperUsage {
+  combination: Combination;
+  hasBatch: boolean;
+  isPushed: boolean;
+}
 
 const DISPOSAL_BY_KIND: Partial<Record<StepKind, Disposal>> = {
   presoak: 'discard',
@@ -17,12 +23,14 @@ const DISPOSAL_BY_KIND: Partial<Record<StepKind, Disposal>> = {
 /** Returns what to do with a drained bath, or undefined when it is not known. */
 export function getDisposal(
   kind: StepKind,
-  combination: Combination,
-  hasBatch: boolean,
+  { combination, hasBatch, isPushed }: DeveloperUsage,
 ): Disposal {
   // A second developer has the kind `other` and is treated like the first.
   if (kind !== 'develop' && kind !== 'other') {
     return DISPOSAL_BY_KIND[kind];
+  }
+  if (isPushed && hasRuleNote(combination, 'discardAfterPush')) {
+    return 'discard';
   }
   if (hasBatch) {
     return 'keep';

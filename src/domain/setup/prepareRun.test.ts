@@ -29,6 +29,9 @@ function findRecord(predicate: (record: Combination) => unknown): Combination {
 const tetenal = findRecord(({ id }) => id === CATALOGUE_IDS.portraInTetenal);
 const cs41 = findRecord(({ id }) => id === CATALOGUE_IDS.portraInCs41);
 
+const DD_X = { developer: 'DD-X', dilution: '1+4' };
+const T_MAX = { developer: 'T-Max Developer', dilution: '1+4' };
+
 interface Choices extends Partial<Omit<RunSettings, 'adjustments' | 'batch'>> {
   adjustments?: Partial<Adjustments>;
   batch?: Batch;
@@ -194,6 +197,12 @@ test('never pushes a record that is already a push', () => {
   expect(listWarnings(run)).toEqual(['pushUnavailable']);
 });
 
+test("offers no push that is shorter than the record's own time", () => {
+  const { pushPullTimes } = prepareSetup({ ...tetenal, baseSeconds: 240 });
+
+  expect(pushPullTimes.map(time => time.stops)).toEqual([2, 3]);
+});
+
 test("moves Cs41's pre-soak and developer to the chosen temperature, but not its blix", () => {
   const { plan } = prepareSetup(cs41, { tempC: 35 });
 
@@ -224,12 +233,17 @@ test('discards diluted developer and keeps the fixer', () => {
 });
 
 test('keeps the diluted developer of a batch', () => {
-  const solution = { developer: 'DD-X', dilution: '1+4' };
-  const run = prepareSetup(buildCombination(solution), {
-    batch: buildBatch(solution),
-  });
+  const run = prepareSetup(buildCombination(DD_X), { batch: buildBatch(DD_X) });
 
   expect(run.plan.steps[0]?.disposal).toBe('keep');
+});
+
+test('discards a batch of T-Max Developer after a push', () => {
+  const run = prepareSetup(buildCombination({ ...T_MAX, ei: 1600 }), {
+    batch: buildBatch(T_MAX),
+  });
+
+  expect(run.plan.steps[0]?.disposal).toBe('discard');
 });
 
 test.each<[string, Combination, Choices]>([
@@ -258,6 +272,36 @@ test.each<[string, Combination, Choices]>([
       adjustments: { pushStops: 1 },
     },
   ],
+  [
+    'usedBatchPushed',
+    buildCombination({ ...DD_X, ei: 1600 }),
+    { batch: buildBatch({ ...DD_X, developedRollCount: 1 }) },
+  ],
+  [
+    'discardAfterPush',
+    buildCombination({ ...T_MAX, ei: 1600 }),
+    { batch: buildBatch(T_MAX) },
+  ],
+  [
+    'batchOverridden',
+    buildCombination(DD_X),
+    {
+      batch: buildBatch({ ...DD_X, developedRollCount: 1 }),
+      stepOverrides: [{ stepIndex: 0, stepName: 'Develop', seconds: 600 }],
+    },
+  ],
+  [
+    'rotaryUnsuitable',
+    buildCombination({ baseSeconds: 3600, temperatureCompensated: false }),
+    { adjustments: { rotary: true } },
+  ],
+  [
+    'rotaryTimeInInversionTank',
+    findRecord(
+      record => record.publication?.rotary && record.baseSeconds > 300,
+    ),
+    { tank: { presetId: 'paterson35', volumeMl: 290 } },
+  ],
 ])('warns of %s', (warning, combination, choices) => {
   expect(listWarnings(prepareSetup(combination, choices))).toEqual([warning]);
 });
@@ -275,21 +319,30 @@ test("keeps the source's caution for an estimate", () => {
 });
 
 test("saves a push with its EI, but without the batch's extension", () => {
-  const { input } = prepareSetup(tetenal, {
+  const run = prepareSetup(tetenal, {
     batch: buildBatch({ developedRollCount: 8 }),
     adjustments: { pushStops: 1 },
   });
 
-  expect(buildAdjustedCombination(input, undefined)).toMatchObject({
+  expect(buildAdjustedCombination(run, undefined)).toMatchObject({
     ei: 800,
     baseSeconds: 225,
   });
 });
 
+test('saves no typed time of a step that the batch extends', () => {
+  const run = prepareSetup(buildCombination(DD_X), {
+    batch: buildBatch({ ...DD_X, developedRollCount: 5 }),
+    stepOverrides: [{ stepIndex: 0, stepName: 'Develop', seconds: 1200 }],
+  });
+
+  expect(buildAdjustedCombination(run, undefined)?.baseSeconds).toBe(780);
+});
+
 test('refuses to save a develop time over two hours', () => {
-  const { input } = prepareSetup(buildCombination({ baseSeconds: 7200 }), {
+  const run = prepareSetup(buildCombination({ baseSeconds: 7200 }), {
     adjustments: { percent: 10 },
   });
 
-  expect(buildAdjustedCombination(input, undefined)).toBeNull();
+  expect(buildAdjustedCombination(run, undefined)).toBeNull();
 });

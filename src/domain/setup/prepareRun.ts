@@ -2,6 +2,7 @@ import type { AgitationScheme } from '../agitationScheme';
 import type { CatalogueReference, PushPullTime } from '../catalogue';
 import { type Batch, isBatchUsableFor } from '../chemistry/batch';
 import type { Combination } from '../combination';
+import { findFilm } from '../exposure';
 import type { Preferences } from '../preferences';
 import { resolveSteps, type StepContent } from '../steps';
 import { buildCountedWashSteps } from '../timer/countedWash';
@@ -13,7 +14,7 @@ import {
 } from './adjustments';
 import { type Derivation, deriveTime } from './deriveTime';
 import { type DevelopTime, resolveDevelopTime } from './developTime';
-import { getDisposal } from './disposal';
+import { type DeveloperUsage, getDisposal } from './disposal';
 import type { RunSettings } from './runSettings';
 
 export interface SetupInput {
@@ -40,6 +41,8 @@ export interface PreparedRun {
   batch?: Batch;
   usableBatches: Batch[];
   pushPullTimes: PushPullTime[];
+  /** True above box speed, by the record's EI or by a kit's push. */
+  isPushed: boolean;
   isRotaryReducible: boolean;
   /** The step that a counted wash can replace; -1 when there is none. */
   washIndex: number;
@@ -83,8 +86,8 @@ function buildRunStep(
     useAgitation,
     scheme,
   }: PreparedStep,
-  combination: Combination,
   settings: RunSettings,
+  usage: DeveloperUsage,
 ): RunStep {
   const isRotary = settings.adjustments.rotary && useAgitation;
   const cuedScheme = isRotary ? undefined : scheme;
@@ -106,7 +109,7 @@ function buildRunStep(
     // A scheme stores 0 for "not counted".
     inversionCount: cuedScheme?.inversionCount || undefined,
     isRotary,
-    disposal: getDisposal(kind, combination, settings.batch !== null),
+    disposal: getDisposal(kind, usage),
   };
 }
 
@@ -121,7 +124,7 @@ export function prepareRun(input: SetupInput): PreparedRun {
     isBatchUsableFor(candidate, combination),
   );
   const batch = usableBatches.find(({ id }) => id === chosen.batch?.id);
-  const pushPullTimes = listPushPullTimes(combination, tempC, reference);
+  const pushPullTimes = listPushPullTimes(combination, developTime, reference);
   const push = pushPullTimes.find(
     ({ stops }) => stops === chosen.adjustments.pushStops,
   );
@@ -169,10 +172,15 @@ export function prepareRun(input: SetupInput): PreparedRun {
     scheme: findScheme(step, input),
   }));
 
+  const ei = computePushedEi(combination.ei, settings.adjustments.pushStops);
+  const isPushed =
+    ei > (findFilm(reference.films, combination)?.boxIso ?? combination.ei);
+  const usage = { combination, hasBatch: batch !== undefined, isPushed };
+
   const plan: RunPlan = {
     combinationId: combination.id,
     film: combination.film,
-    ei: computePushedEi(combination.ei, settings.adjustments.pushStops),
+    ei,
     developer: combination.developer,
     dilution: combination.dilution,
     variationId,
@@ -180,7 +188,7 @@ export function prepareRun(input: SetupInput): PreparedRun {
     steps: steps.flatMap((step, index) =>
       settings.countedWash && index === washIndex
         ? buildCountedWashSteps()
-        : buildRunStep(step, combination, settings),
+        : buildRunStep(step, settings, usage),
     ),
     betweenSteps: preferences.betweenSteps,
     pourSeconds: preferences.pourSeconds,
@@ -197,6 +205,7 @@ export function prepareRun(input: SetupInput): PreparedRun {
     batch,
     usableBatches,
     pushPullTimes,
+    isPushed,
     isRotaryReducible,
     washIndex,
   };

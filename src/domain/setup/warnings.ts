@@ -1,7 +1,10 @@
 import { hasCapacityFor } from '../chemistry/batch';
-import { findPublishedRule } from '../chemistry/publishedRules';
+import { hasRuleNote } from '../chemistry/publishedRules';
 import { canCompensateTemperature, isInReliableRange } from '../temperature';
+import { isForContinuousAgitation } from './adjustments';
+import { hasCause } from './deriveTime';
 import { getDevelopStep, type PreparedRun } from './prepareRun';
+import { findTankPreset } from './tanks';
 
 /** A shorter B&W time risks uneven development. */
 const SHORT_TIME_SECONDS = 300;
@@ -16,6 +19,18 @@ const WARNING_CONDITIONS = {
   schemeMissing: ({ steps, plan }) =>
     !plan.settings.adjustments.rotary &&
     steps.some(step => step.useAgitation && !step.scheme),
+  // Stand, monobath and two-bath times have no rotary reduction.
+  rotaryUnsuitable: run =>
+    run.plan.settings.adjustments.rotary &&
+    run.input.combination.process === 'bw' &&
+    !run.input.combination.temperatureCompensated &&
+    !isForContinuousAgitation(
+      run.input.combination,
+      getDevelopStep(run).scheme,
+    ),
+  rotaryTimeInInversionTank: ({ input, plan }) =>
+    !!input.combination.publication?.rotary &&
+    findTankPreset(plan.settings.tank)?.isRotary === false,
   pushUnavailable: ({ input, plan }) =>
     input.settings.adjustments.pushStops !==
     plan.settings.adjustments.pushStops,
@@ -25,11 +40,15 @@ const WARNING_CONDITIONS = {
     !!batch && !hasCapacityFor(batch, plan.settings.rollCount),
   batchTooSmall: ({ batch, plan }) =>
     !!batch && batch.volumeMl < (plan.settings.tank?.volumeMl ?? 0),
-  usedBatchPushed: ({ batch, plan }) =>
+  batchOverridden: ({ steps }) =>
+    steps.some(step => hasCause(step, 'batch') && hasCause(step, 'override')),
+  usedBatchPushed: ({ batch, isPushed }) =>
     !!batch &&
+    isPushed &&
     batch.developedRollCount > 0 &&
-    plan.settings.adjustments.pushStops > 0 &&
-    !!findPublishedRule(batch)?.notes?.includes('notForPush'),
+    hasRuleNote(batch, 'notForPush'),
+  discardAfterPush: ({ batch, isPushed }) =>
+    !!batch && isPushed && hasRuleNote(batch, 'discardAfterPush'),
 } satisfies Record<string, (run: PreparedRun) => boolean>;
 
 export type SetupWarning = keyof typeof WARNING_CONDITIONS;

@@ -1,10 +1,11 @@
 import type { Batch } from '../../domain/chemistry/batch';
-import { getDevelopStep } from '../../domain/setup/prepareRun';
+import { getCalculatedSeconds } from '../../domain/setup/deriveTime';
 import {
   type Adjustments,
   NO_ADJUSTMENTS,
   type RunSettings,
 } from '../../domain/setup/runSettings';
+import type { SetupDraft } from '../../domain/setup/setupDraft';
 import { findTankPreset, type TankPreset } from '../../domain/setup/tanks';
 import { selectCombinationById } from '../library/selectors';
 import { preferencesChanged } from '../slices/preferencesSlice';
@@ -72,15 +73,27 @@ export function overrideStepTime(
   };
 }
 
-/** Drops a typed develop time, which holds for the previous temperature only. */
-export function changeTemperature(tempC: number): AppThunk {
+/**
+ * Applies `changes` and drops the override of each step whose calculated time
+ * they alter, since the override would hide that change.
+ */
+function changeConditions(changes: Partial<SetupDraft>): AppThunk {
   return (dispatch, getState) => {
-    const run = selectPreparedRun(getState());
-    if (run && run.plan.tempC !== tempC) {
-      dispatch(overrideStepTime(run.steps.indexOf(getDevelopStep(run)), null));
-      dispatch(setupChanged({ tempC }));
-    }
+    const listCalculatedSeconds = () =>
+      selectPreparedRun(getState())?.steps.map(getCalculatedSeconds) ?? [];
+    const previousSeconds = listCalculatedSeconds();
+    dispatch(setupChanged(changes));
+    const currentSeconds = listCalculatedSeconds();
+    const stepOverrides = selectSetupDraft(getState())?.stepOverrides.filter(
+      ({ stepIndex }) =>
+        currentSeconds[stepIndex] === previousSeconds[stepIndex],
+    );
+    dispatch(setupChanged({ stepOverrides }));
   };
+}
+
+export function changeTemperature(tempC: number): AppThunk {
+  return changeConditions({ tempC });
 }
 
 export function changeAdjustments(changes: Partial<Adjustments>): AppThunk {
@@ -88,7 +101,7 @@ export function changeAdjustments(changes: Partial<Adjustments>): AppThunk {
     const draft = selectSetupDraft(getState());
     if (draft) {
       dispatch(
-        setupChanged({ adjustments: { ...draft.adjustments, ...changes } }),
+        changeConditions({ adjustments: { ...draft.adjustments, ...changes } }),
       );
     }
   };
@@ -96,11 +109,9 @@ export function changeAdjustments(changes: Partial<Adjustments>): AppThunk {
 
 /** Null chooses fresh chemistry. */
 export function chooseBatch(batch: Batch | null): AppThunk {
-  return dispatch => {
-    dispatch(
-      setupChanged({ batch: batch && { id: batch.id, name: batch.name } }),
-    );
-  };
+  return changeConditions({
+    batch: batch && { id: batch.id, name: batch.name },
+  });
 }
 
 /** The tank also decides between rotary processing and inversion. */

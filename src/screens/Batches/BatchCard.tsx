@@ -29,27 +29,40 @@ export function BatchCard({ batch, onPress }: BatchCardProps) {
   const capacity = computeCapacity(batch);
   const isUsedUp = !hasCapacityFor(batch, 1);
   const solution = formatDeveloper(batch);
-  const contents = [
-    solution !== batch.name && solution,
-    formatVolume(batch.volumeMl),
-  ].filter(Boolean);
-  const date = formatDate(dayjs(batch.mixedOn).valueOf());
+  // No-break spaces keep the date on one line.
+  const date = formatDate(dayjs(batch.mixedOn).valueOf()).replace(
+    / /g,
+    '\u00a0',
+  );
   const extensionLabels = describeExtensions(t, batch, formatNumber);
 
   return (
     <Touchable onPress={onPress}>
       <Card style={styles.card}>
-        <View style={styles.titleRow}>
-          <View style={styles.texts}>
-            <AppText variant="subheading">{batch.name}</AppText>
-            <AppText variant="caption" color="secondaryText">
-              {contents.join(' · ')}
+        <View style={styles.texts}>
+          <View style={styles.titleRow}>
+            <AppText variant="subheading" style={styles.title}>
+              {batch.name}
             </AppText>
+            <Icon icon={ChevronRight} size={18} color="secondaryText" />
+          </View>
+          {solution !== batch.name && (
             <AppText variant="caption" color="secondaryText">
+              {solution}
+            </AppText>
+          )}
+          <View style={styles.wrappingRow}>
+            <AppText
+              variant="caption"
+              color="secondaryText"
+              style={styles.shrinking}
+            >
               {t('chemistry.mixedOnDate', { date })}
             </AppText>
+            <AppText variant="caption" color="secondaryText">
+              {formatVolume(batch.volumeMl)}
+            </AppText>
           </View>
-          <Icon icon={ChevronRight} size={18} color="secondaryText" />
         </View>
         {capacity !== null && (
           <View style={styles.track}>
@@ -62,7 +75,7 @@ export function BatchCard({ batch, onPress }: BatchCardProps) {
             />
           </View>
         )}
-        <View style={styles.usageRow}>
+        <View style={styles.wrappingRow}>
           <AppText variant="control" style={styles.shrinking}>
             {describeUsage(t, batch)}
           </AppText>
@@ -84,7 +97,8 @@ const useStyles = createStylesHook(({ colors }) =>
   StyleSheet.create({
     card: { gap: 10 },
     titleRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-    texts: { flex: 1, gap: 2 },
+    title: { flex: 1 },
+    texts: { gap: 2 },
     track: {
       height: 8,
       flexDirection: 'row',
@@ -93,7 +107,7 @@ const useStyles = createStylesHook(({ colors }) =>
     },
     fill: { borderRadius: RADII.pill, backgroundColor: colors.accent },
     usedUpFill: { backgroundColor: colors.error },
-    usageRow: {
+    wrappingRow: {
       flexDirection: 'row',
       flexWrap: 'wrap',
       justifyContent: 'space-between',

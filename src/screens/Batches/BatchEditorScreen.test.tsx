@@ -49,7 +49,7 @@ test('suggests a batch of the same chemistry while none is chosen', async () => 
 
   await press('Use batch');
 
-  expect(screen.getByText('Develop 3:45 · adjusted')).toBeOnTheScreen();
+  expect(screen.getByText('Develop 3:45')).toBeOnTheScreen();
 });
 
 test("applies the user's own rule to the setup that created the batch", async () => {

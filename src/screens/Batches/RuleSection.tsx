@@ -30,9 +30,9 @@ export function RuleSection({ form: { control } }: { form: BatchForm }) {
     ? ruleInputSchema.safeParse(ownRule).data
     : published?.rule;
 
-  function describeOrigin(): string {
-    if (ownRule || !published) {
-      return t(ownRule ? 'chemistry.rule.own' : 'chemistry.rule.none');
+  function describePublishedRule(): string {
+    if (!published) {
+      return t('chemistry.rule.none');
     }
     const source = sources.find(({ id }) => id === published.sourceId);
     const notes = (published.notes ?? []).map(note =>
@@ -53,15 +53,17 @@ export function RuleSection({ form: { control } }: { form: BatchForm }) {
     field.onChange(published ? defaultRule : { ...defaultRule, volumeMl });
   }
 
-  return (
-    <>
-      <Section title={t('chemistry.rule.title')} footnote={describeOrigin()}>
-        {rule && isValidVolume(volumeMl) && (
-          <RuleTable usage={{ rule, volumeMl, developedRollCount }} />
-        )}
-      </Section>
-      {ownRule && <RuleFields rule={ownRule} onChange={field.onChange} />}
-      {ownRule ? (
+  const table = rule && isValidVolume(volumeMl) && (
+    <RuleTable usage={{ rule, volumeMl, developedRollCount }} />
+  );
+  const title = t('chemistry.rule.title');
+  if (ownRule) {
+    // The table is absent while a field is invalid, so it follows the fields.
+    return (
+      <>
+        <Section title={title} footnote={t('chemistry.rule.own')} />
+        <RuleFields rule={ownRule} onChange={field.onChange} />
+        {table}
         <Button
           isCompact
           variant="secondary"
@@ -71,15 +73,21 @@ export function RuleSection({ form: { control } }: { form: BatchForm }) {
           )}
           onPress={() => field.onChange(null)}
         />
-      ) : (
-        <Button
-          isCompact
-          variant="secondary"
-          icon={Pencil}
-          label={t('chemistry.rule.enterOwn')}
-          onPress={startOwnRule}
-        />
-      )}
+      </>
+    );
+  }
+  return (
+    <>
+      <Section title={title} footnote={describePublishedRule()}>
+        {table}
+      </Section>
+      <Button
+        isCompact
+        variant="secondary"
+        icon={Pencil}
+        label={t('chemistry.rule.enterOwn')}
+        onPress={startOwnRule}
+      />
     </>
   );
 }

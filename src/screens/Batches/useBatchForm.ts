@@ -10,15 +10,13 @@ import {
   buildNewBatchValues,
   extractBatchValues,
 } from '../../domain/chemistry/batchInput';
+import type { Solution } from '../../domain/dilution';
 import { useEnvironment } from '../../hooks/useEnvironment';
 
 export type BatchForm = UseFormReturn<BatchValues, unknown, BatchInput>;
 
 /** Starts from `batch`, or from a new batch of `solution` mixed today. */
-export function useBatchForm(
-  batch: Batch | undefined,
-  solution: Pick<Batch, 'developer' | 'dilution'>,
-) {
+export function useBatchForm(batch: Batch | undefined, solution: Solution) {
   const { clock } = useEnvironment().services;
   const [initialValues] = useState(() =>
     batch

@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { FilmTile } from '../../components/combination/FilmTile';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { formatDeveloper } from '../../domain/combinationLabels';
+import { formatDeveloperWithLetter } from '../../domain/combinationTraits';
 import { formatFilmName } from '../../domain/filmName';
 import {
   getDevelopStep,
@@ -31,26 +31,26 @@ export function CombinationCard({ run, onPress }: CombinationCardProps) {
   const agitation = run.plan.settings.adjustments.rotary
     ? t('setup.rotary.label')
     : t('setup.agitation', { pattern: inversion });
-  const agitationText = (
-    <AppText variant="caption" color="secondaryText">
-      {agitation}
-    </AppText>
+  const names = (
+    <View>
+      <AppText variant="subheading">{formatFilmName(combination)}</AppText>
+      <AppText>{formatDeveloperWithLetter(combination)}</AppText>
+    </View>
   );
   return (
     <Touchable accessibilityHint={t('setup.choose')} onPress={onPress}>
       <Card style={styles.card}>
+        {isLargeText && names}
         <View style={styles.row}>
           <FilmTile manufacturer={combination.manufacturer} ei={run.plan.ei} />
           <View style={styles.texts}>
-            <AppText variant="subheading">
-              {formatFilmName(combination)}
+            {!isLargeText && names}
+            <AppText variant="caption" color="secondaryText">
+              {agitation}
             </AppText>
-            <AppText>{formatDeveloper(combination)}</AppText>
-            {!isLargeText && agitationText}
           </View>
           <Icon icon={ChevronsUpDown} size={20} />
         </View>
-        {isLargeText && agitationText}
       </Card>
     </Touchable>
   );

@@ -6,10 +6,18 @@ import { Section } from '../../components/Section';
 import { formatDuration } from '../../domain/duration';
 import type { TimeLine } from '../../domain/setup/deriveTime';
 import type { PreparedRun, PreparedStep } from '../../domain/setup/prepareRun';
-import { useFormatters } from '../../hooks/useFormatters';
 import { translateStepName } from '../../i18n/labels';
 import { SaveCombinationButton } from './SaveCombinationButton';
-import { describePercentChange, describePush, getSign } from './setupLabels';
+import { getSign } from './setupLabels';
+import { useDescribeTimeLine } from './useDescribeTimeLine';
+
+function describeChange({ seconds }: TimeLine, previous?: TimeLine): string {
+  if (!previous) {
+    return formatDuration(seconds);
+  }
+  const change = seconds - previous.seconds;
+  return getSign(change) + formatDuration(Math.abs(change));
+}
 
 function StepDerivation({
   step,
@@ -19,35 +27,13 @@ function StepDerivation({
   run: PreparedRun;
 }) {
   const { t } = useTranslation();
-  const { formatNumber, formatTemperature } = useFormatters();
-
-  function describeLine(line: TimeLine) {
-    if (line.cause === 'push') {
-      return describePush(t, run.plan.settings.adjustments.pushStops);
-    }
-    const cause = t(`setup.derivation.${line.cause}`, {
-      temperature: 'tempC' in line ? formatTemperature(line.tempC) : '',
-      roll: 'rollNumber' in line ? line.rollNumber : 0,
-    });
-    return 'percent' in line && line.percent !== undefined
-      ? `${cause}, ${describePercentChange(t, line.percent, formatNumber)}`
-      : cause;
-  }
-
-  function describeChange({ seconds }: TimeLine, previous?: TimeLine): string {
-    if (!previous) {
-      return formatDuration(seconds);
-    }
-    const change = seconds - previous.seconds;
-    return getSign(change) + formatDuration(Math.abs(change));
-  }
-
+  const describeTimeLine = useDescribeTimeLine(run);
   return (
     <Card style={styles.card}>
       {step.lines.map((line, index) => (
         <View key={line.cause} accessible style={styles.line}>
           <AppText color="secondaryText" style={styles.cause}>
-            {describeLine(line)}
+            {describeTimeLine(line)}
           </AppText>
           <AppText>{describeChange(line, step.lines[index - 1])}</AppText>
         </View>

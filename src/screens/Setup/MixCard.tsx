@@ -6,22 +6,34 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
+import { findPublishedRule } from '../../domain/chemistry/publishedRules';
 import { computeMixVolumes, parseDilution } from '../../domain/dilution';
 import type { PreparedRun } from '../../domain/setup/prepareRun';
 import { findTankPreset } from '../../domain/setup/tanks';
 import { useFormatters } from '../../hooks/useFormatters';
+import { usePreference } from '../../hooks/usePreference';
 import { useVolumeFormat } from '../../hooks/useVolumeFormat';
 import { describeDilution } from './setupLabels';
 import { ShortageNotice } from './ShortageNotice';
 import { TankSheet } from './TankSheet';
 
+/** Below this, 0.01 fl oz is too coarse, so millilitres are shown too. */
+const SMALL_AMOUNT_ML = 30;
+
 function Amount({ ml, name }: { ml: number; name: string }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
   const { formatAmount, unitLabel } = useVolumeFormat();
+  const [unit] = usePreference('volumeUnit');
+  const exactAmount =
+    unit === 'flOz' && ml < SMALL_AMOUNT_ML
+      ? ` (${formatNumber(ml)}\u00a0${t('chemistry.units.ml')})`
+      : '';
   return (
     <AppText variant="heading" style={styles.shrinking}>
       {formatAmount(ml)}
       <AppText variant="caption" color="secondaryText">
-        {` ${unitLabel} ${name}`}
+        {` ${unitLabel}${exactAmount} ${name}`}
       </AppText>
     </AppText>
   );
@@ -42,9 +54,12 @@ function Amounts({ run, totalMl }: { run: PreparedRun; totalMl: number }) {
   if (!volumes) {
     return null;
   }
+  // A powder developer is measured as its stock solution.
+  const isDilutedStock =
+    volumes.waterMl > 0 && findPublishedRule({ developer, dilution: 'stock' });
   const names =
     volumes.concentrateMl.length === 1
-      ? [developer]
+      ? [isDilutedStock ? t('setup.mix.stock', { developer }) : developer]
       : [t('setup.mix.partA'), t('setup.mix.partB')];
   return (
     <View style={styles.amounts}>

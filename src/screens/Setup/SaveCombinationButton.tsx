@@ -19,7 +19,7 @@ export function SaveCombinationButton({ run }: { run: PreparedRun }) {
 
   async function saveCombination() {
     const combination = buildAdjustedCombination(
-      run.input,
+      run,
       schemes.find(scheme => scheme.slug === 'continuous')?.id,
     );
     if (!combination) {

@@ -40,6 +40,16 @@ describe('choosing a combination', () => {
     expect(getButton('Start · 28:30 in all')).toBeOnTheScreen();
   });
 
+  test('repeats a Library search without results in the catalogue', async () => {
+    await renderPersonalSetup();
+
+    await press(/HP5 Plus/);
+    await enterText(/^Film, developer/, 'rpx 25 d76');
+    await press('Search the catalogue');
+
+    expect(getButton(/^Rollei RPX 25, D-76/)).toBeOnTheScreen();
+  });
+
   test('opens from Detail with the earlier settings reset', async () => {
     await renderPersonalSetup();
     await typeStepMinutes(/^Fix/, '2');
@@ -153,6 +163,28 @@ describe('step times', () => {
     expect(screen.getByText('Develop 12:30 · estimate')).toBeOnTheScreen();
   });
 
+  test('keeps a typed fix time when the temperature changes', async () => {
+    await renderPersonalSetup();
+    await typeStepMinutes(/^Fix/, '2');
+
+    await press('Increase Temperature');
+
+    expect(getButton(/^Fix, 2:00/)).toBeOnTheScreen();
+  });
+
+  test('drops a typed develop time when a push is chosen', async () => {
+    await renderSetup({
+      entries: [buildSetupEntry(CATALOGUE_IDS.portraInTetenal, { tempC: 38 })],
+    });
+    await typeStepMinutes(/^Colour developer,/, '2');
+
+    await press(/^More options/);
+    await press(/^Push or pull/);
+    await press(/^Push \+1/, 'radio');
+
+    expect(screen.getByText('Develop 3:45')).toBeOnTheScreen();
+  });
+
   test('adds the pour countdowns to the total', async () => {
     await renderPersonalSetup();
 
@@ -185,7 +217,7 @@ describe('mixing', () => {
     await relaunchApp(services);
     await press('Timer', 'tab');
 
-    expect(await screen.findByText('290 ml ID-11')).toBeOnTheScreen();
+    expect(await screen.findByText('290 ml ID-11 stock')).toBeOnTheScreen();
   });
 
   test('keeps a chosen number of rolls when a tank is picked', async () => {
@@ -209,6 +241,27 @@ describe('mixing', () => {
     await press('Done');
 
     expect(screen.getByText('8 fl oz water')).toBeOnTheScreen();
+  });
+
+  test('adds millilitres to a small amount in fluid ounces', async () => {
+    await renderPersonalSetup(
+      { developer: 'Rodinal', dilution: '1+50' },
+      { tank, volumeUnit: 'flOz' },
+    );
+
+    expect(screen.getByText('0.2 fl oz (5.9 ml) Rodinal')).toBeOnTheScreen();
+  });
+
+  test('stops asking for a longer time in D-76 1+1 once it is set', async () => {
+    await renderPersonalSetup({ developer: 'D-76' }, { tank });
+    expect(screen.getByText(/develop 10% longer/)).toBeOnTheScreen();
+
+    await press(/^More options/);
+    await press(/^Adjust by a percentage/);
+    await enterText('Percentage', '10');
+    await press('Done');
+
+    expect(screen.queryByText(/develop 10% longer/)).toBeNull();
   });
 
   test('shows how it reads an HC-110 letter', async () => {
@@ -274,6 +327,14 @@ describe('adjustments', () => {
 
     expect(screen.getByText('Adjustment, −20%')).toBeOnTheScreen();
     expect(getButton('Develop, 11:12, instead of 14:00')).toBeOnTheScreen();
+  });
+
+  test('names the adjustment beside the develop time', async () => {
+    await renderPersonalSetup();
+
+    await shortenByAFifth();
+
+    expect(screen.getByText('Includes: Adjustment, −20%')).toBeOnTheScreen();
   });
 
   test('saves the result as a personal combination', async () => {

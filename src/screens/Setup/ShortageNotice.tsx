@@ -11,13 +11,16 @@ export function ShortageNotice({ plan }: { plan: RunPlan }) {
   const { t } = useTranslation();
   const { formatVolume } = useVolumeFormat();
   const [tank, setTank] = usePreference('tank');
-  const { rollCount } = plan.settings;
+  const { rollCount, adjustments } = plan.settings;
   const shortage =
     tank && findConcentrateShortage(plan, tank.volumeMl, rollCount);
   if (!shortage) {
     return null;
   }
   const { requiredVolumeMl, alternativePercent } = shortage;
+  if (adjustments.percent >= (alternativePercent ?? Infinity)) {
+    return null;
+  }
   const volume = formatVolume(requiredVolumeMl);
   const sentences = [
     t('setup.shortage.message', {

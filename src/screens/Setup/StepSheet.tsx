@@ -6,6 +6,7 @@ import { RowCard } from '../../components/Card';
 import { DurationField } from '../../components/fields/DurationField';
 import { formatDuration } from '../../domain/duration';
 import { isWithinLimit } from '../../domain/editing/limits';
+import { getCalculatedSeconds } from '../../domain/setup/deriveTime';
 import type { PreparedStep } from '../../domain/setup/prepareRun';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useInputError } from '../../hooks/useInputError';
@@ -34,9 +35,7 @@ export function StepSheet({
   const [isCountedWash] = usePreference('countedWash');
   const [seconds, setSeconds] = useState<number | null>(step.seconds);
   const isTimed = !(isCountable && isCountedWash);
-  const calculatedSeconds =
-    step.lines.filter(line => line.cause !== 'override').at(-1)?.seconds ??
-    step.seconds;
+  const calculatedSeconds = getCalculatedSeconds(step);
   // A calculated time may exceed the limit of a typed one.
   const isCalculated = seconds === calculatedSeconds;
   const isValid =

@@ -13,44 +13,14 @@ import {
   findAdjacentTemperature,
   listDevelopTimes,
 } from '../../domain/setup/developTime';
-import {
-  getDevelopStep,
-  type PreparedRun,
-} from '../../domain/setup/prepareRun';
+import type { PreparedRun } from '../../domain/setup/prepareRun';
 import { canCompensateTemperature } from '../../domain/temperature';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
 import { changeTemperature } from '../../redux/setup/setupThunks';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
-import { FONTS } from '../../theme/typography';
+import { DevelopTimeCaption } from './DevelopTimeCaption';
 import { TemperatureSheet } from './TemperatureSheet';
-
-function DevelopTimeCaption({ run }: { run: PreparedRun }) {
-  const { t } = useTranslation();
-  const { origin } = run.developTime;
-  const { lines, seconds } = getDevelopStep(run);
-  const isTyped = lines.at(-1)?.cause === 'override';
-  const qualifiers = isTyped
-    ? [t('setup.qualifiers.override')]
-    : [
-        origin !== 'listed' && t(`setup.qualifiers.${origin}`),
-        lines.length > 1 && t('setup.qualifiers.adjusted'),
-      ].filter(Boolean);
-  return (
-    <AppText
-      aria-live="polite"
-      variant="caption"
-      color="secondaryText"
-      style={styles.centered}
-    >
-      {`${t('common.stepNames.Develop')} `}
-      <AppText variant="caption" style={styles.time}>
-        {formatDuration(seconds)}
-      </AppText>
-      {qualifiers.map(qualifier => ` · ${qualifier}`).join('')}
-    </AppText>
-  );
-}
 
 export function TemperatureCard({ run }: { run: PreparedRun }) {
   const { t } = useTranslation();
@@ -150,5 +120,4 @@ const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
   reading: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   centered: { textAlign: 'center' },
-  time: { fontFamily: FONTS.bold },
 });
