@@ -14,6 +14,7 @@ import { selectPreparedRun } from '../../redux/setup/setupSelectors';
 import { chooseCombination } from '../../redux/setup/setupThunks';
 import { selectCatalogueStatus } from '../../redux/slices/catalogueSlice';
 import { useTheme } from '../../theme/theme';
+import { AuthorChangeCheck } from '../Community/SavedCopyNotices';
 import { AlertNotices } from '../Run/AlertNotices';
 import { useRunStarter } from '../Run/useRunStarter';
 import { CombinationCard } from './CombinationCard';
@@ -79,6 +80,7 @@ export function SetupScreen({ route, navigation }: TabScreenProps<'Timer'>) {
       {!run && <NoCombination onChoose={openPicker} />}
       {run && (
         <>
+          <AuthorChangeCheck combination={run.input.combination} />
           <CombinationCard run={run} onPress={openPicker} />
           <TemperatureCard run={run} />
           <SetupNotices run={run} />
