@@ -11,7 +11,7 @@ export function selectCanRespond(
   return (
     combination.source !== 'mine' &&
     combination.ownerId !== selectUserId(state) &&
-    !state.library.savedById[combination.id]?.isWithdrawn &&
+    (combination.source === 'catalogue' || combination.shared) &&
     !selectIsRetired(state, combination)
   );
 }

@@ -136,9 +136,9 @@ export function applyAuthorVersions(
     if (!findRecipeChanges(saved, update)) {
       return { ...update, savedAt };
     }
-    const { ratingAvg, ratingCount, useCount } = update.combination;
+    const { shared, ratingAvg, ratingCount, useCount } = update.combination;
     return {
-      combination: { ...combination, ratingAvg, ratingCount, useCount },
+      combination: { ...combination, shared, ratingAvg, ratingCount, useCount },
       schemes,
       savedAt,
       update,
@@ -149,7 +149,7 @@ export function applyAuthorVersions(
 export function markSavedAsWithdrawn(id: string): AppThunk<Promise<void>> {
   return reviseSavedCombinations(saved =>
     saved.combination.id === id && saved.combination.source === 'community'
-      ? { ...saved, isWithdrawn: true }
+      ? { ...saved, combination: { ...saved.combination, shared: false } }
       : saved,
   );
 }
@@ -159,8 +159,9 @@ export function acceptAuthorUpdate(id: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const saved = getState().library.savedById[id];
     if (saved?.update) {
-      const { update, ...previous } = saved;
-      await dispatch(storeSavedCombinations([{ ...previous, ...update }]));
+      const { combination, schemes } = saved.update;
+      const { shared } = saved.combination;
+      await dispatch(saveToLibrary({ ...combination, shared }, schemes));
     }
   };
 }

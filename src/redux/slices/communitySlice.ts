@@ -4,7 +4,6 @@ import {
   isAnyOf,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import type { ApiSchemas } from '../../services/api/types';
 import type {
   CommunityCache,
   CommunityEntry,
@@ -20,7 +19,6 @@ import {
 import { sessionEnded } from './accountSlice';
 
 const MAX_STORED_ENTRY_COUNT = 200;
-const NO_PHOTOS: ApiSchemas['Photo'][] = [];
 
 interface CommunityState {
   /** The most recently received entry is last. */
@@ -125,8 +123,7 @@ export const communitySlice = createSlice({
     selectIsWithdrawn: (state, id: string) => id in state.withdrawnIds,
     selectMyRating: (state, id: string): number | undefined =>
       state.myRatings[id],
-    selectPhotos: (state, id: string) =>
-      state.entriesById[id]?.photos ?? NO_PHOTOS,
+    selectPhotos: (state, id: string) => state.entriesById[id]?.photos,
     selectShareUrl: (state, id: string) =>
       state.withdrawnIds[id] ? undefined : state.entriesById[id]?.shareUrl,
     /** The cached records that members share. */

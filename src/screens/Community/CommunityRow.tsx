@@ -10,7 +10,11 @@ import type { Combination } from '../../domain/combination';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
 import { selectUserId } from '../../redux/slices/accountSlice';
-import { selectIsWithdrawn } from '../../redux/slices/communitySlice';
+import {
+  selectIsWithdrawn,
+  selectPhotos,
+} from '../../redux/slices/communitySlice';
+import { PhotoThumbnails } from '../Photos/PhotoThumbnails';
 
 interface CommunityRowProps {
   combination: Combination;
@@ -26,6 +30,7 @@ export const CommunityRow = memo(function CommunityRowContent({
   const { id, ownerId, authorName, ratingAvg, ratingCount, useCount } =
     combination;
   const isWithdrawn = useAppSelector(state => selectIsWithdrawn(state, id));
+  const photos = useAppSelector(state => selectPhotos(state, id));
   const isOwn = useAppSelector(selectUserId) === ownerId;
 
   const average = ratingCount > 0 && !isWithdrawn && formatNumber(ratingAvg, 1);
@@ -54,32 +59,35 @@ export const CommunityRow = memo(function CommunityRowContent({
         .filter(Boolean)
         .join(', ')}
       footer={
-        <View style={styles.footer}>
-          <View style={styles.statistics}>
-            <Icon
-              icon={isWithdrawn ? EyeOff : Star}
-              size={15}
-              color={average ? 'accent' : 'secondaryText'}
-              isFilled={Boolean(average)}
-            />
-            {average ? <AppText variant="control">{average}</AppText> : null}
+        <>
+          <PhotoThumbnails photos={photos} />
+          <View style={styles.footer}>
+            <View style={styles.statistics}>
+              <Icon
+                icon={isWithdrawn ? EyeOff : Star}
+                size={15}
+                color={average ? 'accent' : 'secondaryText'}
+                isFilled={Boolean(average)}
+              />
+              {average ? <AppText variant="control">{average}</AppText> : null}
+              <AppText
+                variant="caption"
+                color="secondaryText"
+                style={styles.text}
+              >
+                {status}
+              </AppText>
+            </View>
             <AppText
               variant="caption"
               color="secondaryText"
+              numberOfLines={1}
               style={styles.text}
             >
-              {status}
+              {author}
             </AppText>
           </View>
-          <AppText
-            variant="caption"
-            color="secondaryText"
-            numberOfLines={1}
-            style={styles.text}
-          >
-            {author}
-          </AppText>
-        </View>
+        </>
       }
     />
   );

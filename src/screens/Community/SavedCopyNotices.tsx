@@ -84,7 +84,7 @@ export function SavedCopyNotices({
   return (
     <>
       {saved.update && <UpdateNotice saved={saved} update={saved.update} />}
-      {saved.isWithdrawn && (
+      {!combination.shared && (
         <Banner
           icon={EyeOff}
           title={t('community.withdrawn.title')}

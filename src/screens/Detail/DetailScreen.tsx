@@ -10,15 +10,18 @@ import {
   selectCombinationById,
   selectIsSaved,
 } from '../../redux/library/selectors';
+import { selectShareUrl } from '../../redux/slices/communitySlice';
 import { CombinationActions } from '../CombinationEditor/CombinationActions';
 import { DeleteCombinationButton } from '../CombinationEditor/DeleteCombinationButton';
 import { useLatestVersion } from '../Community/useLatestVersion';
 import { CombinationLogSection } from '../Log/CombinationLogSection';
+import { SendButton } from '../Photos/SendButton';
 import { AgitationSection } from './AgitationSection';
 import { AuthorSection } from './AuthorSection';
 import { CommunityTimesSection } from './CommunityTimesSection';
 import { DetailHero, DetailToolbar } from './DetailHero';
 import { DetailNotices } from './DetailNotices';
+import { DetailPhotos } from './DetailPhotos';
 import { DetailTags } from './DetailTags';
 import { MissingDetail } from './MissingDetail';
 import { NotesSection } from './NotesSection';
@@ -42,6 +45,9 @@ export function DetailScreen({
     selectCombinationById(state, combinationId),
   );
   const isSaved = useAppSelector(state => selectIsSaved(state, combinationId));
+  const shareUrl = useAppSelector(state =>
+    selectShareUrl(state, combinationId),
+  );
   const isPrivate = combination?.source === 'mine' && !combination.shared;
   const request = useLatestVersion(combinationId, !isPrivate);
 
@@ -86,6 +92,7 @@ export function DetailScreen({
         <PublishedComparisonCard combination={combination} />
       )}
       <TimesSection combination={combination} onSelect={openTimer} />
+      <DetailPhotos combination={combination} />
       <AgitationSection combination={combination} />
       <StepsSection combination={combination} />
       <NotesSection combination={combination} />
@@ -95,6 +102,7 @@ export function DetailScreen({
         <CommunityTimesSection combination={combination} />
       )}
       <CombinationLogSection combinationId={combination.id} />
+      <SendButton combination={combination} shareUrl={shareUrl} />
       <SourceSection combination={combination} />
       <AuthorSection combination={combination} />
       <DeleteCombinationButton combinationId={combinationId} />

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import type { Recipe } from '../../domain/community/recipeChanges';
-import type { ApiSchemas } from '../api/types';
+import { type Photo, photoSchema } from '../../domain/photo';
 import type { RecordType } from './recordType';
 import { recipeSchema } from './savedCombinationRecord';
 
 /** A shared or catalogue record as the server last sent it. */
 export interface CommunityEntry extends Recipe {
-  photos: ApiSchemas['Photo'][];
+  photos: Photo[];
   /** Known once the record has been fetched by id. */
   shareUrl?: string;
 }
@@ -17,15 +17,6 @@ export interface CommunityCache {
   /** The signed-in user's stars, by combination id. */
   myRatings: Record<string, number>;
 }
-
-const photoSchema = z.object({
-  id: z.string(),
-  status: z.enum(['processing', 'ready', 'failed']),
-  width: z.number(),
-  height: z.number(),
-  thumbnailPath: z.string(),
-  displayPath: z.string(),
-});
 
 export const communityCacheRecord: RecordType<CommunityCache> = {
   name: 'community',

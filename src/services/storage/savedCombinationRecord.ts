@@ -4,14 +4,15 @@ import type { Recipe } from '../../domain/community/recipeChanges';
 import { agitationSchemeSchema } from '../../domain/recordSchemas';
 import type { RecordType } from './recordType';
 
-/** A copy of a catalogue or community record, with all it needs to run. */
+/**
+ * A copy of a catalogue or community record, with all it needs to run. The copy
+ * of a withdrawn community record has `shared` false.
+ */
 export interface SavedCombination extends Recipe {
   /** ISO 8601 in UTC. */
   savedAt: string;
   /** The author's version, while it would change a run and is not accepted. */
   update?: Recipe;
-  /** True when the community no longer has the record. */
-  isWithdrawn?: boolean;
 }
 
 export const recipeSchema = z.object({
@@ -26,6 +27,5 @@ export const savedCombinationRecord: RecordType<SavedCombination> = {
   schema: recipeSchema.extend({
     savedAt: z.string(),
     update: recipeSchema.optional(),
-    isWithdrawn: z.boolean().optional(),
   }),
 };
