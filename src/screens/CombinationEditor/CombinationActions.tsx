@@ -13,6 +13,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import type { RootStackParamList } from '../../navigation/routes';
 import { duplicateToMine } from '../../redux/editor/combinationThunks';
 import { selectOwnCombination } from '../../redux/editor/selectors';
+import { selectIsCurator } from '../../redux/slices/accountSlice';
 
 /** Saves a copy, shows its Detail and then calls `onDuplicated`. */
 function useDuplication(
@@ -85,6 +86,10 @@ export function CombinationActions({ combination }: CombinationProps) {
   const isOwn = useAppSelector(
     state => selectOwnCombination(state, combination.id) !== undefined,
   );
+  const isCurated = useAppSelector(
+    state =>
+      selectIsCurator(state) && combination.id in state.catalogue.recordsById,
+  );
   const [isPromptOpen, setIsPromptOpen] = useState(false);
   const { isBusy, duplicate } = useDuplication(combination, {
     onDuplicated: () => showToast({ message: t('editor.duplicate.done') }),
@@ -93,9 +98,10 @@ export function CombinationActions({ combination }: CombinationProps) {
   });
 
   function edit(): void {
-    if (isOwn) {
+    if (isOwn || isCurated) {
       navigation.navigate('CombinationEditor', {
         combinationId: combination.id,
+        target: isCurated ? 'catalogue' : undefined,
       });
     } else {
       setIsPromptOpen(true);

@@ -1,5 +1,5 @@
 import FileClock from 'lucide-react-native/icons/file-clock';
-import { type PropsWithChildren, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { TextField } from '../../components/fields/TextField';
@@ -13,32 +13,42 @@ import { describeBlocker } from './describeBlocker';
 import { EditorFrame } from './EditorFrame';
 import { RecipeFields } from './RecipeFields';
 import { StepList } from './StepList';
-import { useCombinationForm } from './useCombinationForm';
+import {
+  type CombinationFormState,
+  useCombinationForm,
+} from './useCombinationForm';
 import { toTextProps, useField } from './useField';
 import { VariationList } from './VariationList';
 
-interface CombinationFormProps {
+interface CombinationFormProps<SaveResult> {
   title: string;
   /** Must keep its identity between renders. */
   initialValues: CombinationValues;
   subject: DraftSubject;
+  saveLabel?: string;
   /** When it rejects, the form stays open with everything entered. */
-  onSave: (edit: CombinationEdit) => Promise<void>;
+  onSave: (edit: CombinationEdit) => Promise<SaveResult>;
   /** Navigates away after `onSave` has resolved. */
-  onSaved: () => void;
+  onSaved: (result: SaveResult) => void;
   describeSaveError: (error: unknown) => string;
+  /** Follows the notes. `releaseForm` drops the draft and the discard guard. */
+  renderExtraFields?: (
+    form: CombinationFormState,
+    releaseForm: () => void,
+  ) => ReactNode;
 }
 
-/** The whole editor, apart from where it saves. `children` follow the notes. */
-export function CombinationForm({
+/** The whole editor, apart from where it saves. */
+export function CombinationForm<SaveResult>({
   title,
   initialValues,
   subject,
+  saveLabel,
   onSave,
   onSaved,
   describeSaveError,
-  children,
-}: PropsWithChildren<CombinationFormProps>) {
+  renderExtraFields,
+}: CombinationFormProps<SaveResult>) {
   const { t } = useTranslation();
   const form = useCombinationForm(initialValues, subject);
   const notes = useField(form.control, 'notes');
@@ -50,16 +60,22 @@ export function CombinationForm({
   const [isDraftShown, setIsDraftShown] = useState(form.isDraftRestored);
   const [saveError, setSaveError] = useState<string>();
 
+  function releaseForm(): void {
+    form.removeDraft();
+    allowLeaving();
+  }
+
   const save = form.handleSubmit(async input => {
+    let result: SaveResult;
+    setSaveError(undefined);
     try {
-      await onSave({ input, changes: form.changes });
+      result = await onSave({ input, changes: form.changes });
     } catch (error) {
       setSaveError(describeSaveError(error));
       return;
     }
-    form.removeDraft();
-    allowLeaving();
-    onSaved();
+    releaseForm();
+    onSaved(result);
   });
 
   function discardDraft(): void {
@@ -79,6 +95,7 @@ export function CombinationForm({
     <EditorFrame
       title={title}
       blocker={describeBlocker(t, form.values)}
+      saveLabel={saveLabel}
       saveError={saveError}
       isSaving={form.isSubmitting}
       onSave={() => save()}
@@ -100,7 +117,7 @@ export function CombinationForm({
         placeholder={t('editor.notesPlaceholder')}
         {...toTextProps(notes)}
       />
-      {children}
+      {renderExtraFields?.(form, releaseForm)}
       {discardDialog}
     </EditorFrame>
   );

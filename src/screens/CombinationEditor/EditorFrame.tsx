@@ -18,6 +18,7 @@ interface EditorFrameProps {
   preview?: ReactElement;
   /** Says what is missing or wrong. Save is disabled while it is set. */
   blocker?: string;
+  saveLabel?: string;
   saveError?: string;
   isSaving: boolean;
   onSave: () => void;
@@ -28,6 +29,7 @@ export function EditorFrame({
   title,
   preview,
   blocker,
+  saveLabel,
   saveError,
   isSaving,
   onSave,
@@ -64,7 +66,7 @@ export function EditorFrame({
             </AppText>
           )}
           <Button
-            label={t('common.save')}
+            label={saveLabel ?? t('common.save')}
             disabled={blocker !== undefined}
             isBusy={isSaving}
             onPress={onSave}

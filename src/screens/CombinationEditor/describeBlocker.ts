@@ -15,6 +15,7 @@ const FIELD_NAMES = [
   'variations',
   'steps',
   'notes',
+  'attribution',
 ] as const;
 
 /** Names the wrong fields or, when there are none, the empty ones. */
