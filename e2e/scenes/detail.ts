@@ -5,7 +5,7 @@ import type { Phone } from '../support/Phone';
 import { LONGEST_NAMES } from './library';
 import type { Scene } from './scene';
 
-async function scrollToText(phone: Phone, text: string) {
+export async function scrollToText(phone: Phone, text: string) {
   await phone.page
     .getByText(text, { exact: true })
     .last()
@@ -81,7 +81,10 @@ export const detailScenes: Scene[] = [
     name: 'detail-not-found',
     async open(phone) {
       const retired = buildCombination({ source: 'catalogue' });
-      await phone.launch({ entries: [buildSavedEntry(retired)] });
+      await phone.launch({
+        entries: [buildSavedEntry(retired)],
+        fakeServer: {},
+      });
       await phone.pressRow('HP5 Plus');
       await phone.press(phone.t('detail.remove'));
       await phone.page.getByText(phone.t('detail.missing.title')).waitFor();

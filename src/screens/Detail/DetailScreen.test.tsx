@@ -112,7 +112,7 @@ describe('actions', () => {
   it('undoes the removal of the only copy of a record', async () => {
     await renderRetiredDetail();
     await press('Remove from Library');
-    expect(screen.getByText('Combination not found')).toBeVisible();
+    expect(screen.getByText(/not on your phone/)).toBeVisible();
     await press('Undo');
     expect(screen.getByText('No longer in the catalogue')).toBeVisible();
   });

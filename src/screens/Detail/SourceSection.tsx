@@ -50,14 +50,12 @@ function SourceRow({
       {...rowProps}
       trailing={<Icon icon={ExternalLink} size={18} color="secondaryText" />}
       onPress={() =>
-        links
-          .openUrl(url)
-          .catch(() =>
-            showToast({
-              message: t('detail.source.openFailed'),
-              isError: true,
-            }),
-          )
+        links.openUrl(url).catch(() =>
+          showToast({
+            message: t('detail.source.openFailed'),
+            isError: true,
+          }),
+        )
       }
     />
   );
