@@ -1,7 +1,10 @@
 import { draftsRecord } from '../../src/services/storage/draftsRecord';
 import { buildEntry } from '../../src/services/storage/recordType';
 import { buildCombination, buildScheme } from '../../src/testing/builders';
-import { openCatalogueRecord } from '../support/catalogue';
+import {
+  openCatalogueRecord,
+  SNAPSHOT_URL_PATTERN,
+} from '../support/catalogue';
 import type { Phone } from '../support/Phone';
 import type { Scene } from './scene';
 
@@ -49,6 +52,16 @@ async function scrollToDone(phone: Phone) {
 export const editorScenes: Scene[] = [
   { name: 'editor-new', open: openNewEditor },
   { name: 'editor-existing', open: openOwnEditor },
+  {
+    name: 'editor-loading',
+    async open(phone) {
+      await phone.page.route(SNAPSHOT_URL_PATTERN, () => {});
+      await phone.launch({ combinations: [RECORD] });
+      await phone.search('delta xtol');
+      await phone.pressRow(phone.t('catalogue.noResults.create'));
+      await phone.page.getByRole('progressbar').last().waitFor();
+    },
+  },
   {
     name: 'editor-suggestions',
     async open(phone) {

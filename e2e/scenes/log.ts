@@ -44,9 +44,7 @@ export const logScenes: Scene[] = [
     name: 'log-no-results',
     async open(phone) {
       await openLog(phone);
-      await phone.page
-        .getByPlaceholder(phone.t('log.searchPlaceholder'))
-        .fill('Velvia');
+      await phone.search('Velvia');
     },
   },
   { name: 'log-loading', open: phone => openUnreadLog(phone, 'pending') },

@@ -37,3 +37,22 @@ test('recomputes a computed variation and keeps a typed one', () => {
     createCombination({ ...MINIMAL, variations }, CONTEXT).variations,
   ).toMatchObject([{ seconds: 665 }, { seconds: 100 }]);
 });
+
+test('drops the develop step’s temperature range when the base leaves it', () => {
+  const developStep = {
+    id: 'a',
+    name: 'Develop',
+    kind: 'develop' as const,
+    seconds: 195,
+    useAgitation: true,
+    tempC: 37,
+    tempCMax: 38,
+  };
+
+  expect(
+    createCombination(
+      { ...MINIMAL, baseTempC: 39, steps: [developStep] },
+      CONTEXT,
+    ).steps,
+  ).toMatchObject([{ tempC: 39, tempCMax: undefined }]);
+});

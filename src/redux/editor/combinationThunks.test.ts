@@ -3,6 +3,7 @@ import { combinationInputSchema } from '../../domain/editing/combinationInput';
 import { DEFAULT_SCHEME_ID } from '../../domain/editing/createCombination';
 import { buildCombination, buildScheme } from '../../testing/builders';
 import { startRuntime } from '../../testing/startRuntime';
+import { sessionStored } from '../slices/accountSlice';
 import {
   type PersonalRecords,
   personalRecordsStored,
@@ -57,4 +58,29 @@ test('replaces a scheme that was deleted while the form was open', async () => {
       { ei: 800 },
     ),
   ).toMatchObject({ agitationSchemeId: DEFAULT_SCHEME_ID });
+});
+
+test('copies a scheme of another account, which the server would refuse', async () => {
+  const { store } = await startRuntime();
+  const user = {
+    id: 'second',
+    email: 'second@example.com',
+    displayName: 'Second',
+    isCurator: false,
+    termsAccepted: true,
+    createdAt: OPENED.updatedAt,
+  };
+  const scheme = buildScheme({ ownerId: 'first' });
+  store.dispatch(sessionStored({ token: 'token', user }));
+  store.dispatch(personalRecordsStored({ schemes: [scheme] }));
+
+  const input = combinationInputSchema.parse(OPENED);
+  await store.dispatch(saveCombinationEdit(OPENED.id, { input, changes: {} }));
+
+  const { combinations, schemes } = store.getState().personal;
+  const schemeId = combinations[OPENED.id]?.agitationSchemeId ?? '';
+  expect(schemes[schemeId]).toMatchObject({
+    name: scheme.name,
+    ownerId: user.id,
+  });
 });

@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildCombination, buildScheme } from '../../testing/builders';
 import { openCatalogueRecord } from '../../testing/catalogueActions';
 import {
   listStoredCombinations,
   renderAppWith,
 } from '../../testing/editorActions';
+import { flushPromises } from '../../testing/fakes/clock';
 import { enterText, press, renderApp } from '../../testing/renderApp';
 
 async function openPublishedRecord() {
@@ -58,6 +59,17 @@ test('Delete removes the record, and Undo brings it back', async () => {
   await press('Undo');
 
   expect(screen.getByRole('button', { name: /HP5 Plus/ })).toBeOnTheScreen();
+});
+
+test('a double tap on Delete leaves only the deleted record', async () => {
+  await openPublishedRecord();
+  await press('Duplicate to mine');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+  await act(flushPromises);
+
+  expect(screen.getByText('Start timer')).toBeOnTheScreen();
 });
 
 test('a failed deletion is shown and keeps the record', async () => {

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { buildCombination, buildScheme } from '../../testing/builders';
 import { SEARCH_LABEL } from '../../testing/catalogueActions';
 import {
@@ -7,6 +8,7 @@ import {
   listStoredCombinations,
   renderAppWith,
 } from '../../testing/editorActions';
+import { flushPromises } from '../../testing/fakes/clock';
 import {
   enterText,
   press,
@@ -133,6 +135,53 @@ test('Cancel asks first, and Keep editing loses nothing', async () => {
   await press('Keep editing');
 
   expect(screen.getByLabelText('EI')).toHaveDisplayValue('800');
+});
+
+test('Android’s back button asks before discarding', async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openOwnEditor();
+  await enterText('EI', '800');
+
+  const [, handleBackPress] = addEventListener.mock.lastCall ?? [];
+  act(() => {
+    handleBackPress?.({ type: 'hardwareBackPress', timeStamp: 0 });
+  });
+
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});
+
+test('the iOS back gesture is cancelled, and asks before discarding', async () => {
+  await openOwnEditor();
+  await enterText('EI', '800');
+
+  const nativeScreen = screen.UNSAFE_getByProps({ preventNativeDismiss: true });
+  fireEvent(nativeScreen, 'nativeDismissCancelled', {
+    nativeEvent: { dismissCount: 1 },
+  });
+
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});
+
+test('a double tap on Save stores one combination', async () => {
+  const services = await renderApp();
+  await enterRecipe();
+
+  fireEvent.press(getSaveButton());
+  fireEvent.press(getSaveButton());
+  await act(flushPromises);
+
+  expect(listStoredCombinations(services)).toHaveLength(1);
+});
+
+test('a removed step’s Undo is withdrawn when the editor closes', async () => {
+  await openOwnEditor();
+  await press(/^3\. Fix/);
+  await press('Remove step');
+  expect(screen.getByText('Undo')).toBeOnTheScreen();
+
+  await press('Save');
+
+  expect(screen.queryByText('Undo')).toBeNull();
 });
 
 test('discarded changes are neither saved nor offered again', async () => {

@@ -4,15 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { TextField } from '../../components/fields/TextField';
 import { useDiscardGuard } from '../../components/overlays/DiscardGuard';
-import { showToast } from '../../components/overlays/toast';
+import { useUndoToast } from '../../components/overlays/useUndoToast';
 import type { CombinationValues } from '../../domain/editing/combinationInput';
 import type { DraftSubject } from '../../domain/editing/draft';
 import type { CombinationEdit } from '../../redux/editor/combinationThunks';
 import { AgitationSection } from './AgitationSection';
+import { ChemistrySection } from './ChemistrySection';
 import { describeBlocker } from './describeBlocker';
 import { EditorFrame } from './EditorFrame';
-import { RecipeFields } from './RecipeFields';
+import { FilmSection } from './FilmSection';
+import { KitOffer } from './KitOffer';
 import { StepList } from './StepList';
+import { TimeSection } from './TimeSection';
 import {
   type CombinationFormState,
   useCombinationForm,
@@ -51,6 +54,7 @@ export function CombinationForm<SaveResult>({
 }: CombinationFormProps<SaveResult>) {
   const { t } = useTranslation();
   const form = useCombinationForm(initialValues, subject);
+  const showUndoToast = useUndoToast();
   const notes = useField(form.control, 'notes');
   const hasChanges = Object.keys(form.changes).length > 0;
   const { discardDialog, allowLeaving } = useDiscardGuard(
@@ -82,13 +86,9 @@ export function CombinationForm<SaveResult>({
     const draftValues = { ...form.values };
     form.applyChanges(initialValues);
     setIsDraftShown(false);
-    showToast({
-      message: t('editor.draft.discarded'),
-      action: {
-        label: t('common.undo'),
-        onPress: () => form.applyChanges(draftValues),
-      },
-    });
+    showUndoToast(t('editor.draft.discarded'), () =>
+      form.applyChanges(draftValues),
+    );
   }
 
   return (
@@ -107,7 +107,10 @@ export function CombinationForm<SaveResult>({
           action={{ label: t('editor.discard.confirm'), onPress: discardDraft }}
         />
       )}
-      <RecipeFields form={form} />
+      <FilmSection form={form} />
+      <ChemistrySection form={form} />
+      <KitOffer form={form} />
+      <TimeSection form={form} />
       <VariationList form={form} />
       <AgitationSection form={form} target={subject.target} />
       <StepList form={form} target={subject.target} />

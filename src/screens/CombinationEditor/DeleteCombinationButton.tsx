@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { showToast } from '../../components/overlays/toast';
@@ -20,33 +21,39 @@ export function DeleteCombinationButton({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const [isDeleting, setIsDeleting] = useState(false);
   const combination = useAppSelector(state =>
     selectOwnCombination(state, combinationId),
   );
 
-  async function restore(record: Combination): Promise<void> {
+  async function restoreRecord(record: Combination): Promise<void> {
     try {
       await dispatch(restoreCombination(record));
     } catch {
       showToast({
         isError: true,
         message: t('common.storage.saveFailed'),
-        action: { label: t('common.retry'), onPress: () => restore(record) },
+        action: {
+          label: t('common.retry'),
+          onPress: () => restoreRecord(record),
+        },
       });
     }
   }
 
-  async function remove(record: Combination): Promise<void> {
+  async function deleteRecord(record: Combination): Promise<void> {
+    setIsDeleting(true);
     try {
       await dispatch(deleteCombination(record));
     } catch {
+      setIsDeleting(false);
       showToast({ isError: true, message: t('common.storage.saveFailed') });
       return;
     }
     navigation.goBack();
     showToast({
       message: t('editor.deleted'),
-      action: { label: t('common.undo'), onPress: () => restore(record) },
+      action: { label: t('common.undo'), onPress: () => restoreRecord(record) },
     });
   }
 
@@ -56,7 +63,8 @@ export function DeleteCombinationButton({
         variant="plainDestructive"
         icon={Trash2}
         label={t('common.delete')}
-        onPress={() => remove(combination)}
+        isBusy={isDeleting}
+        onPress={() => deleteRecord(combination)}
       />
     )
   );

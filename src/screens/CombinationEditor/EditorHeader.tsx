@@ -52,5 +52,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
   },
   title: { flexGrow: 1, flexShrink: 1, textAlign: 'center' },
-  spacer: { width: SIDE_WIDTH, flexShrink: 100 },
+  // Centres the title with the width that the title does not need.
+  spacer: { flexGrow: 100, maxWidth: SIDE_WIDTH },
 });

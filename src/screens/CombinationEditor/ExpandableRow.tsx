@@ -1,6 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import Plus from 'lucide-react-native/icons/plus';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -78,26 +77,8 @@ export function ExpandableRow({
   );
 }
 
-/** The last row of a list, which adds to it. */
-export function AddRow(props: {
-  label: string;
-  disabled: boolean;
-  onPress: () => void;
-}) {
-  return (
-    <Button
-      isCompact
-      variant="plain"
-      icon={Plus}
-      style={styles.add}
-      {...props}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   editor: { gap: 12, paddingBottom: 14 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   done: { marginLeft: 'auto' },
-  add: { minHeight: 52, justifyContent: 'flex-start', paddingHorizontal: 0 },
 });

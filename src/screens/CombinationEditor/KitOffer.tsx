@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { RowCard } from '../../components/Card';
 import { Sheet } from '../../components/overlays/Sheet';
-import { showToast } from '../../components/overlays/toast';
+import { useUndoToast } from '../../components/overlays/useUndoToast';
 import { LinkRow } from '../../components/rows/Row';
 import type { ColourKit } from '../../domain/catalogue';
 import { formatDuration } from '../../domain/duration';
@@ -22,6 +22,7 @@ export function KitOffer({ form }: { form: CombinationFormState }) {
   const { t } = useTranslation();
   const context = useAppSelector(selectEditingContext);
   const reference = useAppSelector(selectCatalogueReference);
+  const showUndoToast = useUndoToast();
   const [isOpen, setIsOpen] = useState(false);
   const { values, applyChanges } = form;
   const kits = reference.kits.filter(kit => kit.process === values.process);
@@ -34,13 +35,9 @@ export function KitOffer({ form }: { form: CombinationFormState }) {
     const undoChanges = pickChangedValues({ ...values, ...changes }, values);
     setIsOpen(false);
     applyChanges(changes);
-    showToast({
-      message: t('editor.kit.applied', { name: kit.developer }),
-      action: {
-        label: t('common.undo'),
-        onPress: () => applyChanges(undoChanges),
-      },
-    });
+    showUndoToast(t('editor.kit.applied', { name: kit.developer }), () =>
+      applyChanges(undoChanges),
+    );
   }
 
   return (

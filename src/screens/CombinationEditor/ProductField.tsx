@@ -8,6 +8,7 @@ import {
 } from '../../components/fields/TextField';
 import type { Developer, Film } from '../../domain/catalogue';
 import { createSuggester } from '../../domain/editing/suggestions';
+import { CARD_PADDING, GUTTER } from '../../theme/metrics';
 
 interface ProductFieldProps<Product> extends Omit<TextFieldProps, 'onChange'> {
   value: string;
@@ -32,7 +33,6 @@ export function ProductField<Product extends Film | Developer>({
   return (
     <View style={styles.field}>
       <TextField
-        placeholder={t('editor.namePlaceholder')}
         autoCapitalize="words"
         autoCorrect={false}
         onChangeText={text => {
@@ -42,24 +42,30 @@ export function ProductField<Product extends Film | Developer>({
         {...fieldProps}
       />
       {suggestions.length > 0 && (
-        <ChipRow>
-          {suggestions.map(product => (
-            <Chip
-              key={`${product.manufacturer}/${product.name}`}
-              label={formatProduct(product)}
-              aria-label={t('editor.useSuggestion', {
-                name: formatProduct(product),
-              })}
-              onPress={() => {
-                setIsSuggesting(false);
-                onChoose(product);
-              }}
-            />
-          ))}
-        </ChipRow>
+        <View style={styles.suggestions}>
+          <ChipRow>
+            {suggestions.map(product => (
+              <Chip
+                key={`${product.manufacturer}/${product.name}`}
+                label={formatProduct(product)}
+                aria-label={t('editor.useSuggestion', {
+                  name: formatProduct(product),
+                })}
+                onPress={() => {
+                  setIsSuggesting(false);
+                  onChoose(product);
+                }}
+              />
+            ))}
+          </ChipRow>
+        </View>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: 4 } });
+const styles = StyleSheet.create({
+  field: { gap: 4 },
+  // `ChipRow` extends by the screen's gutter, and must end at the card's edges.
+  suggestions: { marginHorizontal: GUTTER - CARD_PADDING },
+});

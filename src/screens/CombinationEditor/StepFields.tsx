@@ -65,6 +65,7 @@ export function StepFields({
       )}
       <TextField
         label={t('editor.steps.name')}
+        placeholder={t('editor.steps.namePlaceholder')}
         value={
           step.name === typedName ? typedName : translateStepName(t, step.name)
         }

@@ -7,7 +7,7 @@ import type { DraftSubject } from '../../domain/editing/draft';
 import { INPUT_LIMITS } from '../../domain/editing/limits';
 import { sum } from '../../domain/numbers';
 import { createId } from '../../services/ids';
-import { AddRow } from './ExpandableRow';
+import { AddRow } from './AddRow';
 import { StepRow } from './StepRow';
 import type { CombinationFormState } from './useCombinationForm';
 import { useEditableList } from './useEditableList';

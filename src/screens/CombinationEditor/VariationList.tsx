@@ -7,7 +7,7 @@ import {
   recomputeVariations,
 } from '../../domain/editing/variations';
 import { createId } from '../../services/ids';
-import { AddRow } from './ExpandableRow';
+import { AddRow } from './AddRow';
 import type { CombinationFormState } from './useCombinationForm';
 import { useEditableList } from './useEditableList';
 import { useField } from './useField';

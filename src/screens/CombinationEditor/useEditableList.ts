@@ -1,6 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { showToast } from '../../components/overlays/toast';
+import { useUndoToast } from '../../components/overlays/useUndoToast';
 
 function insertAt<Item>(items: Item[], index: number, item: Item): Item[] {
   return [...items.slice(0, index), item, ...items.slice(index)];
@@ -11,7 +10,7 @@ export function useEditableList<Item extends { id: string }>(
   items: Item[],
   onChange: (items: Item[]) => void,
 ) {
-  const { t } = useTranslation();
+  const showUndoToast = useUndoToast();
   const [expandedId, setExpandedId] = useState<string>();
   // Undo can follow further edits.
   const latestItems = useRef(items);
@@ -39,13 +38,9 @@ export function useEditableList<Item extends { id: string }>(
     removeItem(item: Item, message: string) {
       const index = items.findIndex(({ id }) => id === item.id);
       onChange(listOthers(item));
-      showToast({
-        message,
-        action: {
-          label: t('common.undo'),
-          onPress: () => onChange(insertAt(latestItems.current, index, item)),
-        },
-      });
+      showUndoToast(message, () =>
+        onChange(insertAt(latestItems.current, index, item)),
+      );
     },
   };
 }

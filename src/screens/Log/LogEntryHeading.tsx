@@ -11,6 +11,7 @@ import { Touchable } from '../../components/Touchable';
 import { formatDeveloper } from '../../domain/combinationLabels';
 import { formatFilmName } from '../../domain/filmName';
 import type { LogEntry } from '../../domain/log/logEntry';
+import { useTheme } from '../../theme/theme';
 
 interface LogEntryHeadingProps {
   entry: LogEntry;
@@ -24,13 +25,19 @@ export function LogEntryHeading({
 }: LogEntryHeadingProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isLargeText } = useTheme();
   const { combinationId } = entry;
   const card = (
     <Card style={styles.heading}>
-      <FilmTile manufacturer={entry.manufacturer} ei={entry.ei} />
+      {!isLargeText && (
+        <FilmTile manufacturer={entry.manufacturer} ei={entry.ei} />
+      )}
       <View style={styles.names}>
         <AppText variant="heading">{formatFilmName(entry)}</AppText>
         <AppText color="secondaryText">{formatDeveloper(entry)}</AppText>
+        {isLargeText && (
+          <FilmTile manufacturer={entry.manufacturer} ei={entry.ei} />
+        )}
       </View>
       {hasCombination && (
         <Icon icon={ChevronRight} size={18} color="secondaryText" />
@@ -56,5 +63,5 @@ export function LogEntryHeading({
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: 14 },
-  names: { flex: 1 },
+  names: { flex: 1, gap: 2 },
 });

@@ -19,7 +19,7 @@ import {
 } from '../../domain/editing/schemeInput';
 import { useInputError } from '../../hooks/useInputError';
 import { createStylesHook } from '../../theme/theme';
-import { AddRow } from '../CombinationEditor/ExpandableRow';
+import { AddRow } from '../CombinationEditor/AddRow';
 import { useField } from '../CombinationEditor/useField';
 
 interface EventRowProps {

@@ -1,5 +1,6 @@
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { RowCard } from '../../components/Card';
 import { formatDuration } from '../../domain/duration';
@@ -18,6 +19,8 @@ interface IntervalFieldsProps {
 export function IntervalFields({ control, onExpand }: IntervalFieldsProps) {
   const { t } = useTranslation();
   const interval = useField(control, 'intervalSeconds');
+  const intervalSeconds = interval.value ?? 0;
+  const isTooLong = intervalSeconds > INPUT_LIMITS.intervalSeconds.max;
   const secondsUnit = t('common.secondsUnit');
   return (
     <RowCard>
@@ -30,19 +33,19 @@ export function IntervalFields({ control, onExpand }: IntervalFieldsProps) {
       <NumberStepperRow
         label={t('schemes.intervalSeconds')}
         suffix={secondsUnit}
-        step={(interval.value ?? 0) > 120 ? 30 : 15}
+        step={intervalSeconds > 120 ? 30 : 15}
         {...interval}
+        error={isTooLong ? undefined : interval.error}
       >
-        {interval.value !== null &&
-          interval.value > INPUT_LIMITS.intervalSeconds.max && (
-            <Banner
-              message={t('schemes.longInterval', {
-                limit: formatDuration(INPUT_LIMITS.intervalSeconds.max),
-                interval: formatDuration(Math.round(interval.value)),
-              })}
-              action={{ label: t('schemes.fillEvents'), onPress: onExpand }}
-            />
-          )}
+        {isTooLong && (
+          <Banner
+            message={t('schemes.longInterval', {
+              limit: formatDuration(INPUT_LIMITS.intervalSeconds.max),
+              interval: formatDuration(Math.round(intervalSeconds)),
+            })}
+            action={{ label: t('schemes.fillEvents'), onPress: onExpand }}
+          />
+        )}
       </NumberStepperRow>
       <NumberStepperRow
         label={t('schemes.agitateSeconds')}
@@ -55,7 +58,11 @@ export function IntervalFields({ control, onExpand }: IntervalFieldsProps) {
         suffix="×"
         step={1}
         {...useField(control, 'inversionCount')}
-      />
+      >
+        <AppText variant="caption" color="secondaryText">
+          {t('schemes.inversionHint')}
+        </AppText>
+      </NumberStepperRow>
     </RowCard>
   );
 }

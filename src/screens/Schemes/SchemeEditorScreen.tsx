@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/overlays/Dialog';
 import { useDiscardGuard } from '../../components/overlays/DiscardGuard';
+import { Sheet } from '../../components/overlays/Sheet';
 import { showToast } from '../../components/overlays/toast';
 import {
   buildPreviewEvents,
@@ -114,14 +114,18 @@ export function SchemeEditorScreen({
         />
       )}
       {confirmation === 'save' && (
-        <ConfirmDialog
+        <Sheet
           title={t('schemes.saveTitle')}
-          confirmLabel={t('schemes.saveConfirm')}
-          onConfirm={() => submitForm()}
+          footer={
+            <Button
+              label={t('schemes.saveConfirm')}
+              onPress={() => submitForm()}
+            />
+          }
           onClose={() => setConfirmation(undefined)}
         >
           <SchemeUsage combinations={combinations} />
-        </ConfirmDialog>
+        </Sheet>
       )}
       {confirmation === 'delete' && ownScheme && (
         <DeleteSchemeSheet

@@ -6,6 +6,7 @@ import { AgitationStrip } from '../../components/combination/AgitationStrip';
 import type { AgitationEvent } from '../../domain/agitationScheme';
 import { formatDuration } from '../../domain/duration';
 import { sum } from '../../domain/numbers';
+import { useTheme } from '../../theme/theme';
 
 const TICKS = [
   { fraction: 0, textAlign: 'left' },
@@ -20,6 +21,8 @@ interface SchemePreviewProps {
 
 export function SchemePreview({ events, stepSeconds }: SchemePreviewProps) {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
+  const ticks = TICKS.filter(tick => !isLargeText || tick.fraction !== 0.5);
   return (
     <Card isTinted style={styles.card}>
       <View style={styles.line}>
@@ -40,7 +43,7 @@ export function SchemePreview({ events, stepSeconds }: SchemePreviewProps) {
         trackColor="surface"
       />
       <View aria-hidden style={styles.axis}>
-        {TICKS.map(({ fraction, textAlign }) => (
+        {ticks.map(({ fraction, textAlign }) => (
           <AppText
             key={fraction}
             variant="tag"
