@@ -1,7 +1,8 @@
+import dayjs from 'dayjs';
 import { z } from 'zod';
 import { isSameDilution, type Solution } from '../dilution';
 import { isDeveloperNamed } from './developerName';
-import { findPublishedRule } from './publishedRules';
+import { findPublishedRule, hasRuleNote } from './publishedRules';
 import { computeCapacity, reuseRuleSchema } from './reuseRule';
 
 /** Mixed chemistry that is poured back and used for several runs. */
@@ -39,6 +40,14 @@ export function isBatchUsableFor(batch: Batch, solution: Solution): boolean {
 export function hasCapacityFor(batch: Batch, rollCount: number): boolean {
   const capacity = computeCapacity(batch) ?? Infinity;
   return batch.developedRollCount + rollCount <= capacity;
+}
+
+/** `mixedOn` has no time of day, so a batch of yesterday may be within 24 hours. */
+export function isBatchExpired(batch: Batch, nowMs: number): boolean {
+  return (
+    hasRuleNote(batch, 'within24Hours') &&
+    dayjs(nowMs).diff(batch.mixedOn, 'day') > 1
+  );
 }
 
 /** Returns `batch` itself when it already includes the session. */

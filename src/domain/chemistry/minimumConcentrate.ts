@@ -49,7 +49,7 @@ const MINIMUMS: ConcentrateMinimum[] = [
   },
 ];
 
-export interface ConcentrateShortage {
+interface ConcentrateShortage {
   concentrateMl: number;
   minimumMl: number;
   /** The smallest whole volume of solution that holds `minimumMl`. */

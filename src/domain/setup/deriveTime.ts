@@ -23,7 +23,7 @@ export interface Derivation {
 }
 
 /** What changes the times of a run. Each entry is known to apply. */
-export interface TimeFactors {
+interface TimeFactors {
   developTime: DevelopTime;
   push?: PushPullTime;
   batch?: Batch;

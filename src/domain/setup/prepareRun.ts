@@ -17,7 +17,7 @@ import { type DevelopTime, resolveDevelopTime } from './developTime';
 import { type DeveloperUsage, getDisposal } from './disposal';
 import type { RunSettings } from './runSettings';
 
-export interface SetupInput {
+interface SetupInput {
   combination: Combination;
   settings: RunSettings;
   preferences: Preferences;

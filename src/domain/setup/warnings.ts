@@ -1,4 +1,4 @@
-import { hasCapacityFor } from '../chemistry/batch';
+import { hasCapacityFor, isBatchExpired } from '../chemistry/batch';
 import { hasRuleNote } from '../chemistry/publishedRules';
 import { canCompensateTemperature, isInReliableRange } from '../temperature';
 import { isForContinuousAgitation } from './adjustments';
@@ -38,6 +38,7 @@ const WARNING_CONDITIONS = {
     input.settings.batch !== null && !batch,
   batchOverCapacity: ({ batch, plan }) =>
     !!batch && !hasCapacityFor(batch, plan.settings.rollCount),
+  batchExpired: ({ batch }, nowMs) => !!batch && isBatchExpired(batch, nowMs),
   batchTooSmall: ({ batch, plan }) =>
     !!batch && batch.volumeMl < (plan.settings.tank?.volumeMl ?? 0),
   batchOverridden: ({ steps }) =>
@@ -49,13 +50,13 @@ const WARNING_CONDITIONS = {
     hasRuleNote(batch, 'notForPush'),
   discardAfterPush: ({ batch, isPushed }) =>
     !!batch && isPushed && hasRuleNote(batch, 'discardAfterPush'),
-} satisfies Record<string, (run: PreparedRun) => boolean>;
+} satisfies Record<string, (run: PreparedRun, nowMs: number) => boolean>;
 
 export type SetupWarning = keyof typeof WARNING_CONDITIONS;
 
-export function listWarnings(run: PreparedRun): SetupWarning[] {
+export function listWarnings(run: PreparedRun, nowMs: number): SetupWarning[] {
   const warnings = Object.keys(WARNING_CONDITIONS) as SetupWarning[];
-  return warnings.filter(warning => WARNING_CONDITIONS[warning](run));
+  return warnings.filter(warning => WARNING_CONDITIONS[warning](run, nowMs));
 }
 
 /** An estimate inherits the caution of every time that it may rest on. */

@@ -12,6 +12,7 @@ import {
 } from '../../domain/setup/warnings';
 import { RELIABLE_RANGE_C } from '../../domain/temperature';
 import { useAppDispatch } from '../../hooks/useAppStore';
+import { useEnvironment } from '../../hooks/useEnvironment';
 import { useFormatters } from '../../hooks/useFormatters';
 import { changeAdjustments, chooseBatch } from '../../redux/setup/setupThunks';
 
@@ -19,6 +20,7 @@ import { changeAdjustments, chooseBatch } from '../../redux/setup/setupThunks';
 export function SetupNotices({ run }: { run: PreparedRun }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { clock } = useEnvironment().services;
   const { formatTemperatureRange } = useFormatters();
   const { seconds, published } = run.developTime;
   const values = {
@@ -44,7 +46,7 @@ export function SetupNotices({ run }: { run: PreparedRun }) {
           }}
         />
       )}
-      {listWarnings(run).map(warning => {
+      {listWarnings(run, clock.getNowMs()).map(warning => {
         const onPress = dismissals[warning];
         return (
           <Banner
