@@ -12,6 +12,15 @@ import { ROUTES } from './routes';
 import { createServerState } from './state';
 import { FIXED_USER, OTHER_USER } from './users';
 
+/** The progress of an upload while its response is delayed. */
+const HALF_UPLOADED = {
+  loaded: 1,
+  total: 2,
+  bytes: 1,
+  progress: 0.5,
+  lengthComputable: true,
+};
+
 export type FakeServer = ReturnType<typeof createFakeServer>;
 
 export interface FakeServerSeed {
@@ -119,6 +128,7 @@ export function createFakeServer({
         const { delayMs = 0 } = fault;
         const timeoutMs = config.timeout || Infinity;
         if (delayMs > 0) {
+          config.onUploadProgress?.(HALF_UPLOADED);
           await new Promise<void>(resolve =>
             clock.scheduleTimeout(resolve, Math.min(delayMs, timeoutMs)),
           );

@@ -34,7 +34,12 @@ export function OwnPhotos({ combination }: { combination: Combination }) {
   useProcessingPoll(photos.some(photo => photo.status === 'processing'));
 
   const renderRemoveButton = (photo: Photo) => (
-    <RemovePhotoButton combinationId={combinationId} photoId={photo.id} />
+    // The key closes an open confirmation when another photo takes its position.
+    <RemovePhotoButton
+      key={photo.id}
+      combinationId={combinationId}
+      photoId={photo.id}
+    />
   );
 
   function renderUnreadyPhoto(photo: Photo) {

@@ -100,7 +100,7 @@ export function PhotoViewer({
           tabIndex={0}
           showsHorizontalScrollIndicator={false}
           data={photos}
-          initialScrollIndex={initialIndex}
+          initialScrollIndex={Math.min(initialIndex, photos.length - 1)}
           getItemLayout={(_photos, itemIndex) => ({
             index: itemIndex,
             length: width,
