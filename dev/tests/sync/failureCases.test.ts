@@ -1,3 +1,4 @@
+import { listRecords } from '../../../src/domain/recordTable';
 import { deleteAccount } from '../../../src/redux/account/accountThunks';
 import { selectSyncStatus } from '../../../src/redux/sync/syncSelectors';
 import { FIXED_USER } from '../../fakeServer/users';
@@ -105,7 +106,7 @@ describe('a failed sync', () => {
     phone.services.storage.faults.failWrites = false;
     await testbed.advanceTime(RETRY_WINDOW_MS);
 
-    expect(Object.keys(phone.getState().personal.combinations)).toHaveLength(2);
+    expect(listRecords(phone.getState().personal.combinations)).toHaveLength(2);
   });
 
   test('a failed push stays queued across a restart', async () => {
@@ -250,7 +251,7 @@ describe('the cursor', () => {
     seedRecords(5);
     await testbed.advanceTime(5000);
 
-    expect(Object.keys(phone.getState().personal.combinations)).toHaveLength(
+    expect(listRecords(phone.getState().personal.combinations)).toHaveLength(
       255,
     );
   });
@@ -263,7 +264,7 @@ describe('the cursor', () => {
     seedRecords(1);
     await phone.requestSync();
 
-    expect(Object.keys(phone.getState().personal.combinations)).toHaveLength(1);
+    expect(listRecords(phone.getState().personal.combinations)).toHaveLength(1);
   });
 
   test('when refused by a restored server, makes the phone upload what was lost', async () => {

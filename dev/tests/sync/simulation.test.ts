@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import type { Combination } from '../../../src/domain/combination';
+import { listRecords } from '../../../src/domain/recordTable';
 import { selectPersonalCombinations } from '../../../src/redux/slices/personalSlice';
 import { buildScheme } from '../../../src/testing/builders';
 import { createId } from '../../../src/services/ids';
@@ -143,9 +144,9 @@ test('three phones with lost responses, restarts and skewed clocks converge on e
       expect(describeLiveRecords(combinations.values())).toEqual(expected);
       for (const phone of phones) {
         const { personal, sync } = phone.getState();
-        expect(
-          describeLiveRecords(Object.values(personal.combinations)),
-        ).toEqual(expected);
+        expect(describeLiveRecords(listRecords(personal.combinations))).toEqual(
+          expected,
+        );
         expect(personal.schemes).toEqual(
           phones[0]?.getState().personal.schemes,
         );

@@ -1,4 +1,5 @@
 import type { Combination } from '../../../src/domain/combination';
+import { findRecord } from '../../../src/domain/recordTable';
 import { savePersonalRecords } from '../../../src/redux/personal/personalThunks';
 import type { PersonalRecords } from '../../../src/redux/slices/personalSlice';
 import { syncRequested } from '../../../src/redux/sync/syncActions';
@@ -37,7 +38,8 @@ export function buildRecord(overrides: Partial<Combination> = {}): Combination {
 async function startPhone(services: FakeServices) {
   let runtime = await startRuntime(services);
   const getState = () => runtime.store.getState();
-  const getRecord = (id: string) => getState().personal.combinations[id];
+  const getRecord = (id: string) =>
+    findRecord(getState().personal.combinations, id);
 
   async function runThunk<Result>(thunk: AppThunk<Promise<Result>>) {
     const result = await runtime.store.dispatch(thunk);

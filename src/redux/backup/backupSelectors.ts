@@ -5,6 +5,7 @@ import {
 } from '../../domain/backup/backupRecords';
 import { planRestore, type RestorePlan } from '../../domain/backup/planRestore';
 import { transferToAccount } from '../../domain/backup/transferToAccount';
+import { listRecords } from '../../domain/recordTable';
 import { createId } from '../../services/ids';
 import { selectSavedCombinations } from '../library/selectors';
 import { selectUserId } from '../slices/accountSlice';
@@ -18,7 +19,7 @@ const selectLocalRecords = createSelector(
   (state: RootState) => state.log.entriesById,
   selectBatches,
   (personal, saved, entriesById, batches): BackupRecords => ({
-    combinations: Object.values(personal.combinations),
+    combinations: listRecords(personal.combinations),
     schemes: Object.values(personal.schemes),
     saved,
     logEntries: Object.values(entriesById),

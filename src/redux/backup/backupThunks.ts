@@ -6,6 +6,7 @@ import {
   MAX_BACKUP_MEGABYTES,
 } from '../../domain/backup/fileLimits';
 import type { Combination } from '../../domain/combination';
+import { findRecord } from '../../domain/recordTable';
 import type { KeyValueStorage } from '../../services/device/types';
 import {
   type Backup,
@@ -90,7 +91,7 @@ function buildPersonalChanges(
     };
   }
   const combinations = records.combinations.map(record => {
-    const stored = personal.combinations[record.id];
+    const stored = findRecord(personal.combinations, record.id);
     return {
       ...record,
       source: 'mine' as const,

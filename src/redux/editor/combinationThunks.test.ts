@@ -1,6 +1,7 @@
 import type { Combination } from '../../domain/combination';
 import { combinationInputSchema } from '../../domain/editing/combinationInput';
 import { DEFAULT_SCHEME_ID } from '../../domain/editing/createCombination';
+import { findRecord } from '../../domain/recordTable';
 import { buildCombination, buildScheme } from '../../testing/builders';
 import { startRuntime } from '../../testing/startRuntime';
 import { sessionStored } from '../slices/accountSlice';
@@ -21,7 +22,7 @@ async function saveAfterSync(
   store.dispatch(personalRecordsStored(records));
   const input = combinationInputSchema.parse({ ...OPENED, ...changes });
   await store.dispatch(saveCombinationEdit(OPENED.id, { input, changes }));
-  return store.getState().personal.combinations[OPENED.id];
+  return findRecord(store.getState().personal.combinations, OPENED.id);
 }
 
 test('keeps the fields that sync changed while the form was open', async () => {

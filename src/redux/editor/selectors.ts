@@ -7,6 +7,7 @@ import {
 } from '../../domain/editing/createCombination';
 import type { CombinationDraft } from '../../domain/editing/draft';
 import { listSchemeIds } from '../../domain/editing/schemeReferences';
+import { findRecord } from '../../domain/recordTable';
 import { createId } from '../../services/ids';
 import { selectSchemeById } from '../library/selectors';
 import { selectDrafts } from '../slices/editorSlice';
@@ -27,7 +28,7 @@ export function selectOwnCombination(
   id: string | undefined,
 ): Combination | undefined {
   const combination =
-    id === undefined ? undefined : state.personal.combinations[id];
+    id === undefined ? undefined : findRecord(state.personal.combinations, id);
   return combination?.deleted ? undefined : combination;
 }
 

@@ -3,6 +3,7 @@ import type { AgitationScheme } from '../../domain/agitationScheme';
 import type { Combination } from '../../domain/combination';
 import type { Recipe } from '../../domain/community/recipeChanges';
 import { indexById } from '../../domain/indexById';
+import { findRecord } from '../../domain/recordTable';
 import { selectCatalogueReference } from '../slices/catalogueSlice';
 import {
   selectCommunityEntries,
@@ -37,7 +38,7 @@ export function selectCombinationById(
   id: string,
 ): Combination | undefined {
   const combination =
-    state.personal.combinations[id] ??
+    findRecord(state.personal.combinations, id) ??
     state.catalogue.recordsById[id] ??
     state.library.savedById[id]?.combination ??
     selectCachedCombination(state, id);
@@ -84,14 +85,16 @@ export const selectLibraryCombinations = createSelector(
   selectPersonalCombinations,
   selectSavedCombinations,
   (state: RootState) => state.personal.combinations,
-  (personal, saved, personalById) =>
+  (personal, saved, personalTable) =>
     [
       ...personal.map(combination => ({
         combination,
         savedAt: combination.updatedAt,
       })),
       // A saved community record may be the user's own, restored by a sign-in.
-      ...saved.filter(({ combination }) => !(combination.id in personalById)),
+      ...saved.filter(
+        ({ combination }) => !findRecord(personalTable, combination.id),
+      ),
     ]
       .sort((a, b) => (a.savedAt < b.savedAt ? 1 : -1))
       .map(({ combination }) => combination),

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { LogEntry } from '../../domain/log/logEntry';
+import { findRecord } from '../../domain/recordTable';
 import { selectCombinationById } from '../library/selectors';
 import { selectCatalogueStatus } from '../slices/catalogueSlice';
 import { selectLogEntries } from '../slices/logSlice';
@@ -19,7 +20,7 @@ export function selectIsRepeatable(
   return (
     selectCombinationById(state, combinationId) !== undefined ||
     (selectCatalogueStatus(state) === 'loading' &&
-      !(combinationId in state.personal.combinations))
+      !findRecord(state.personal.combinations, combinationId))
   );
 }
 

@@ -1,5 +1,6 @@
 import type { AgitationScheme } from '../../domain/agitationScheme';
 import type { Combination } from '../../domain/combination';
+import { findRecord, type RecordTable } from '../../domain/recordTable';
 import {
   combinationRecord,
   schemeRecord,
@@ -35,11 +36,11 @@ export function restorePersonalRecords(): AppThunk<Promise<void>> {
 
 /** A deletion unshares on the server, so undoing it has to share again. */
 function createReshareEntries(
-  storedCombinations: Record<string, Combination>,
+  storedCombinations: RecordTable<Combination>,
   { combinations = [] }: PersonalRecords,
 ): QueueEntry[] {
   return combinations.flatMap(({ id, shared, deleted }) => {
-    const stored = storedCombinations[id];
+    const stored = findRecord(storedCombinations, id);
     return shared && !deleted && stored?.deleted && stored.ownerId !== null
       ? createQueueEntry(stored.ownerId, {
           kind: 'share',
@@ -70,7 +71,7 @@ export function savePersonalRecords(
     await dispatch(
       commitChanges(({ personal }) => {
         const combinations = (records.combinations ?? []).map(record => {
-          const stored = personal.combinations[record.id];
+          const stored = findRecord(personal.combinations, record.id);
           return {
             ...record,
             ...(stored ? pickServerFields(stored) : UNPUBLISHED_FIELDS),

@@ -1,5 +1,6 @@
 import type { Photo } from '../../domain/photo';
 import { i18n } from '../../i18n';
+import { findRecord } from '../../domain/recordTable';
 import { hasErrorCode } from '../../services/api/apiError';
 import { describeError } from '../../services/api/describeError';
 import {
@@ -30,7 +31,7 @@ function updateStoredPhotos(
   updatePhotos: (photos: Photo[]) => Photo[],
 ): AppThunk<Promise<void>> {
   return commitChanges(({ personal }) => {
-    const record = personal.combinations[combinationId];
+    const record = findRecord(personal.combinations, combinationId);
     return {
       combinations: record
         ? [{ ...record, photos: updatePhotos(record.photos ?? []) }]

@@ -6,6 +6,12 @@ import {
 } from '@reduxjs/toolkit';
 import type { AgitationScheme } from '../../domain/agitationScheme';
 import type { Combination } from '../../domain/combination';
+import {
+  findRecord,
+  listRecords,
+  putRecord,
+  type RecordTable,
+} from '../../domain/recordTable';
 import { ratingEventReceived, runCounted } from '../sync/syncActions';
 
 export interface PersonalRecords {
@@ -15,16 +21,14 @@ export interface PersonalRecords {
 
 /** The user's own records by id, soft-deleted ones included. */
 interface PersonalState {
-  combinations: Record<string, Combination>;
+  combinations: RecordTable<Combination>;
   schemes: Record<string, AgitationScheme>;
 }
 
 const initialState: PersonalState = { combinations: {}, schemes: {} };
 
-function listUndeleted<T extends { deleted: boolean }>(
-  recordsById: Record<string, T>,
-): T[] {
-  return Object.values(recordsById).filter(record => !record.deleted);
+function listUndeleted<T extends { deleted: boolean }>(records: T[]): T[] {
+  return records.filter(record => !record.deleted);
 }
 
 export const personalSlice = createSlice({
@@ -33,7 +37,7 @@ export const personalSlice = createSlice({
   reducers: {
     personalRecordsStored(state, action: PayloadAction<PersonalRecords>) {
       for (const combination of action.payload.combinations ?? []) {
-        state.combinations[combination.id] = combination;
+        putRecord(state.combinations, combination);
       }
       for (const scheme of action.payload.schemes ?? []) {
         state.schemes[scheme.id] = scheme;
@@ -44,7 +48,7 @@ export const personalSlice = createSlice({
     builder.addMatcher(
       isAnyOf(ratingEventReceived, runCounted),
       (state, { payload: { combinationId, ...statistics } }) => {
-        const combination = state.combinations[combinationId];
+        const combination = findRecord(state.combinations, combinationId);
         if (combination) {
           Object.assign(combination, statistics);
         }
@@ -53,11 +57,11 @@ export const personalSlice = createSlice({
   selectors: {
     selectPersonalCombinations: createSelector(
       (state: PersonalState) => state.combinations,
-      listUndeleted<Combination>,
+      table => listUndeleted(listRecords(table)),
     ),
     selectPersonalSchemes: createSelector(
       (state: PersonalState) => state.schemes,
-      listUndeleted<AgitationScheme>,
+      schemesById => listUndeleted(Object.values(schemesById)),
     ),
   },
 });

@@ -1,5 +1,6 @@
 import type { AgitationScheme } from '../../domain/agitationScheme';
 import type { Combination } from '../../domain/combination';
+import { findRecord } from '../../domain/recordTable';
 import { buildQueueKey, type QueueEntry } from '../../services/sync/queueEntry';
 import {
   acceptRemoteCombination,
@@ -46,7 +47,7 @@ export function mergeRemoteRecords(
   }
 
   for (const record of remote.combinations ?? []) {
-    const local = personal.combinations[record.id];
+    const local = findRecord(personal.combinations, record.id);
     const merged =
       local && resolveConflict('combination', local, record)
         ? { ...local, ...pickServerFields(record) }

@@ -1,3 +1,4 @@
+import { listRecords } from '../../domain/recordTable';
 import type { User } from '../../services/api/types';
 import {
   createQueueEntry,
@@ -17,7 +18,7 @@ export function listOwnedRecords(
   const isOwned = (record: { ownerId: string | null }) =>
     record.ownerId === ownerId;
   return {
-    combinations: Object.values(personal.combinations).filter(isOwned),
+    combinations: listRecords(personal.combinations).filter(isOwned),
     schemes: Object.values(personal.schemes).filter(isOwned),
   };
 }

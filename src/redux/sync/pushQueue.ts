@@ -1,3 +1,4 @@
+import { findRecord } from '../../domain/recordTable';
 import { ApiError } from '../../services/api/apiError';
 import type { ApiSchemas } from '../../services/api/types';
 import {
@@ -48,12 +49,11 @@ function isReportable(
   { operation }: QueueEntry,
   { code }: Rejection,
 ): boolean {
-  const records =
-    operation.kind === 'scheme' ? personal.schemes : personal.combinations;
-  return (
-    code === 'internal' ||
-    (operation.kind !== 'use' && !records[operation.recordId]?.deleted)
-  );
+  const record =
+    operation.kind === 'scheme'
+      ? personal.schemes[operation.recordId]
+      : findRecord(personal.combinations, operation.recordId);
+  return code === 'internal' || (operation.kind !== 'use' && !record?.deleted);
 }
 
 /** Resolves to the records in the response. An unreadable record sends nothing. */
@@ -72,7 +72,7 @@ function sendEntry(
         };
       }
       case 'combination': {
-        const combination = personal.combinations[recordId];
+        const combination = findRecord(personal.combinations, recordId);
         return {
           combinations: combination && [
             await syncApi.pushCombination(combination, mutationId),

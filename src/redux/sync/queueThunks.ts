@@ -1,5 +1,6 @@
 import type { Combination } from '../../domain/combination';
 import { formatCombinationTitle } from '../../domain/combinationLabels';
+import { findRecord } from '../../domain/recordTable';
 import { ApiError } from '../../services/api/apiError';
 import {
   createQueueEntry,
@@ -34,7 +35,10 @@ export function setCombinationShared(
   isShared: boolean,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const ownerId = getState().personal.combinations[combinationId]?.ownerId;
+    const ownerId = findRecord(
+      getState().personal.combinations,
+      combinationId,
+    )?.ownerId;
     if (ownerId !== null && ownerId !== selectUserId(getState())) {
       throw new ApiError('refused', { code: 'forbidden' });
     }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { formatCombinationTitle } from '../../domain/combinationLabels';
+import { findRecord } from '../../domain/recordTable';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useRequest } from '../../hooks/useRequest';
 import { discardEntry } from '../../redux/sync/queueThunks';
@@ -29,7 +30,7 @@ function selectRecordTitle({ personal }: RootState, operation: Operation) {
   if (operation.kind === 'rating') {
     return operation.title;
   }
-  const combination = personal.combinations[operation.recordId];
+  const combination = findRecord(personal.combinations, operation.recordId);
   return combination
     ? formatCombinationTitle(combination)
     : personal.schemes[operation.recordId]?.name;
