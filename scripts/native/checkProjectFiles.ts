@@ -81,6 +81,16 @@ export function checkXcodeProject(): string {
     path.join(PROJECT_ROOT, 'ios/Wetside/Info.plist'),
     'utf8',
   );
+  assert(
+    infoPlist.includes('$(PRODUCT_MODULE_NAME).SceneDelegate') &&
+      target
+        .getSourcesBuildPhase()
+        .props.files.some(
+          file =>
+            file.props.fileRef?.props.path === 'Wetside/SceneDelegate.swift',
+        ),
+    'SceneDelegate must be compiled and named in Info.plist: iOS 27 requires it.',
+  );
   for (const font of listFiles('src/assets/fonts').filter(file =>
     file.endsWith('.ttf'),
   )) {
