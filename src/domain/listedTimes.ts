@@ -4,6 +4,8 @@ import type { KnownTime } from './temperature';
 
 export interface ListedTime extends KnownTime {
   kind: 'base' | 'variation' | 'computed';
+  /** Null for the base time. */
+  variationId: string | null;
   published?: PublishedTime;
 }
 
@@ -13,13 +15,15 @@ export function listTimesByTemperature(combination: Combination): ListedTime[] {
     tempC: combination.baseTempC,
     seconds: combination.baseSeconds,
     kind: 'base',
+    variationId: null,
     published: combination.publication,
   };
   const variations = combination.variations.map(
-    ({ tempC, seconds, computed, published }): ListedTime => ({
+    ({ id, tempC, seconds, computed, published }): ListedTime => ({
       tempC,
       seconds,
       kind: computed ? 'computed' : 'variation',
+      variationId: id,
       published,
     }),
   );

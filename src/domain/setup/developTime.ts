@@ -1,5 +1,5 @@
-import type { PublishedTime } from '../catalogue';
 import type { Combination } from '../combination';
+import { type ListedTime, listTimesByTemperature } from '../listedTimes';
 import { clamp } from '../numbers';
 import type { TemperatureUnit } from '../preferences';
 import {
@@ -8,7 +8,6 @@ import {
   convertToCelsius,
   estimateDevelopSeconds,
   findKnownTime,
-  type KnownTime,
   listKnownTimes,
 } from '../temperature';
 
@@ -17,30 +16,17 @@ export const ESTIMATE_RANGE_C = { min: 5, max: 45 };
 
 const STEP_DEGREES: Record<TemperatureUnit, number> = { C: 0.5, F: 1 };
 
-export interface DevelopTime extends KnownTime {
+export interface DevelopTime extends Omit<ListedTime, 'kind'> {
   /** `computed` is a variation that follows the base time by formula. */
   origin: 'listed' | 'computed' | 'estimate';
-  variationId: string | null;
-  published?: PublishedTime;
 }
 
 /** Returns the base time and every variation, coldest first. */
 export function listDevelopTimes(combination: Combination): DevelopTime[] {
-  const base: DevelopTime = {
-    tempC: combination.baseTempC,
-    seconds: combination.baseSeconds,
-    origin: 'listed',
-    variationId: null,
-    published: combination.publication,
-  };
-  const variations = combination.variations.map(
-    ({ id, computed, ...time }): DevelopTime => ({
-      ...time,
-      origin: computed ? 'computed' : 'listed',
-      variationId: id,
-    }),
-  );
-  return [base, ...variations].sort((a, b) => a.tempC - b.tempC);
+  return listTimesByTemperature(combination).map(({ kind, ...time }) => ({
+    ...time,
+    origin: kind === 'computed' ? 'computed' : 'listed',
+  }));
 }
 
 /**
