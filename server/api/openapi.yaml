@@ -359,7 +359,7 @@ paths:
       operationId: shareCombination
       tags: [community]
       summary: Share an own record
-      description: Leaves updatedAt unchanged. 403 with the code `record_hidden` after a curator hid it.
+      description: Leaves updatedAt unchanged. 403 until the user has accepted the terms, and with the code `record_hidden` after a curator hid it.
       responses:
         '200':
           {
@@ -818,7 +818,8 @@ components:
           {
             type: string,
             maxLength: 35,
-            description: 'Language tag for the mail; English unless supported.',
+            description: 'Language tag for the mail; English unless it is German, French or Spanish.',
+            x-go-type-skip-optional-pointer: true,
           }
     LoginInput:
       type: object
@@ -981,7 +982,6 @@ components:
         secondsMax: { type: integer, minimum: 5, maximum: 7200 }
         notes: { type: string, maxLength: 500 }
         caution: { type: string, maxLength: 500 }
-        agitationSchemeId: { type: string, format: uuid }
     Publication:
       allOf:
         - $ref: '#/components/schemas/PublishedTime'

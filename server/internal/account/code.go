@@ -6,14 +6,12 @@ import (
 	"crypto/sha256"
 	"fmt"
 	"math/big"
-	"strings"
 	"time"
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"wetside/server/internal/database"
-	"wetside/server/internal/mail"
 )
 
 const (
@@ -60,22 +58,4 @@ func hashCode(secret []byte, email, code string) []byte {
 	hash := hmac.New(sha256.New, secret)
 	hash.Write([]byte("sign-in code\x00" + email + "\x00" + code))
 	return hash.Sum(nil)
-}
-
-func composeCodeMail(email, code string, language *string) mail.Message {
-	minutes := int(codeLifetime.Minutes())
-	if language != nil && strings.HasPrefix(strings.ToLower(*language), "de") {
-		return mail.Message{
-			To:      email,
-			Subject: code + " ist dein Wetside-Anmeldecode",
-			Body: fmt.Sprintf("Gib diesen Code in Wetside ein, um dich anzumelden:\n\n%s\n\n"+
-				"Er gilt %d Minuten. Wenn du ihn nicht angefordert hast, kannst du diese E-Mail ignorieren.\n", code, minutes),
-		}
-	}
-	return mail.Message{
-		To:      email,
-		Subject: code + " is your Wetside sign-in code",
-		Body: fmt.Sprintf("Enter this code in Wetside to sign in:\n\n%s\n\n"+
-			"It works for %d minutes. If you didn't ask for it, you can ignore this email.\n", code, minutes),
-	}
 }

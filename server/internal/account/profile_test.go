@@ -20,7 +20,9 @@ func updateMe(client servertest.Client, body object) servertest.Response {
 
 func TestUserSetsANameAndAcceptsTheTerms(t *testing.T) {
 	t.Parallel()
-	ann := servertest.Start(t).SignIn("Ann")
+	server := servertest.Start(t)
+	ann := server.SignIn("Ann")
+	server.RevokeTermsAcceptance(ann)
 
 	user := servertest.Decode[api.User](updateMe(ann, object{"displayName": " Ann  Lee ", "termsAccepted": true}))
 

@@ -52,7 +52,7 @@ func (s Sessions) Authenticate(ctx context.Context, token string) (identity.Call
 	}
 	var caller identity.Caller
 	err = s.DB.WithContext(ctx).Raw(`
-		SELECT sessions.id AS session_id, user_id, is_curator
+		SELECT sessions.id AS session_id, user_id, is_curator, terms_accepted_at IS NOT NULL AS has_accepted_terms
 		FROM sessions JOIN users ON users.id = user_id
 		WHERE sessions.id = ?`, claims.ID).Scan(&caller).Error
 	if err != nil {

@@ -171,17 +171,9 @@ func (r Record) checkSchemeReferences(tx *gorm.DB, fields apierror.Fields) error
 // mapSchemeReferences returns each referenced scheme by the path of its field.
 func (r Record) mapSchemeReferences() map[string]uuid.UUID {
 	references := map[string]uuid.UUID{"agitationSchemeId": r.AgitationSchemeID}
-	if r.Publication != nil && r.Publication.AgitationSchemeID != nil {
-		references["publication.agitationSchemeId"] = *r.Publication.AgitationSchemeID
-	}
 	for index, step := range r.Steps {
 		if step.AgitationSchemeID != nil {
 			references[fmt.Sprintf("steps.%d.agitationSchemeId", index)] = *step.AgitationSchemeID
-		}
-	}
-	for index, variation := range r.Variations {
-		if variation.Published != nil && variation.Published.AgitationSchemeID != nil {
-			references[fmt.Sprintf("variations.%d.published.agitationSchemeId", index)] = *variation.Published.AgitationSchemeID
 		}
 	}
 	return references

@@ -35,7 +35,12 @@ func Save(tx *gorm.DB, records ...Record) error {
 	if len(records) == 0 {
 		return nil
 	}
-	if err := upsertOwned(tx, Record{}.TableName(), convertAll(records, buildIndexedRecord)); err != nil {
+	aliases, err := search.LoadAliases()
+	if err != nil {
+		return fmt.Errorf("load aliases: %w", err)
+	}
+	rows := convertAll(records, func(record Record) indexedRecord { return buildIndexedRecord(record, aliases) })
+	if err := upsertOwned(tx, Record{}.TableName(), rows); err != nil {
 		return err
 	}
 
@@ -82,13 +87,14 @@ func SaveSchemes(tx *gorm.DB, schemes ...Scheme) error {
 	return upsertOwned(tx, Scheme{}.TableName(), schemes)
 }
 
-func buildIndexedRecord(record Record) indexedRecord {
+func buildIndexedRecord(record Record, aliases search.Aliases) indexedRecord {
+	names := append(aliases.ListNames(record.Film, record.Developer), record.Film, record.Manufacturer, record.Developer, strconv.Itoa(record.EI))
 	return indexedRecord{
 		Record:       record,
 		FilmKey:      search.BuildNameKey(record.Film),
 		DeveloperKey: search.BuildNameKey(record.Developer),
 		DilutionKey:  search.BuildDilutionKey(record.Dilution),
-		SearchTerms:  search.BuildTerms(record.Dilution, record.Film, record.Manufacturer, record.Developer, strconv.Itoa(record.EI)),
+		SearchTerms:  search.BuildTerms(record.Dilution, names...),
 	}
 }
 

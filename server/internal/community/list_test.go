@@ -121,6 +121,21 @@ func TestFiltersAndSearchAcceptLooseSpelling(t *testing.T) {
 	}
 }
 
+func TestSearchKnowsTheCataloguesAliases(t *testing.T) {
+	t.Parallel()
+	ann := servertest.Start(t).SignIn("Ann")
+	byName := ann.CreateSharedRecord(object{"film": "T-Max 100", "developer": "Rodinal"}).ID
+	byAlias := ann.CreateSharedRecord(object{"film": "400TX", "developer": "adonal"}).ID
+
+	for text, expected := range map[string][]uuid.UUID{
+		"tmx r09": {byName},
+		"tri-x":   {byAlias},
+		"rodinal": {byName, byAlias},
+	} {
+		assert.ElementsMatch(t, expected, ann.ListCommunityIDs("q="+url.QueryEscape(text)), text)
+	}
+}
+
 func TestFrequentAndRareSearchesArePagedAlike(t *testing.T) {
 	t.Parallel()
 	ann := servertest.Start(t).SignIn("Ann")

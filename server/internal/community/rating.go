@@ -60,16 +60,13 @@ func (h Handler) RateCombination(ctx context.Context, request api.RateCombinatio
 	return api.RateCombination200JSONResponse(summary), nil
 }
 
-// RemoveRatings deletes every vote of userID and recomputes the averages.
+// RemoveRatings deletes every vote of userID and recomputes the averages. It
+// locks the scope of userID together with those of the rated records.
 func RemoveRatings(tx *gorm.DB, userID uuid.UUID) error {
-	// This is the only transaction that locks several owners, so running one at a
-	// time rules out a deadlock between two of them.
-	if err := tx.Exec(`SELECT pg_advisory_xact_lock(hashtext('remove ratings'))`).Error; err != nil {
-		return err
-	}
 	const rated = `id IN (SELECT combination_id FROM ratings WHERE user_id = @user)`
 	arguments := map[string]any{"user": userID, "catalogue": revision.CatalogueScope}
-	if err := revision.AdvanceAll(tx, tx.Raw(`SELECT coalesce(owner_id, @catalogue) FROM combinations WHERE `+rated, arguments)); err != nil {
+	scopes := tx.Raw(`SELECT coalesce(owner_id, @catalogue) FROM combinations WHERE `+rated+` UNION SELECT @user`, arguments)
+	if err := revision.AdvanceAll(tx, scopes); err != nil {
 		return err
 	}
 	err := tx.Exec(`

@@ -13,10 +13,16 @@ import (
 	"wetside/server/internal/identity"
 )
 
-var errHidden = apierror.New(api.ErrorCodeRecordHidden, "a curator hid this record; it cannot be shared again")
+var (
+	errHidden           = apierror.New(api.ErrorCodeRecordHidden, "a curator hid this record; it cannot be shared again")
+	errTermsNotAccepted = apierror.New(api.ErrorCodeForbidden, `sharing requires the community terms; send PATCH /me with {"termsAccepted": true}`)
+)
 
 // ShareCombination adds an own record to the community.
 func (h Handler) ShareCombination(ctx context.Context, request api.ShareCombinationRequestObject) (api.ShareCombinationResponseObject, error) {
+	if !identity.FromContext(ctx).HasAcceptedTerms {
+		return nil, errTermsNotAccepted
+	}
 	record, err := h.setShared(ctx, request.ID, true)
 	return api.ShareCombination200JSONResponse(record), err
 }

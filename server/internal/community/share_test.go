@@ -11,6 +11,17 @@ import (
 	"wetside/server/internal/servertest"
 )
 
+func TestSharingRequiresTheTerms(t *testing.T) {
+	t.Parallel()
+	server := servertest.Start(t)
+	ann := server.SignIn("Ann")
+	server.RevokeTermsAcceptance(ann)
+
+	ann.Post(servertest.BuildRecordPath(ann.CreateRecord(nil).ID)+"/share", nil).RequireError(http.StatusForbidden)
+
+	assert.Empty(t, ann.ListCommunityIDs(""))
+}
+
 func TestUnsharingHidesTheRecord(t *testing.T) {
 	t.Parallel()
 	server := servertest.Start(t)

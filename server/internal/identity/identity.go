@@ -9,9 +9,10 @@ import (
 
 // Caller is the origin of a request. UserID is uuid.Nil when it is anonymous.
 type Caller struct {
-	UserID    uuid.UUID
-	SessionID uuid.UUID
-	IsCurator bool
+	UserID           uuid.UUID
+	SessionID        uuid.UUID
+	IsCurator        bool
+	HasAcceptedTerms bool
 	// Network is the client's IPv4 address or IPv6 /64 prefix.
 	Network string
 }

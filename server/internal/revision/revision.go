@@ -28,9 +28,12 @@ func Next(tx *gorm.DB, scope uuid.UUID) (int64, error) {
 	return next, err
 }
 
-// AdvanceAll is like Next for each existing scope that the subquery scopes selects.
+// AdvanceAll is like Next for each existing scope that the subquery scopes
+// selects. It locks them in order, so two calls cannot deadlock.
 func AdvanceAll(tx, scopes *gorm.DB) error {
-	return tx.Exec(`UPDATE revision_counters SET revision = revision + 1 WHERE scope IN (?)`, scopes).Error
+	return tx.Exec(`
+		UPDATE revision_counters SET revision = revision + 1
+		WHERE scope = ANY(ARRAY(SELECT scope FROM revision_counters WHERE scope IN (?) ORDER BY scope FOR UPDATE))`, scopes).Error
 }
 
 // GetCurrent returns the latest committed revision of scope, or 0. Call it in

@@ -39,13 +39,13 @@ func (s *Server) NewAnonymousClient() Client {
 	return Client{url: s.URL, t: s.t}
 }
 
-// SignIn starts a session for name@example.com, whose display name is name. A
-// second call with the same name is that user's second phone.
+// SignIn starts a session for name@example.com, who has the display name name and
+// has accepted the terms. A second call with the same name is a second phone.
 func (s *Server) SignIn(name string) Client {
 	s.t.Helper()
 	user, err := account.FindOrCreateUser(s.DB, strings.ToLower(name)+"@example.com")
 	require.NoError(s.t, err)
-	require.NoError(s.t, s.DB.Model(&user).Update("display_name", name).Error)
+	require.NoError(s.t, s.DB.Model(&user).Updates(account.User{DisplayName: name, TermsAcceptedAt: &user.CreatedAt}).Error)
 	session, err := s.Sessions.Create(s.DB, user)
 	require.NoError(s.t, err)
 	return Client{User: session.User, Token: session.Token, url: s.URL, t: s.t}
@@ -56,6 +56,12 @@ func (s *Server) SignInCurator(name string) Client {
 	s.t.Helper()
 	require.NoError(s.t, account.GrantCurator(s.t.Context(), s.DB, name+"@example.com"))
 	return s.SignIn(name)
+}
+
+// RevokeTermsAcceptance puts client's account in the state of a new one.
+func (s *Server) RevokeTermsAcceptance(client Client) {
+	s.t.Helper()
+	require.NoError(s.t, s.DB.Model(&account.User{ID: client.User.ID}).Update("terms_accepted_at", nil).Error)
 }
 
 // WithServer returns the same user as a client of another instance.

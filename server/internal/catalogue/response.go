@@ -2,64 +2,28 @@ package catalogue
 
 import (
 	"bytes"
-	"compress/gzip"
 	"context"
-	"encoding/json"
 	"errors"
 	"net/http"
 	"strconv"
 	"strings"
-	"sync"
 
 	"github.com/gin-gonic/gin"
-	"gorm.io/gorm"
-
-	"wetside/server/api"
+	"github.com/klauspost/compress/gzip"
 )
-
-// downloadCache holds the response to a request without a cursor. Every request
-// compares its revision with the database's, so it is never stale.
-type downloadCache struct {
-	mutex    sync.Mutex
-	revision int64
-	body     encodedBody
-}
-
-// get holds the lock while it encodes, so concurrent requests share one encoding.
-func (c *downloadCache) get(ctx context.Context, db *gorm.DB, currentRevision int64) (encodedBody, error) {
-	c.mutex.Lock()
-	defer c.mutex.Unlock()
-	if c.body.plain != nil && c.revision == currentRevision {
-		return c.body, nil
-	}
-	changes, err := listChanges(ctx, db, 0)
-	if err != nil {
-		return encodedBody{}, err
-	}
-	if changes.Reference == nil {
-		return encodedBody{}, errNotImported
-	}
-	c.revision = currentRevision
-	c.body, err = encodeChanges(changes)
-	return c.body, err
-}
 
 // encodedBody is JSON in both encodings, so that a cached download is
 // compressed once.
 type encodedBody struct{ plain, gzipped []byte }
 
-func encodeChanges(changes api.CatalogueChanges) (encodedBody, error) {
-	plain, err := json.Marshal(changes)
-	if err != nil {
-		return encodedBody{}, err
-	}
+func compressBody(plain []byte) (*encodedBody, error) {
 	var gzipped bytes.Buffer
 	compressor := gzip.NewWriter(&gzipped)
-	_, err = compressor.Write(plain)
+	_, err := compressor.Write(plain)
 	if err := errors.Join(err, compressor.Close()); err != nil {
-		return encodedBody{}, err
+		return nil, err
 	}
-	return encodedBody{plain: plain, gzipped: gzipped.Bytes()}, nil
+	return &encodedBody{plain: plain, gzipped: gzipped.Bytes()}, nil
 }
 
 // selectEncoding returns the response that the request in ctx accepts.
