@@ -98,7 +98,7 @@ func (c *cache) refreshReference(tx *gorm.DB) error {
 
 func (c *cache) refreshRecords(tx *gorm.DB) error {
 	var records []combination.Record
-	if err := combination.PreloadChildren(tx).Where("owner_id IS NULL AND revision > ?", c.revision).Find(&records).Error; err != nil {
+	if err := combination.SelectWithChildren(tx).Where("owner_id IS NULL AND revision > ?", c.revision).Find(&records).Error; err != nil {
 		return err
 	}
 	changed := map[uuid.UUID]*cachedRecord{}

@@ -18,23 +18,21 @@ import (
 // the record counts as the curator's own, not as a maker's.
 func (h Handler) PutCatalogueRecord(ctx context.Context, request api.PutCatalogueRecordRequestObject) (api.PutCatalogueRecordResponseObject, error) {
 	publication := cmp.Or(request.Body.Publication, &api.Publication{AgitationStated: true})
-	var stored combination.Record
-	err := h.curate(ctx, request.ID, func(tx *gorm.DB, nextRevision int64) error {
-		version := combination.Version{ID: request.ID, UpdatedAt: database.Now(), Revision: nextRevision}
-		record, err := combination.BuildRecord(tx, version, request.Body.RecipeInput, publication)
-		if err != nil {
-			return err
-		}
-		if err := combination.Save(tx, record); err != nil {
-			return err
-		}
-		stored, err = combination.Get(tx, request.ID)
-		return err
+	// All writes to the catalogue wait for one lock, so the reads stay outside it.
+	db := h.db.WithContext(ctx)
+	record, err := combination.BuildRecord(db, combination.Version{ID: request.ID}, request.Body.RecipeInput, publication)
+	if err != nil {
+		return nil, err
+	}
+	err = h.curate(ctx, request.ID, func(tx *gorm.DB, nextRevision int64) error {
+		record.Revision, record.UpdatedAt = nextRevision, database.Now()
+		return combination.Save(tx, record)
 	})
 	if err != nil {
 		return nil, err
 	}
-	return api.PutCatalogueRecord200JSONResponse(stored.ToAPI(uuid.Nil)), nil
+	stored, err := combination.Get(db, request.ID)
+	return api.PutCatalogueRecord200JSONResponse(stored.ToAPI(uuid.Nil)), err
 }
 
 // DeleteCatalogueRecord retires a record. An unknown id succeeds.

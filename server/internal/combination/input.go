@@ -2,6 +2,7 @@ package combination
 
 import (
 	"fmt"
+	"maps"
 	"slices"
 
 	"github.com/google/uuid"
@@ -153,14 +154,15 @@ func (r Record) checkSteps(fields apierror.Fields) {
 // checkSchemeReferences accepts the owner's and the catalogue's schemes. Another
 // member's scheme gets the same error as one that does not exist.
 func (r Record) checkSchemeReferences(tx *gorm.DB, fields apierror.Fields) error {
+	references := r.mapSchemeReferences()
 	var allowedIDs []uuid.UUID
 	err := tx.Model(&Scheme{}).
-		Where("id IN ? AND (owner_id IS NULL OR owner_id = ?)", r.ListSchemeIDs(), r.OwnerID).
+		Where("id IN ? AND (owner_id IS NULL OR owner_id = ?)", slices.Collect(maps.Values(references)), r.OwnerID).
 		Pluck("id", &allowedIDs).Error
 	if err != nil {
 		return err
 	}
-	for path, id := range r.mapSchemeReferences() {
+	for path, id := range references {
 		if !slices.Contains(allowedIDs, id) {
 			fields[path] = api.FieldErrorCodeUnknownScheme
 		}

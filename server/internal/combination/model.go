@@ -58,10 +58,11 @@ type Record struct {
 	UseCount       int        `gorm:"->"`
 	WeightedRating int64      `gorm:"->"`
 
-	Variations []Variation `gorm:"foreignKey:CombinationID"`
-	Steps      []Step      `gorm:"foreignKey:CombinationID"`
-	Photos     []Photo     `gorm:"foreignKey:CombinationID"`
-	Owner      *Author
+	// SelectWithChildren reads these from other tables.
+	Variations []Variation `gorm:"->;serializer:json"`
+	Steps      []Step      `gorm:"->;serializer:json"`
+	Photos     []Photo     `gorm:"->;serializer:json"`
+	AuthorName *string     `gorm:"->"`
 }
 
 // TableName implements GORM's Tabler.
@@ -85,61 +86,44 @@ func (r Record) ComputeRatingAverage() float64 {
 	return float64(r.RatingSum) / float64(r.RatingCount)
 }
 
-// ListSchemeIDs returns the schemes that the record references, with repeats.
-func (r Record) ListSchemeIDs() []uuid.UUID {
-	var ids []uuid.UUID
-	for _, id := range r.mapSchemeReferences() {
-		ids = append(ids, id)
-	}
-	return ids
-}
-
-// Variation is the develop time at another temperature.
+// Variation is the develop time at another temperature. The JSON names of a
+// child are those of its columns.
 type Variation struct {
-	CombinationID uuid.UUID `gorm:"primaryKey"`
-	ID            uuid.UUID `gorm:"primaryKey"`
+	CombinationID uuid.UUID `json:"-"`
+	ID            uuid.UUID `json:"id"`
 	// Position keeps the order of the list. Save sets it.
-	Position  int
-	TempC     float64
-	Seconds   int
-	Computed  bool
-	Published *api.PublishedTime `gorm:"serializer:json"`
+	Position  int                `json:"position"`
+	TempC     float64            `json:"temp_c"`
+	Seconds   int                `json:"seconds"`
+	Computed  bool               `json:"computed"`
+	Published *api.PublishedTime `json:"published" gorm:"serializer:json"`
 }
 
 // Step is one bath or wash.
 type Step struct {
-	CombinationID uuid.UUID `gorm:"primaryKey"`
-	ID            uuid.UUID `gorm:"primaryKey"`
+	CombinationID uuid.UUID `json:"-"`
+	ID            uuid.UUID `json:"id"`
 	// Position is the API's one-based order.
-	Position          int
-	Name              string
-	Kind              api.StepKind
-	Seconds           int
-	UseAgitation      bool
-	AgitationSchemeID *uuid.UUID
-	TempC             *float64
-	TempCMax          *float64
-	Note              *string
+	Position          int          `json:"position"`
+	Name              string       `json:"name"`
+	Kind              api.StepKind `json:"kind"`
+	Seconds           int          `json:"seconds"`
+	UseAgitation      bool         `json:"use_agitation"`
+	AgitationSchemeID *uuid.UUID   `json:"agitation_scheme_id"`
+	TempC             *float64     `json:"temp_c"`
+	TempCMax          *float64     `json:"temp_c_max"`
+	Note              *string      `json:"note"`
 }
 
 // Photo is a sample photo. Package photo writes it and owns its objects.
 type Photo struct {
-	ID            uuid.UUID
-	CombinationID uuid.UUID
-	Status        api.PhotoStatus
-	Width         int
-	Height        int
-	CreatedAt     time.Time
+	ID            uuid.UUID       `json:"id"`
+	CombinationID uuid.UUID       `json:"-"`
+	Status        api.PhotoStatus `json:"status"`
+	Width         int             `json:"width"`
+	Height        int             `json:"height"`
+	CreatedAt     time.Time       `json:"-"`
 }
-
-// Author is the public part of a user.
-type Author struct {
-	ID          uuid.UUID
-	DisplayName string
-}
-
-// TableName implements GORM's Tabler.
-func (Author) TableName() string { return "users" }
 
 // Scheme is a row of the table agitation_schemes.
 type Scheme struct {

@@ -1,7 +1,6 @@
 package combination
 
 import (
-	"cmp"
 	"fmt"
 	"slices"
 
@@ -29,8 +28,8 @@ func (r Record) ToAPI(viewerID uuid.UUID) api.Combination {
 		AgitationSchemeID:      r.AgitationSchemeID,
 		Notes:                  r.Notes,
 		Publication:            r.Publication,
-		Variations:             convertSorted(r.Variations, compareVariations, Variation.toAPI),
-		Steps:                  convertSorted(r.Steps, compareSteps, Step.toAPI),
+		Variations:             convertAll(r.Variations, Variation.toAPI),
+		Steps:                  convertAll(r.Steps, Step.toAPI),
 		Shared:                 r.Shared,
 		RatingAvg:              r.ComputeRatingAverage(),
 		RatingCount:            r.RatingCount,
@@ -39,7 +38,7 @@ func (r Record) ToAPI(viewerID uuid.UUID) api.Combination {
 		Deleted:                r.Deleted,
 	}
 	if r.Shared {
-		output.Photos = convertSorted(r.Photos, comparePhotos, Photo.ToAPI)
+		output.Photos = convertAll(r.Photos, Photo.ToAPI)
 	}
 	switch {
 	case r.IsCatalogue():
@@ -48,9 +47,7 @@ func (r Record) ToAPI(viewerID uuid.UUID) api.Combination {
 		output.Source = api.SourceMine
 	default:
 		output.Source = api.SourceCommunity
-		if r.Owner != nil {
-			output.AuthorName = &r.Owner.DisplayName
-		}
+		output.AuthorName = r.AuthorName
 		output.Photos = slices.DeleteFunc(output.Photos, func(photo api.Photo) bool {
 			return photo.Status != api.PhotoStatusReady
 		})
@@ -113,14 +110,6 @@ func (s Step) toAPI() api.Step {
 		TempCMax:          s.TempCMax,
 		Note:              s.Note,
 	}
-}
-
-func compareVariations(a, b Variation) int { return cmp.Compare(a.Position, b.Position) }
-func compareSteps(a, b Step) int           { return cmp.Compare(a.Position, b.Position) }
-func comparePhotos(a, b Photo) int         { return a.CreatedAt.Compare(b.CreatedAt) }
-
-func convertSorted[Row, Output any](rows []Row, compare func(a, b Row) int, convert func(Row) Output) []Output {
-	return convertAll(slices.SortedStableFunc(slices.Values(rows), compare), convert)
 }
 
 func convertAll[Input, Output any](inputs []Input, convert func(Input) Output) []Output {

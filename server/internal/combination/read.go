@@ -3,6 +3,7 @@ package combination
 import (
 	"errors"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -15,21 +16,39 @@ import (
 // that the two cases cannot be told apart.
 var ErrNotFound = apierror.New(api.ErrorCodeNotFound, "combination not found")
 
-// PreloadChildren makes a query for records load their variations, steps,
-// photos and authors, with one query each.
-func PreloadChildren(tx *gorm.DB) *gorm.DB {
-	return tx.Preload("Variations").Preload("Steps").Preload("Photos").Preload("Owner")
+// recordColumns selects a Record without its children.
+const recordColumns = `
+	id, owner_id, updated_at, deleted, revision, film, manufacturer, format, applicable_formats, ei, developer,
+	dilution, process, base_seconds, base_temp_c, temperature_compensated, agitation_scheme_id, notes, publication,
+	shared, first_shared_at, hidden, rating_sum, rating_count, use_count, weighted_rating`
+
+// childColumns replaces GORM's Preload, which costs a query for each kind of
+// child and more processor time than the rest of a request.
+const childColumns = `
+	(SELECT json_agg(variations ORDER BY position) FROM variations WHERE combination_id = combinations.id) AS variations,
+	(SELECT json_agg(steps ORDER BY position) FROM steps WHERE combination_id = combinations.id) AS steps,
+	(SELECT json_agg(photos ORDER BY created_at) FROM photos WHERE combination_id = combinations.id) AS photos,
+	(SELECT display_name FROM users WHERE users.id = owner_id) AS author_name`
+
+// SelectWithChildren makes a query for records include their variations, steps,
+// photos and authors' names.
+func SelectWithChildren(tx *gorm.DB) *gorm.DB {
+	return tx.Select(recordColumns + "," + childColumns)
 }
 
 // Get returns the record with its children, whoever owns it, or ErrNotFound.
 func Get(tx *gorm.DB, id uuid.UUID) (Record, error) {
-	return GetWithoutChildren(PreloadChildren(tx), id)
+	return takeRecord(SelectWithChildren(tx), id)
 }
 
-// GetWithoutChildren is like Get, in one query.
+// GetWithoutChildren is like Get, and leaves the children and AuthorName empty.
 func GetWithoutChildren(tx *gorm.DB, id uuid.UUID) (Record, error) {
+	return takeRecord(tx.Select(recordColumns), id)
+}
+
+func takeRecord(query *gorm.DB, id uuid.UUID) (Record, error) {
 	var record Record
-	err := tx.Where("id = ?", id).Take(&record).Error
+	err := query.Where("id = ?", id).Take(&record).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return Record{}, ErrNotFound
 	}
@@ -40,7 +59,11 @@ func GetWithoutChildren(tx *gorm.DB, id uuid.UUID) (Record, error) {
 func ListReferencedSchemes(tx *gorm.DB, records ...Record) ([]Scheme, error) {
 	var ids []uuid.UUID
 	for _, record := range records {
-		ids = append(ids, record.ListSchemeIDs()...)
+		for _, id := range record.mapSchemeReferences() {
+			if !slices.Contains(ids, id) {
+				ids = append(ids, id)
+			}
+		}
 	}
 	var schemes []Scheme
 	if err := tx.Where("id IN ?", ids).Order("id").Find(&schemes).Error; err != nil {

@@ -102,7 +102,7 @@ func buildIndexedRecord(record Record, aliases search.Aliases) indexedRecord {
 // when two members create the same id at once.
 func upsertOwned[Row any](tx *gorm.DB, table string, rows []Row) error {
 	sameOwner := clause.Expr{SQL: table + ".owner_id IS NOT DISTINCT FROM excluded.owner_id"}
-	upsert := tx.Omit(clause.Associations).Clauses(clause.OnConflict{
+	upsert := tx.Clauses(clause.OnConflict{
 		Columns:   []clause.Column{{Name: "id"}},
 		UpdateAll: true,
 		Where:     clause.Where{Exprs: []clause.Expression{sameOwner}},

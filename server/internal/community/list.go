@@ -51,7 +51,7 @@ func (h Handler) ListCommunity(ctx context.Context, request api.ListCommunityReq
 		if err != nil {
 			return fmt.Errorf("plan search: %w", err)
 		}
-		query = applyFilters(excludeBlocked(combination.PreloadChildren(query), viewerID).Where("shared"), params)
+		query = applyFilters(excludeBlocked(combination.SelectWithChildren(query), viewerID).Where("shared"), params)
 		if page, err = orders[*params.Sort].FindPage(query, params.Cursor, *params.Limit); err != nil {
 			return fmt.Errorf("list shared records: %w", err)
 		}

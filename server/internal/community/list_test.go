@@ -112,6 +112,8 @@ func TestFiltersAndSearchAcceptLooseSpelling(t *testing.T) {
 		buildSearch("trix 1600"):         {triX},
 		buildSearch("kodak tri x"):       {triX},
 		buildSearch("hc110 b"):           {triX},
+		buildSearch("rodinal 1+"):        {stand},
+		buildSearch("hp5plus ilfor"):     {hp5, stand},
 		buildSearch("1:31"):              {triX},
 		buildSearch("hp5 d76"):           nil,
 		buildSearch("x'); DROP TABLE a"): nil,
@@ -128,9 +130,10 @@ func TestSearchKnowsTheCataloguesAliases(t *testing.T) {
 	byAlias := ann.CreateSharedRecord(object{"film": "400TX", "developer": "adonal"}).ID
 
 	for text, expected := range map[string][]uuid.UUID{
-		"tmx r09": {byName},
-		"tri-x":   {byAlias},
-		"rodinal": {byName, byAlias},
+		"tmx r09":    {byName},
+		"tri-x":      {byAlias},
+		"rodinal":    {byName, byAlias},
+		"r09oneshot": {byName},
 	} {
 		assert.ElementsMatch(t, expected, ann.ListCommunityIDs("q="+url.QueryEscape(text)), text)
 	}

@@ -102,8 +102,8 @@ func Transact(ctx context.Context, db *gorm.DB, write func(tx *gorm.DB) error) e
 	}
 }
 
-// ReadSnapshot runs read on one snapshot, so that a record and its children
-// belong to the same version.
+// ReadSnapshot runs read on one snapshot, so that its queries agree on records,
+// schemes and revisions.
 func ReadSnapshot(ctx context.Context, db *gorm.DB, read func(tx *gorm.DB) error) error {
 	return db.WithContext(ctx).Transaction(read, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
 }

@@ -11,6 +11,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"wetside/server/internal/account"
+	"wetside/server/internal/combination"
 	"wetside/server/internal/jobs"
 	"wetside/server/internal/mail"
 )
@@ -30,7 +31,7 @@ func NotifyCurators(ctx context.Context, db *gorm.DB, queue *jobs.Queue) error {
 		var pending []report
 		err := whereShared(tx).Where("NOT mailed").Order("created_at").Limit(maxReportsPerMail).
 			Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate, Options: clause.LockingOptionsSkipLocked}).
-			Preload("Combination").Find(&pending).Error
+			Preload("Combination", combination.SelectWithChildren).Find(&pending).Error
 		if err != nil || len(pending) == 0 {
 			return err
 		}

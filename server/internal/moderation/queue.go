@@ -24,7 +24,7 @@ var oldestFirst = paging.Order[report]{
 func (h Handler) ListReports(ctx context.Context, request api.ListReportsRequestObject) (api.ListReportsResponseObject, error) {
 	var page paging.Page[report]
 	err := database.ReadSnapshot(ctx, h.DB, func(tx *gorm.DB) (err error) {
-		query := whereShared(tx).Preload("Combination", combination.PreloadChildren)
+		query := whereShared(tx).Preload("Combination", combination.SelectWithChildren)
 		page, err = oldestFirst.FindPage(query, request.Params.Cursor, *request.Params.Limit)
 		return err
 	})

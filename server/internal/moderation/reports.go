@@ -74,7 +74,7 @@ func (h Handler) CreateReport(ctx context.Context, request api.CreateReportReque
 }
 
 func checkReportable(db *gorm.DB, candidate report) error {
-	record, err := combination.GetWithoutChildren(db.Preload("Photos"), candidate.CombinationID)
+	record, err := combination.Get(db, candidate.CombinationID)
 	isReportedPhoto := func(photo combination.Photo) bool { return photo.ID == *candidate.PhotoID }
 	switch {
 	case err != nil:

@@ -36,7 +36,7 @@ func (h Handler) ListChanges(ctx context.Context, request api.ListChangesRequest
 			return fmt.Errorf("find end of page: %w", err)
 		}
 		inPage := tx.Where("owner_id = ? AND revision > ? AND revision <= ?", userID, since, until).Order("revision").Session(&gorm.Session{})
-		if err := combination.PreloadChildren(inPage).Find(&records).Error; err != nil {
+		if err := combination.SelectWithChildren(inPage).Find(&records).Error; err != nil {
 			return err
 		}
 		return inPage.Find(&schemes).Error

@@ -11,6 +11,9 @@ import (
 	"golang.org/x/text/unicode/norm"
 )
 
+// maxPrefixLength bounds the index. The rest of a longer query word is ignored.
+const maxPrefixLength = 8
+
 var (
 	// ratioPattern matches a dilution such as 1+1, 1 : 50 or 1/1/100.
 	ratioPattern = regexp.MustCompile(`\b\d+(?:[.,]\d+)?(?:\s*[+:/]\s*\d+(?:[.,]\d+)?)+`)
@@ -32,35 +35,44 @@ func BuildDilutionKey(dilution string) string {
 
 // BuildTerms returns the tsvector literal that indexes a record. A name is
 // indexed from each segment to its end ("hp5plus", "5plus", "plus"), so that a
-// query word matches as a prefix wherever the user puts spaces or hyphens.
+// query word matches wherever the user puts spaces or hyphens.
+//
+// Every prefix is a term of its own. PostgreSQL can skip through the rows of
+// exact terms, but reads every row of each word in a prefix query.
 func BuildTerms(dilution string, names ...string) string {
 	terms, remainder := extractRatios(dilution)
-	for _, name := range slices.Concat(names, []string{remainder}) {
-		segments := segmentPattern.FindAllString(foldText(name), -1)
+	// The parts of a ratio are names too, so that "1+" finds it while it is typed.
+	ratioParts := segmentPattern.FindAllString(strings.Join(terms, " "), -1)
+	for _, text := range slices.Concat(names, ratioParts, []string{remainder}) {
+		segments := segmentPattern.FindAllString(foldText(text), -1)
 		for index := range segments {
-			terms = append(terms, strings.Join(segments[index:], ""))
+			terms = append(terms, listPrefixes(strings.Join(segments[index:], ""))...)
 		}
 	}
-	for index, term := range terms {
-		terms[index] = quoteTerm(term)
-	}
-	return strings.Join(terms, " ")
+	slices.Sort(terms)
+	return joinTerms(slices.Compact(terms), " ")
 }
 
 // BuildQuery returns the tsquery literal that requires every word of text, or
 // "" if it has none. A ratio matches exactly, so 1+1 does not find 1+100.
 func BuildQuery(text string) string {
-	ratios, remainder := extractRatios(text)
-	var conditions []string
-	for _, ratio := range ratios {
-		conditions = append(conditions, quoteTerm(ratio))
-	}
+	terms, remainder := extractRatios(text)
 	for word := range strings.FieldsSeq(remainder) {
-		if key := BuildNameKey(word); key != "" {
-			conditions = append(conditions, quoteTerm(key)+":*")
+		if prefixes := listPrefixes(BuildNameKey(word)); len(prefixes) > 0 {
+			terms = append(terms, prefixes[len(prefixes)-1])
 		}
 	}
-	return strings.Join(conditions, " & ")
+	return joinTerms(terms, " & ")
+}
+
+// listPrefixes returns the prefixes of key up to maxPrefixLength, shortest first.
+func listPrefixes(key string) []string {
+	characters := []rune(key)
+	prefixes := make([]string, min(len(characters), maxPrefixLength))
+	for index := range prefixes {
+		prefixes[index] = string(characters[:index+1])
+	}
+	return prefixes
 }
 
 func extractRatios(text string) (ratios []string, remainder string) {
@@ -82,7 +94,10 @@ func foldText(text string) string {
 	}, norm.NFD.String(text))
 }
 
-// quoteTerm needs no escaping: a term has only letters, digits, "+" and ".".
-func quoteTerm(term string) string {
-	return "'" + term + "'"
+// joinTerms needs no escaping: a term has only letters, digits, "+" and ".".
+func joinTerms(terms []string, separator string) string {
+	if len(terms) == 0 {
+		return ""
+	}
+	return "'" + strings.Join(terms, "'"+separator+"'") + "'"
 }

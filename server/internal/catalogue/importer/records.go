@@ -201,6 +201,6 @@ func CompareRecords(a, b api.Combination) int {
 		cmp.Compare(a.Developer, b.Developer),
 		cmp.Compare(a.Dilution, b.Dilution),
 		cmp.Compare(rotaryRank[a.Publication.Rotary], rotaryRank[b.Publication.Rotary]),
-		cmp.Compare(a.ID.String(), b.ID.String()),
+		slices.Compare(a.ID[:], b.ID[:]),
 	)
 }
