@@ -81,7 +81,7 @@ const useStyles = createStylesHook(({ colors }) =>
       alignItems: 'center',
       justifyContent: 'center',
       gap: 5,
-      paddingHorizontal: 13,
+      paddingHorizontal: 11,
       paddingVertical: 8,
       borderRadius: RADII.chip,
       borderWidth: 1.5,
