@@ -12,6 +12,8 @@ interface NumberFieldProps extends Omit<
   /** Null while the text is empty or not a number. */
   value: number | null;
   onChange: (value: number | null) => void;
+  /** Follows `onChange` when the text is emptied, for an optional number. */
+  onClear?: () => void;
   /** Converts between `value` and the unit that the user reads and types. */
   conversion?: {
     toDisplayed: (value: number) => number;
@@ -23,6 +25,7 @@ interface NumberFieldProps extends Omit<
 export function NumberField({
   value,
   onChange,
+  onClear,
   conversion,
   ...fieldProps
 }: NumberFieldProps) {
@@ -46,7 +49,12 @@ export function NumberField({
       inputMode="decimal"
       selectTextOnFocus
       value={text}
-      onChangeText={setText}
+      onChangeText={typedText => {
+        setText(typedText);
+        if (typedText.trim() === '') {
+          onClear?.();
+        }
+      }}
       {...fieldProps}
     />
   );
