@@ -29,7 +29,9 @@ test("a curator's edit of a catalogue time reaches a member's phone", async ({
     await phone.enterText('Base time, seconds', '20');
     await phone.press('Publish');
 
-    await expect(secondPhone.page.getByText('13:20').first()).toBeVisible();
+    await expect(
+      secondPhone.page.getByText('13:20').filter({ visible: true }).first(),
+    ).toBeVisible();
     expect(await fetchRecord()).toMatchObject({
       baseSeconds: 800,
       steps: [],

@@ -133,9 +133,10 @@ describe('the author', () => {
   });
 
   test('removes the viewed photo after a confirmation', async () => {
-    await openOwnRecord(2);
+    const services = await openOwnRecord(2);
     await press('Photo 2 of 2');
     await press('Remove photo');
+    await advanceClock(services, 1000);
     expect(listServerPhotos()).toHaveLength(2);
 
     await press('Remove');

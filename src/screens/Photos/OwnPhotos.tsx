@@ -1,7 +1,10 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import ImageOff from 'lucide-react-native/icons/image-off';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowCard } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/rows/Row';
 import { Section } from '../../components/Section';
 import type { Combination } from '../../domain/combination';
@@ -14,7 +17,7 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { selectUploadsByPhotoId } from '../../redux/slices/photosSlice';
 import { AddPhotoButtons } from './AddPhotoButtons';
 import { PhotoGallery } from './PhotoGallery';
-import { RemovePhotoButton } from './RemovePhotoButton';
+import { RemovePhotoDialog } from './RemovePhotoDialog';
 import { UploadRow } from './UploadRow';
 import { useProcessingPoll } from './useProcessingPoll';
 
@@ -28,19 +31,17 @@ export function OwnPhotos({ combination }: { combination: Combination }) {
       // Sync delivers a photo even when the response to its upload was lost.
       !photos.some(photo => photo.id === upload.photoId),
   );
+  const [photoIdToRemove, setPhotoIdToRemove] = useState<string>();
   const readyPhotos = listReadyPhotos(photos);
   const unreadyPhotos = photos.filter(photo => photo.status !== 'ready');
   const isFull = photos.length + uploads.length >= MAX_PHOTO_COUNT;
   useProcessingPoll(photos.some(photo => photo.status === 'processing'));
 
-  const renderRemoveButton = (photo: Photo) => (
-    // The key closes an open confirmation when another photo takes its position.
-    <RemovePhotoButton
-      key={photo.id}
-      combinationId={combinationId}
-      photoId={photo.id}
-    />
-  );
+  const removeAction = {
+    icon: Trash2,
+    label: t('photos.remove.action'),
+    onPress: setPhotoIdToRemove,
+  };
 
   function renderUnreadyPhoto(photo: Photo) {
     const status = photo.status === 'failed' ? 'failed' : 'processing';
@@ -51,7 +52,13 @@ export function OwnPhotos({ combination }: { combination: Combination }) {
         isDestructive={status === 'failed'}
         label={t(`photos.${status}.title`)}
         description={t(`photos.${status}.message`)}
-        trailing={renderRemoveButton(photo)}
+        trailing={
+          <IconButton
+            {...removeAction}
+            variant="inset"
+            onPress={() => setPhotoIdToRemove(photo.id)}
+          />
+        }
       />
     );
   }
@@ -64,7 +71,7 @@ export function OwnPhotos({ combination }: { combination: Combination }) {
       })}
     >
       {readyPhotos.length > 0 && (
-        <PhotoGallery photos={readyPhotos} renderActions={renderRemoveButton} />
+        <PhotoGallery photos={readyPhotos} action={removeAction} />
       )}
       {unreadyPhotos.length + uploads.length > 0 && (
         <RowCard>
@@ -75,6 +82,13 @@ export function OwnPhotos({ combination }: { combination: Combination }) {
         </RowCard>
       )}
       {!isFull && <AddPhotoButtons combinationId={combinationId} />}
+      {photoIdToRemove && (
+        <RemovePhotoDialog
+          combinationId={combinationId}
+          photoId={photoIdToRemove}
+          onClose={() => setPhotoIdToRemove(undefined)}
+        />
+      )}
     </Section>
   );
 }

@@ -6,10 +6,10 @@ import { RADII } from '../../theme/metrics';
 import { PhotoImage } from './PhotoImage';
 import { PhotoViewer, type PhotoViewerProps } from './PhotoViewer';
 
-type PhotoGalleryProps = Pick<PhotoViewerProps, 'photos' | 'renderActions'>;
+type PhotoGalleryProps = Pick<PhotoViewerProps, 'photos' | 'action'>;
 
 /** Two photos a line, after a full-width one when their count is odd. */
-export function PhotoGallery({ photos, renderActions }: PhotoGalleryProps) {
+export function PhotoGallery({ photos, action }: PhotoGalleryProps) {
   const { t } = useTranslation();
   const [openedIndex, setOpenedIndex] = useState<number>();
   return (
@@ -38,7 +38,7 @@ export function PhotoGallery({ photos, renderActions }: PhotoGalleryProps) {
         <PhotoViewer
           photos={photos}
           initialIndex={openedIndex}
-          renderActions={renderActions}
+          action={action}
           onClose={() => setOpenedIndex(undefined)}
         />
       )}

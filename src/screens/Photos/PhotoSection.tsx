@@ -1,6 +1,5 @@
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/IconButton';
 import { Section } from '../../components/Section';
 import type { Combination } from '../../domain/combination';
 import { listReadyPhotos, type Photo } from '../../domain/photo';
@@ -37,13 +36,7 @@ export function PhotoSection({
       <Section title={t('photos.title')}>
         <PhotoGallery
           photos={readyPhotos}
-          renderActions={(photo, closeViewer) => (
-            <IconButton
-              icon={Flag}
-              label={t('photos.report')}
-              onPress={() => closeViewer(() => onReport(photo.id))}
-            />
-          )}
+          action={{ icon: Flag, label: t('photos.report'), onPress: onReport }}
         />
       </Section>
     )

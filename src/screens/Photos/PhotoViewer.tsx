@@ -1,10 +1,11 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   FlatList,
+  Platform,
   ScrollView,
   StatusBar,
   StyleSheet,
@@ -13,6 +14,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
+import type { IconComponent } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Overlay } from '../../components/overlays/Overlay';
 import { clamp } from '../../domain/numbers';
@@ -26,19 +28,17 @@ import { PhotoImage } from './PhotoImage';
 
 const MAX_ZOOM_SCALE = 4;
 /** iOS presents no modal while another is fading out. */
-const DISMISSAL_MS = 500;
+const ACTION_DELAY_MS = Platform.OS === 'ios' ? 500 : 0;
 
 export interface PhotoViewerProps {
   photos: Photo[];
   initialIndex: number;
-  /**
-   * Returns icon buttons for the shown photo. They render their dialogs inside
-   * the viewer, or open them through `closeViewer`.
-   */
-  renderActions?: (
-    photo: Photo,
-    closeViewer: (onClosed: () => void) => void,
-  ) => ReactNode;
+  /** A button that closes the viewer and then acts on the shown photo. */
+  action?: {
+    icon: IconComponent;
+    label: string;
+    onPress: (photoId: string) => void;
+  };
   onClose: () => void;
 }
 
@@ -56,7 +56,7 @@ function useDarkTheme(): Theme {
 export function PhotoViewer({
   photos,
   initialIndex,
-  renderActions,
+  action,
   onClose,
 }: PhotoViewerProps) {
   const { t } = useTranslation();
@@ -69,9 +69,9 @@ export function PhotoViewer({
   const index = clamp(scrolledIndex, 0, photos.length - 1);
   const photo = photos[index];
 
-  function closeViewer(onClosed: () => void): void {
+  function runAction(photoId: string): void {
     onClose();
-    clock.scheduleTimeout(onClosed, DISMISSAL_MS);
+    clock.scheduleTimeout(() => action?.onPress(photoId), ACTION_DELAY_MS);
   }
 
   return (
@@ -91,7 +91,13 @@ export function PhotoViewer({
         <StatusBar barStyle="light-content" />
         <View style={styles.bar}>
           <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-          {photo && renderActions?.(photo, closeViewer)}
+          {photo && action && (
+            <IconButton
+              icon={action.icon}
+              label={action.label}
+              onPress={() => runAction(photo.id)}
+            />
+          )}
         </View>
         <FlatList
           ref={listRef}

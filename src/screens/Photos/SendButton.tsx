@@ -11,6 +11,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { usePreference } from '../../hooks/usePreference';
 import { selectIsRetired } from '../../redux/catalogue/selectors';
 import { selectSchemesById } from '../../redux/library/selectors';
+import { selectIsWithdrawn } from '../../redux/slices/communitySlice';
 import { selectPendingShare } from '../../redux/sync/syncSelectors';
 import type { RootState } from '../../redux/types';
 import { formatRecipeSummary, formatRecipeText } from './formatRecipeText';
@@ -25,7 +26,9 @@ interface SendButtonProps {
 function selectIsPublic(state: RootState, combination: Combination): boolean {
   return combination.source === 'catalogue'
     ? !selectIsRetired(state, combination)
-    : combination.shared && selectPendingShare(state, combination.id) !== false;
+    : combination.shared &&
+        !selectIsWithdrawn(state, combination.id) &&
+        selectPendingShare(state, combination.id) !== false;
 }
 
 /** Hands a link, or a private record's text, to the system's share sheet. */

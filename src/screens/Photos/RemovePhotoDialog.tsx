@@ -1,15 +1,12 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { IconButton } from '../../components/IconButton';
 import { ConfirmDialog } from '../../components/overlays/Dialog';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useRequest } from '../../hooks/useRequest';
 import { removePhoto } from '../../redux/photos/photoThunks';
 import type { PhotoReference } from '../../services/api/photoApi';
 
-function RemovePhotoDialog({
+export function RemovePhotoDialog({
   onClose,
   ...reference
 }: PhotoReference & { onClose: () => void }) {
@@ -31,25 +28,5 @@ function RemovePhotoDialog({
     >
       {errorMessage && <Banner tone="error" message={errorMessage} />}
     </ConfirmDialog>
-  );
-}
-
-export function RemovePhotoButton(reference: PhotoReference) {
-  const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
-  return (
-    <>
-      <IconButton
-        icon={Trash2}
-        label={t('photos.remove.action')}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <RemovePhotoDialog
-          {...reference}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
   );
 }
