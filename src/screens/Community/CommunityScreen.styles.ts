@@ -35,7 +35,6 @@ export const useStyles = createStylesHook(({ colors }) =>
     pagingIndicator: { paddingVertical: 12 },
     newRecords: {
       position: 'absolute',
-      top: 4,
       maxWidth: '90%',
       alignSelf: 'center',
       boxShadow: SHADOWS.floating,

@@ -115,7 +115,9 @@ export function CommunityScreen() {
               !isOffline &&
               list.error !== undefined &&
               renderError(list.error, () => list.reload())}
-            {controls.query.q === undefined && <SignInBanner />}
+            {controls.query.q === undefined && (hasRows || !isOffline) && (
+              <SignInBanner />
+            )}
           </>
         }
         ListEmptyComponent={<EmptyCommunity list={list} controls={controls} />}
@@ -126,7 +128,7 @@ export function CommunityScreen() {
           isCompact
           icon={ArrowUp}
           label={t('community.showNew')}
-          style={styles.newRecords}
+          style={[styles.newRecords, { bottom: bottomInset + 12 }]}
           onPress={() => list.reload()}
         />
       )}
