@@ -119,6 +119,26 @@ test('a time from one hour is shown with hours', async () => {
   expect(screen.getAllByText('1:15:00')).not.toHaveLength(0);
 });
 
+test('a step temperature that is not a number is refused, not dropped', async () => {
+  await openOwnEditor();
+  await press(/^3\. Fix/);
+
+  await enterText('Temperature', '38-39');
+
+  expect(screen.getByText(/^Enter 0\s°C to 100\s°C/)).toBeOnTheScreen();
+  expect(getSaveButton()).toBeDisabled();
+});
+
+test('a step temperature can be emptied again', async () => {
+  await openOwnEditor();
+  await press(/^3\. Fix/);
+  await enterText('Temperature', '38');
+
+  await enterText('Temperature', '');
+
+  expect(getSaveButton()).toBeEnabled();
+});
+
 test('Cancel leaves at once when nothing has changed', async () => {
   await openOwnEditor();
 

@@ -51,7 +51,12 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-start',
     paddingHorizontal: 0,
   },
-  title: { flexGrow: 1, flexShrink: 1, textAlign: 'center' },
+  title: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: 10,
+    textAlign: 'center',
+  },
   // Centres the title with the width that the title does not need.
   spacer: { flexGrow: 100, maxWidth: SIDE_WIDTH },
 });

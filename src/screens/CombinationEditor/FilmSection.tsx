@@ -59,7 +59,7 @@ export function FilmSection({ form }: { form: CombinationFormState }) {
         <NumberField
           label={t('editor.fields.ei')}
           placeholder={t('editor.example', { value: 400 })}
-          hint={t('editor.eiHint')}
+          hint={values.ei === null ? t('editor.eiHint') : undefined}
           inputMode="numeric"
           {...useField(control, 'ei')}
         />

@@ -41,13 +41,14 @@ export function StepFields({
   const [typedName, setTypedName] = useState<string>();
   const isDevelop = step.kind === 'develop';
   const issues = stepInputSchema.safeParse(step).error?.issues ?? [];
+  const findIssue = (name: keyof StepValues) =>
+    issues.find(({ path }) => path[0] === name)?.message;
 
   /** The collapsed row reports the fields that are still empty. */
   function getError(name: keyof StepValues): string | undefined {
-    const issue = issues.find(({ path }) => path[0] === name);
     return step[name] === null || step[name] === ''
       ? undefined
-      : translateInputError(issue?.message);
+      : translateInputError(findIssue(name));
   }
 
   return (
@@ -91,13 +92,12 @@ export function StepFields({
             label={t('editor.steps.temperature')}
             placeholder={t('editor.optional')}
             value={step.tempC ?? null}
-            error={getError('tempC')}
+            error={translateInputError(findIssue('tempC'))}
             onChange={tempC =>
-              onChange({
-                ...step,
-                tempC: tempC ?? undefined,
-                tempCMax: undefined,
-              })
+              onChange({ ...step, tempC, tempCMax: undefined })
+            }
+            onClear={() =>
+              onChange({ ...step, tempC: undefined, tempCMax: undefined })
             }
           />
         </>
