@@ -79,7 +79,7 @@ test('copies a scheme of another account, which the server would refuse', async 
   await store.dispatch(saveCombinationEdit(OPENED.id, { input, changes: {} }));
 
   const { combinations, schemes } = store.getState().personal;
-  const schemeId = combinations[OPENED.id]?.agitationSchemeId ?? '';
+  const schemeId = findRecord(combinations, OPENED.id)?.agitationSchemeId ?? '';
   expect(schemes[schemeId]).toMatchObject({
     name: scheme.name,
     ownerId: user.id,
