@@ -73,6 +73,22 @@ export const selectSchemesById = createSelector(
   }),
 );
 
+/**
+ * `selectSchemesById` for a run of one record. Two saved community records can
+ * hold different versions of their author's scheme; each runs with its own.
+ */
+export const selectSchemesForRun = createSelector(
+  selectSchemesById,
+  (state: RootState, id: string | undefined) =>
+    id !== undefined && selectCombinationById(state, id)?.source === 'community'
+      ? state.library.savedById[id]?.schemes
+      : undefined,
+  (schemesById, savedSchemes = []): Record<string, AgitationScheme> => ({
+    ...schemesById,
+    ...indexById(savedSchemes.filter(({ ownerId }) => ownerId !== null)),
+  }),
+);
+
 export function selectSchemeById(
   state: RootState,
   id: string,
