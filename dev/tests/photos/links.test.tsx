@@ -117,7 +117,7 @@ describe('sending', () => {
 
     await press(/Send as text/);
 
-    const agitation = '   Agitation: 30 s, then 10 s every 1:00';
+    const agitation = '   Agitation: 30\u00a0s, then 10\u00a0s every 1:00';
     expect(services.sharing.shareText.mock.lastCall?.[0].split('\n')).toEqual([
       'Ilford HP5 Plus · EI 400 · ID-11 1+1',
       '13:00 at 20\u00a0°C',
