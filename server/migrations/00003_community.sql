@@ -57,8 +57,8 @@ CREATE INDEX community_recipe ON combinations (film_key, developer_key, ei, dilu
 CREATE INDEX community_dilution ON combinations (dilution_key, format) WHERE shared;
 CREATE INDEX community_process ON combinations (process) WHERE shared;
 CREATE INDEX community_format ON combinations (format) WHERE shared;
--- Every search would scan fastupdate's pending list, and one write would flush it.
-CREATE INDEX community_search ON combinations USING gin (search_terms) WITH (fastupdate = off) WHERE shared;
+-- Every search scans the pending list and one write flushes it, so it is kept short.
+CREATE INDEX community_search ON combinations USING gin (search_terms) WITH (gin_pending_list_limit = 256) WHERE shared;
 
 -- +goose Down
 DROP INDEX

@@ -62,7 +62,10 @@ func (a *App) buildRouter() (http.Handler, error) {
 	if err != nil {
 		return nil, err
 	}
-	return engine, page.RegisterRoutes(engine, a.DB, a.Config)
+	if err := page.RegisterRoutes(engine, a.DB, a.Config); err != nil {
+		return nil, err
+	}
+	return router.AddCompression(engine)
 }
 
 func (a *App) newPhotoService() *photo.Service {

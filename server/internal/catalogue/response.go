@@ -18,8 +18,11 @@ type encodedBody struct{ plain, gzipped []byte }
 
 func compressBody(plain []byte) (*encodedBody, error) {
 	var gzipped bytes.Buffer
-	compressor := gzip.NewWriter(&gzipped)
-	_, err := compressor.Write(plain)
+	compressor, err := gzip.NewWriterLevel(&gzipped, gzip.BestSpeed)
+	if err != nil {
+		return nil, err
+	}
+	_, err = compressor.Write(plain)
 	if err := errors.Join(err, compressor.Close()); err != nil {
 		return nil, err
 	}
@@ -47,9 +50,6 @@ func (r encodedResponse) VisitGetCatalogueResponse(w http.ResponseWriter) error 
 	if r.isGzipped {
 		w.Header().Set("Content-Encoding", "gzip")
 	}
-	// The gzip middleware passes a compressed body through, but removes its
-	// Content-Encoding unless the header has already been sent.
-	w.(gin.ResponseWriter).WriteHeaderNow()
 	_, err := w.Write(r.body)
 	return err
 }

@@ -43,6 +43,8 @@ func Open(settings config.Database) (*gorm.DB, error) {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	connection.ConnectTimeout = connectTimeout
+	// A query whose row count is overestimated would spend 20 ms on compilation.
+	connection.RuntimeParams["jit"] = "off"
 	pool := stdlib.OpenDB(*connection)
 	pool.SetMaxOpenConns(settings.DatabaseMaxConnections)
 	pool.SetMaxIdleConns(settings.DatabaseMaxConnections)

@@ -56,8 +56,7 @@ func parseTemplate(name string) *template.Template {
 }
 
 func renderPage(c *gin.Context, status int, page *template.Template, view any) {
-	// The body is written at once: the gzip middleware drops the short writes
-	// that precede a long one.
+	// A buffer keeps a failed template from sending half a page.
 	var body bytes.Buffer
 	if err := page.Execute(&body, view); err != nil {
 		apierror.Write(c, err)

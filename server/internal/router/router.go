@@ -11,8 +11,9 @@ import (
 	"time"
 
 	"github.com/gin-contrib/cors"
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
+	"github.com/klauspost/compress/gzhttp"
+	"github.com/klauspost/compress/gzip"
 
 	"wetside/server/api"
 	"wetside/server/internal/apierror"
@@ -20,10 +21,7 @@ import (
 	"wetside/server/internal/ratelimit"
 )
 
-const (
-	minCompressedBytes = 1024
-	preflightMaxAge    = 2 * time.Hour
-)
+const preflightMaxAge = 2 * time.Hour
 
 // Options holds the dependencies of a router.
 type Options struct {
@@ -49,9 +47,6 @@ func New(options Options) (*gin.Engine, error) {
 	}
 	engine.Use(
 		newCORS(options.Config),
-		// With a minimum length, this middleware drops a short write that a long one
-		// follows, so every handler writes its body in one call.
-		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes), gzip.WithExcludedPaths([]string{"/photos/"})),
 		gin.CustomRecoveryWithWriter(nil, writePanic),
 		setDefaultHeaders,
 		newAccessControl(operations, options.Authenticate, options.Limiter),
@@ -72,6 +67,16 @@ func New(options Options) (*gin.Engine, error) {
 		ErrorHandler: func(c *gin.Context, err error, _ int) { writeBindingError(c, err) },
 	})
 	return engine, nil
+}
+
+// AddCompression gzips the responses of handler, except short ones, images and
+// those that already have a Content-Encoding.
+func AddCompression(handler http.Handler) (http.Handler, error) {
+	wrap, err := gzhttp.NewWrapper(gzhttp.CompressionLevel(gzip.BestSpeed), gzhttp.EnableZstd(false))
+	if err != nil {
+		return nil, fmt.Errorf("configure compression: %w", err)
+	}
+	return wrap(handler), nil
 }
 
 // newCORS also guards the WebSocket. React Native sends the server's own origin

@@ -7,6 +7,7 @@ package picture
 
 import (
 	"bufio"
+	"bytes"
 	"errors"
 	"fmt"
 	"image"
@@ -78,26 +79,20 @@ func inspectFile(file io.ReaderAt) (format, orientation, error) {
 }
 
 func newReader(file io.ReaderAt) *bufio.Reader {
-	return bufio.NewReader(io.NewSectionReader(file, 0, math.MaxInt64))
+	const bufferSize = 64 << 10
+	return bufio.NewReaderSize(io.NewSectionReader(file, 0, math.MaxInt64), bufferSize)
 }
 
 // containsMarker searches instead of comparing the file's last bytes, because
 // phones append data such as a motion photo's video after the end marker.
-// The first byte of marker must not occur again in marker.
-func containsMarker(reader io.ByteReader, marker string) bool {
-	for matchedCount := 0; matchedCount < len(marker); {
-		value, err := reader.ReadByte()
-		if err != nil {
-			return false
+func containsMarker(reader *bufio.Reader, marker string) bool {
+	for {
+		chunk, err := reader.Peek(reader.Size())
+		isFound := bytes.Contains(chunk, []byte(marker))
+		if isFound || err != nil {
+			return isFound
 		}
-		switch value {
-		case marker[matchedCount]:
-			matchedCount++
-		case marker[0]:
-			matchedCount = 1
-		default:
-			matchedCount = 0
-		}
+		// The chunks overlap, because marker can cross their boundary.
+		_, _ = reader.Discard(len(chunk) - len(marker))
 	}
-	return true
 }
