@@ -1,6 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { prepareRun } from '../../domain/setup/prepareRun';
-import { selectCombinationById, selectSchemesById } from '../library/selectors';
+import {
+  selectCombinationById,
+  selectSchemesForRun,
+} from '../library/selectors';
 import { selectBatches } from '../slices/batchesSlice';
 import { selectCatalogueReference } from '../slices/catalogueSlice';
 import { selectPreferences } from '../slices/preferencesSlice';
@@ -17,7 +20,8 @@ export const selectPreparedRun = createSelector(
   selectSetupDraft,
   selectChosenCombination,
   selectPreferences,
-  selectSchemesById,
+  (state: RootState) =>
+    selectSchemesForRun(state, selectSetupDraft(state)?.combinationId),
   selectCatalogueReference,
   selectBatches,
   (draft, combination, preferences, schemesById, reference, batches) => {
