@@ -1,13 +1,16 @@
-import { type PropsWithChildren, useEffect } from 'react';
+import { type PropsWithChildren, useEffect, useLayoutEffect } from 'react';
 import {
   BackHandler,
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
+  Platform,
   Pressable,
   StyleSheet,
   View,
   type ViewProps,
 } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 import { createStylesHook, useTheme } from '../../theme/theme';
 
 interface OverlayProps extends Pick<ViewProps, 'style'> {
@@ -46,6 +49,21 @@ function InlineModal({
 }
 
 /**
+ * iOS silently drops a `Modal` that is presented while another is shown or
+ * fading out, such as the sign-in sheet after a 401. Views in the window stack
+ * freely.
+ */
+function WindowModal(props: PropsWithChildren<OverlayProps>) {
+  // A field beneath the overlay would otherwise keep its keyboard over it.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  return (
+    <FullWindowOverlay>
+      <InlineModal {...props} />
+    </FullWindowOverlay>
+  );
+}
+
+/**
  * Covers the screen while it is mounted. A native modal would bring back
  * Android's system bars, so in the darkroom theme it is drawn inline and must
  * be the last child of the screen's root view.
@@ -75,6 +93,13 @@ export function Overlay({
       <InlineModal label={label} onClose={onClose}>
         {content}
       </InlineModal>
+    );
+  }
+  if (Platform.OS === 'ios') {
+    return (
+      <WindowModal label={label} onClose={onClose}>
+        {content}
+      </WindowModal>
     );
   }
   return (
