@@ -11,7 +11,6 @@ export const LANGUAGES = ['en', 'de', 'fr', 'es'] as const;
 export type RunColor = (typeof RUN_COLORS)[number];
 export type AlertSound = (typeof ALERT_SOUNDS)[number];
 export type TemperatureUnit = (typeof TEMPERATURE_UNITS)[number];
-export type ThemeMode = (typeof THEME_MODES)[number];
 export type Accent = (typeof ACCENTS)[number];
 export type Language = (typeof LANGUAGES)[number];
 

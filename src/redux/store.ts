@@ -17,8 +17,6 @@ import type { AppDispatch, Dependencies, RootState } from './types';
 
 const storeReset = createAction('store/reset');
 
-export type AppRuntime = ReturnType<typeof createAppRuntime>;
-
 /** Creates the store, with the functions that start and stop its features. */
 export function createAppRuntime(services: DeviceServices, config: AppConfig) {
   const dependencies: Dependencies = {

@@ -292,7 +292,7 @@ describe('accessibility', () => {
 
 test('a tick renders only the countdowns of Run and of its bar', async () => {
   // Holds back the navigator's own timeouts, which render the tabs after launch.
-  jest.useFakeTimers();
+  jest.useFakeTimers({ doNotFake: ['setImmediate'] });
   const renderText = jest.spyOn(appText, 'AppText');
   const services = await renderRun();
   await advanceClock(services, 40_000);

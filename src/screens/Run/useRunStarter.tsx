@@ -98,7 +98,6 @@ export function useRunStarter(): RunStarter {
         })
       : t(`run.start.${question}.message`);
 
-  // One dialog asks every question: iOS cannot swap two modals at once.
   const dialogs = (
     <Dialog
       title={t(`run.start.${question}.title`)}

@@ -9,18 +9,11 @@ export type FakeClock = ReturnType<typeof createFakeClock>;
 
 /** Resolves once every pending promise callback has run. */
 export function flushPromises(): Promise<void> {
-  return new Promise(resolve =>
-    jest
-      .requireActual<{ setImmediate: typeof setImmediate }>('timers')
-      .setImmediate(resolve),
-  );
+  return new Promise(resolve => setImmediate(resolve));
 }
 
-/** A clock that moves only when a test moves it. Outside Jest, pass `flush`. */
-export function createFakeClock(
-  startMs = Date.UTC(2027, 0, 10, 18),
-  flush = flushPromises,
-) {
+/** A clock that moves only when a test moves it. */
+export function createFakeClock(startMs = Date.UTC(2027, 0, 10, 18)) {
   let wallOffsetMs = startMs;
   let monotonicMs = 0;
   const timeouts = new Set<Timeout>();
@@ -46,7 +39,7 @@ export function createFakeClock(
     /** Lets time pass, and runs each timeout at its due time. */
     async advance(durationMs: number): Promise<void> {
       const targetMs = monotonicMs + durationMs;
-      await flush();
+      await flushPromises();
       for (
         let next = findEarliestTimeout(targetMs);
         next;
@@ -55,7 +48,7 @@ export function createFakeClock(
         timeouts.delete(next);
         monotonicMs = Math.max(monotonicMs, next.dueMonotonicMs);
         next.callback();
-        await flush();
+        await flushPromises();
       }
       monotonicMs = targetMs;
     },
