@@ -45,7 +45,7 @@ func dropStorage(ctx context.Context, databaseURL, redisURL, namespace string) e
 	if len(keys) > 0 {
 		err = client.Del(ctx, keys...).Err()
 	}
-	return errors.Join(err, client.SRem(ctx, "asynq:queues", namespace).Err())
+	return errors.Join(err, client.SRem(ctx, "asynq:queues", namespace, namespace+":urgent").Err())
 }
 
 // executeOnDatabase runs statementFormat with the name of the database in

@@ -761,6 +761,7 @@ components:
           invalid_code,
           invalid_cursor,
           unauthorized,
+          account_deleted,
           forbidden,
           own_record,
           record_hidden,

@@ -19,6 +19,9 @@ import (
 // does not depend on it.
 const tokenLifetime = 365 * 24 * time.Hour
 
+// errAccountDeleted tells a phone that its records no longer have an owner.
+var errAccountDeleted = apierror.New(api.ErrorCodeAccountDeleted, "the account of this session token was deleted")
+
 // session is one sign-in. Deleting the row revokes all its tokens.
 type session struct {
 	ID        uuid.UUID
@@ -47,7 +50,7 @@ func (s Sessions) Authenticate(ctx context.Context, token string) (identity.Call
 	var claims jwt.RegisteredClaims
 	_, err := jwt.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.Secret, nil },
 		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Alg()}), jwt.WithExpirationRequired())
-	if err != nil || uuid.Validate(claims.ID) != nil {
+	if err != nil || uuid.Validate(claims.ID) != nil || uuid.Validate(claims.Subject) != nil {
 		return identity.Caller{}, apierror.ErrUnauthorized
 	}
 	var caller identity.Caller
@@ -59,9 +62,21 @@ func (s Sessions) Authenticate(ctx context.Context, token string) (identity.Call
 		return identity.Caller{}, fmt.Errorf("find session: %w", err)
 	}
 	if !caller.IsSignedIn() {
-		return identity.Caller{}, apierror.ErrUnauthorized
+		return identity.Caller{}, s.explainRevocation(ctx, claims.Subject)
 	}
 	return caller, nil
+}
+
+// explainRevocation returns the error for a valid token whose session is gone.
+func (s Sessions) explainRevocation(ctx context.Context, userID string) error {
+	var userCount int64
+	if err := s.DB.WithContext(ctx).Model(&User{}).Where("id = ?", userID).Count(&userCount).Error; err != nil {
+		return fmt.Errorf("find user: %w", err)
+	}
+	if userCount == 0 {
+		return errAccountDeleted
+	}
+	return apierror.ErrUnauthorized
 }
 
 func (s Sessions) renew(ctx context.Context, sessionID uuid.UUID, user User) (api.Session, error) {

@@ -69,3 +69,12 @@ func TestLogoutRevokesOneSessionOnEveryInstance(t *testing.T) {
 	phone.WithServer(server.StartPeer()).Get("/me").RequireError(http.StatusUnauthorized)
 	otherPhone.Get("/me").RequireSuccess()
 }
+
+func TestRevokedSessionIsNotReportedAsADeletedAccount(t *testing.T) {
+	t.Parallel()
+	ann := servertest.Start(t).SignIn("Ann")
+
+	ann.Post("/auth/logout", nil).RequireSuccess()
+
+	assert.Equal(t, api.ErrorCodeUnauthorized, ann.Get("/me").RequireError(http.StatusUnauthorized).Code)
+}

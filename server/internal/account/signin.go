@@ -31,7 +31,7 @@ type Handler struct {
 	Jobs     *jobs.Queue
 	Events   *events.Bus
 	Limiters ratelimit.Limiters
-	// RemoveRatings deletes a user's ratings and recomputes the averages.
+	// RemoveRatings locks a user, deletes the ratings and corrects the averages.
 	RemoveRatings func(tx *gorm.DB, userID uuid.UUID) error
 }
 
@@ -52,7 +52,7 @@ func (h Handler) RequestCode(ctx context.Context, request api.RequestCodeRequest
 	if err != nil {
 		return nil, fmt.Errorf("issue code: %w", err)
 	}
-	job := jobs.Job{Type: mail.JobType, Payload: composeCodeMail(email, code, request.Body.Language), Deadline: expiresAt}
+	job := jobs.Job{Type: mail.JobType, Payload: composeCodeMail(email, code, request.Body.Language), Deadline: expiresAt, IsUrgent: true}
 	return api.RequestCode204Response{}, h.Jobs.Enqueue(ctx, job)
 }
 

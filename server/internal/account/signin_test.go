@@ -110,7 +110,7 @@ func TestMalformedAddressGetsAFieldError(t *testing.T) {
 	t.Parallel()
 	server := servertest.Start(t)
 
-	for _, address := range []string{"", "ann", "Ann <ann@example.com>", "ann@example.com, bob@example.com", "ann@example.com\r\nBcc: bob@example.com"} {
+	for _, address := range []string{"", "ann", "ann@example", "ann@[192.0.2.1]", "Ann <ann@example.com>", "ann@example.com, bob@example.com", "ann@example.com\r\nBcc: bob@example.com"} {
 		assert.Contains(t, requestCode(server, address).RequireFieldErrors(), "email", address)
 	}
 }

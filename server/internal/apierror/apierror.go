@@ -23,6 +23,7 @@ var statusByCode = map[api.ErrorCode]int{
 	api.ErrorCodeInvalidCode:      http.StatusBadRequest,
 	api.ErrorCodeInvalidCursor:    http.StatusBadRequest,
 	api.ErrorCodeUnauthorized:     http.StatusUnauthorized,
+	api.ErrorCodeAccountDeleted:   http.StatusUnauthorized,
 	api.ErrorCodeForbidden:        http.StatusForbidden,
 	api.ErrorCodeOwnRecord:        http.StatusForbidden,
 	api.ErrorCodeRecordHidden:     http.StatusForbidden,

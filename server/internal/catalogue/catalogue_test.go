@@ -120,6 +120,16 @@ func TestDownloadShowsAnEditMadeOnAnotherInstance(t *testing.T) {
 	assert.Equal(t, curatedSeconds, f.download().Items[0].BaseSeconds)
 }
 
+func TestDownloadShowsANewRatingWithoutReorderingTheRecords(t *testing.T) {
+	f := newFixture(t, 3)
+	expected := f.download().Items
+	expected[1].RatingAvg, expected[1].RatingCount = 4, 1
+
+	f.server.SignIn("Ann").Rate(expected[1].ID, 4).RequireSuccess()
+
+	assert.Equal(t, expected, f.download().Items)
+}
+
 func TestDownloadOmitsMembersRecords(t *testing.T) {
 	f := newFixture(t, 3)
 	f.server.SignIn("Ann").CreateSharedRecord(nil)

@@ -60,27 +60,31 @@ func (h Handler) RateCombination(ctx context.Context, request api.RateCombinatio
 	return api.RateCombination200JSONResponse(summary), nil
 }
 
-// RemoveRatings deletes every vote of userID and recomputes the averages. It
-// locks the scope of userID together with those of the rated records.
+// RemoveRatings deletes every vote of userID and corrects the averages. Until tx
+// ends, it blocks the user's writes, so that no new vote follows.
 func RemoveRatings(tx *gorm.DB, userID uuid.UUID) error {
-	const rated = `id IN (SELECT combination_id FROM ratings WHERE user_id = @user)`
 	arguments := map[string]any{"user": userID, "catalogue": revision.CatalogueScope}
-	scopes := tx.Raw(`SELECT coalesce(owner_id, @catalogue) FROM combinations WHERE `+rated+` UNION SELECT @user`, arguments)
+	scopes := tx.Raw(`
+		SELECT coalesce(owner_id, @catalogue) FROM combinations JOIN ratings ON combination_id = id WHERE user_id = @user
+		UNION SELECT @user`, arguments)
+	// Every write locks its scope before its user, so the other order would deadlock.
 	if err := revision.AdvanceAll(tx, scopes); err != nil {
 		return err
 	}
-	err := tx.Exec(`
-		UPDATE combinations SET
-			(rating_sum, rating_count) = (
-				SELECT coalesce(sum(stars), 0), count(*) FROM ratings
-				WHERE combination_id = id AND user_id <> @user
-			),
-			revision = (SELECT revision FROM revision_counters WHERE scope = coalesce(owner_id, @catalogue))
-		WHERE `+rated, arguments).Error
-	if err != nil {
+	if err := tx.Exec(`SELECT FROM users WHERE id = ? FOR UPDATE`, userID).Error; err != nil {
 		return err
 	}
-	return tx.Where("user_id = ?", userID).Delete(&rating{}).Error
+	// A vote that came just before that lock can belong to another scope.
+	if err := revision.AdvanceAll(tx, scopes); err != nil {
+		return err
+	}
+	return tx.Exec(`
+		WITH removed AS (DELETE FROM ratings WHERE user_id = @user RETURNING combination_id, stars)
+		UPDATE combinations SET
+			rating_sum = rating_sum - stars,
+			rating_count = rating_count - 1,
+			revision = (SELECT revision FROM revision_counters WHERE scope = coalesce(owner_id, @catalogue))
+		FROM removed WHERE id = combination_id`, arguments).Error
 }
 
 func recomputeRating(tx *gorm.DB, locked *combination.Record) error {

@@ -12,7 +12,12 @@ import (
 	"github.com/redis/go-redis/v9"
 )
 
-const enqueueTimeout = 2 * time.Second
+const (
+	// UrgentSuffix, after the name of a queue, names the asynq queue of its urgent jobs.
+	UrgentSuffix = ":urgent"
+
+	enqueueTimeout = 2 * time.Second
+)
 
 // Job is one unit of background work.
 type Job struct {
@@ -21,6 +26,8 @@ type Job struct {
 	Payload any
 	// Deadline, unless zero, is the time after which the job no longer runs.
 	Deadline time.Time
+	// IsUrgent puts the job ahead of all waiting jobs that are not.
+	IsUrgent bool
 }
 
 // Queue accepts jobs for the workers.
@@ -40,7 +47,11 @@ func (q *Queue) Enqueue(ctx context.Context, job Job) error {
 	if err != nil {
 		return fmt.Errorf("encode payload of job %s: %w", job.Type, err)
 	}
-	options := []asynq.Option{asynq.Queue(q.name)}
+	queueName := q.name
+	if job.IsUrgent {
+		queueName += UrgentSuffix
+	}
+	options := []asynq.Option{asynq.Queue(queueName)}
 	if !job.Deadline.IsZero() {
 		options = append(options, asynq.Deadline(job.Deadline))
 	}

@@ -69,7 +69,8 @@ func (w *Worker) Run(ctx context.Context) error {
 
 	server := asynq.NewServerFromRedisClient(w.connection, asynq.Config{
 		Concurrency:              concurrency,
-		Queues:                   map[string]int{w.queueName: 1},
+		Queues:                   map[string]int{w.queueName + UrgentSuffix: 2, w.queueName: 1},
+		StrictPriority:           true,
 		TaskCheckInterval:        pollInterval,
 		DelayedTaskCheckInterval: time.Second,
 		RetryDelayFunc:           computeRetryDelay,

@@ -6,6 +6,7 @@ import (
 	"errors"
 	"io"
 	"log/slog"
+	"runtime/debug"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -67,6 +68,11 @@ func selectUnprocessed(tx *gorm.DB, objectID uuid.UUID) *gorm.DB {
 }
 
 func (s *Service) renderOriginal(ctx context.Context, objectID uuid.UUID) (picture.Renditions, error) {
+	s.renderMutex.Lock()
+	defer s.renderMutex.Unlock()
+	// The collector would otherwise let the next image add to this one's memory.
+	defer debug.FreeOSMemory()
+
 	content, _, err := s.store.openObject(ctx, buildObjectKey(objectID, sizeOriginal))
 	if err != nil {
 		return picture.Renditions{}, err
@@ -75,8 +81,6 @@ func (s *Service) renderOriginal(ctx context.Context, objectID uuid.UUID) (pictu
 	if err := errors.Join(err, content.Close()); err != nil {
 		return picture.Renditions{}, err
 	}
-	s.renderMutex.Lock()
-	defer s.renderMutex.Unlock()
 	return picture.Render(original)
 }
 

@@ -3,11 +3,14 @@
 package router
 
 import (
+	"encoding/json"
+	"errors"
 	"fmt"
 	"log/slog"
 	"net/http"
 	"runtime/debug"
 	"slices"
+	"strings"
 	"time"
 
 	"github.com/gin-contrib/cors"
@@ -103,7 +106,14 @@ func copyContext(next api.StrictHandlerFunc, _ string) api.StrictHandlerFunc {
 	return func(c *gin.Context, request any) (any, error) { return next(c.Copy(), request) }
 }
 
+// writeBindingError handles what passes validation and still fails to decode,
+// such as 400.0 for an integer.
 func writeBindingError(c *gin.Context, err error) {
+	if mismatch, ok := errors.AsType[*json.UnmarshalTypeError](err); ok {
+		path := strings.TrimPrefix(mismatch.Field, "RecipeInput.")
+		apierror.Write(c, apierror.NewInvalid(apierror.Fields{path: api.FieldErrorCodeInvalid}))
+		return
+	}
 	apierror.Write(c, apierror.New(api.ErrorCodeInvalidRequest, err.Error()))
 }
 

@@ -1,6 +1,7 @@
 package router_test
 
 import (
+	"encoding/json"
 	"io"
 	"net/http"
 	"strings"
@@ -81,6 +82,15 @@ func TestMalformedBodyGetsAFieldError(t *testing.T) {
 
 		assert.Equal(t, map[string]api.FieldErrorCode{"body": api.FieldErrorCodeInvalid}, fields, body)
 	}
+}
+
+func TestIntegerWithADecimalPointGetsAFieldError(t *testing.T) {
+	t.Parallel()
+	ann := servertest.Start(t).SignIn("Ann")
+
+	response := ann.Put(servertest.BuildRecordPath(uuid.New()), ann.NewRecordBody(object{"ei": json.Number("400.0")}))
+
+	assert.Equal(t, map[string]api.FieldErrorCode{"ei": api.FieldErrorCodeInvalid}, response.RequireFieldErrors())
 }
 
 func TestInvalidParameterGetsAFieldError(t *testing.T) {

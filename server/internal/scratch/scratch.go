@@ -14,6 +14,8 @@ import (
 
 	"github.com/jackc/pgx/v5"
 	"github.com/redis/go-redis/v9"
+
+	"wetside/server/internal/jobs"
 )
 
 var (
@@ -55,7 +57,7 @@ func (s Services) deleteRedisKeys(ctx context.Context) error {
 	if len(keys) > 0 {
 		err = client.Del(ctx, keys...).Err()
 	}
-	return errors.Join(err, client.SRem(ctx, "asynq:queues", s.Name).Err(), client.Close())
+	return errors.Join(err, client.SRem(ctx, "asynq:queues", s.Name, s.Name+jobs.UrgentSuffix).Err(), client.Close())
 }
 
 func executeAsAdmin(ctx context.Context, statement string) error {

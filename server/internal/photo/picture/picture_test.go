@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"encoding/binary"
 	"fmt"
+	"hash/crc32"
 	"image"
 	"image/color"
 	"image/jpeg"
@@ -23,6 +24,26 @@ func newTransparentPNG(t testing.TB) []byte {
 	var file bytes.Buffer
 	require.NoError(t, png.Encode(&file, image.NewNRGBA(image.Rect(0, 0, 40, 20))))
 	return file.Bytes()
+}
+
+// newDeepPNGDeclaring returns a small 16-bit file whose header states other dimensions.
+func newDeepPNGDeclaring(t testing.TB, width, height uint32) []byte {
+	t.Helper()
+	var file bytes.Buffer
+	require.NoError(t, png.Encode(&file, image.NewNRGBA64(image.Rect(0, 0, 1, 1))))
+	const checksumOffset = 17
+	header := file.Bytes()[bytes.Index(file.Bytes(), []byte("IHDR")):]
+	binary.BigEndian.PutUint32(header[4:], width)
+	binary.BigEndian.PutUint32(header[8:], height)
+	binary.BigEndian.PutUint32(header[checksumOffset:], crc32.ChecksumIEEE(header[:checksumOffset]))
+	return file.Bytes()
+}
+
+func TestPalettedPNGIsAccepted(t *testing.T) {
+	var file bytes.Buffer
+	require.NoError(t, png.Encode(&file, image.NewPaletted(image.Rect(0, 0, 40, 20), color.Palette{color.White})))
+
+	assert.Equal(t, 40, requireRenditions(t, file.Bytes()).Width)
 }
 
 func decodeJPEG(t *testing.T, file []byte) image.Image {
@@ -62,6 +83,7 @@ func TestValidate(t *testing.T) {
 		{"refuses a JPEG truncated in its header", cameraJPEG[:30], picture.ErrCorrupt},
 		{"refuses a truncated PNG", transparentPNG[:len(transparentPNG)-20], picture.ErrCorrupt},
 		{"refuses too many pixels", picturetest.NewJPEGDeclaring(t, 5001, 5000), picture.ErrTooLarge},
+		{"refuses half as many pixels in 16-bit colour", newDeepPNGDeclaring(t, 2501, 5000), picture.ErrTooLarge},
 		{"refuses too long a side", picturetest.NewJPEGDeclaring(t, 12001, 8), picture.ErrTooLarge},
 	} {
 		t.Run(testCase.name, func(t *testing.T) {

@@ -11,6 +11,7 @@ import (
 	"errors"
 	"fmt"
 	"image"
+	"image/color"
 	"image/jpeg"
 	"image/png"
 	"io"
@@ -28,7 +29,7 @@ const (
 var (
 	ErrUnsupported = errors.New("file is not a JPEG or PNG image")
 	ErrCorrupt     = errors.New("image is truncated or corrupt")
-	ErrTooLarge    = fmt.Errorf("image exceeds %d pixels or %d pixels per side", MaxPixelCount, MaxSideLength)
+	ErrTooLarge    = fmt.Errorf("image exceeds %d pixels (half that in 16-bit colour or CMYK) or %d pixels per side", MaxPixelCount, MaxSideLength)
 )
 
 type format struct {
@@ -66,7 +67,7 @@ func inspectFile(file io.ReaderAt) (format, orientation, error) {
 	if err != nil || config.Width == 0 || config.Height == 0 {
 		return format{}, 0, ErrCorrupt
 	}
-	if max(config.Width, config.Height) > MaxSideLength || config.Width*config.Height > MaxPixelCount {
+	if max(config.Width, config.Height) > MaxSideLength || config.Width*config.Height > getPixelLimit(config.ColorModel) {
 		return format{}, 0, ErrTooLarge
 	}
 
@@ -76,6 +77,14 @@ func inspectFile(file io.ReaderAt) (format, orientation, error) {
 		return format{}, 0, ErrCorrupt
 	}
 	return fileFormat, fileOrientation, nil
+}
+
+// getPixelLimit is lower for the colour models that need more memory per pixel.
+func getPixelLimit(model color.Model) int {
+	if model == color.RGBA64Model || model == color.NRGBA64Model || model == color.CMYKModel {
+		return MaxPixelCount / 2
+	}
+	return MaxPixelCount
 }
 
 func newReader(file io.ReaderAt) *bufio.Reader {
