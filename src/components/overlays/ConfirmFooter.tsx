@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { yieldToEventLoop } from '../../services/yieldToEventLoop';
 import { Banner } from '../Banner';
 import { Button, type ButtonVariant } from '../Button';
+import { showToast } from './toast';
 
 interface ConfirmFooterProps {
   label: string;
@@ -21,12 +22,27 @@ export function ConfirmFooter({
   const { t } = useTranslation();
   const { clock } = useEnvironment().services;
   const [status, setStatus] = useState<'idle' | 'saving' | 'failed'>('idle');
+  const isMountedRef = useRef(true);
+  useEffect(
+    () => () => {
+      isMountedRef.current = false;
+    },
+    [],
+  );
+
+  function reportFailure(): void {
+    if (isMountedRef.current) {
+      setStatus('failed');
+    } else {
+      showToast({ message: t('common.storage.saveFailed'), isError: true });
+    }
+  }
 
   async function confirmChanges(): Promise<void> {
     setStatus('saving');
     // A large write blocks the JavaScript thread, so the spinner renders first.
     await yieldToEventLoop(clock);
-    await onConfirm().catch(() => setStatus('failed'));
+    await onConfirm().catch(reportFailure);
   }
 
   return (

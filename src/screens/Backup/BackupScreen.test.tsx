@@ -150,6 +150,18 @@ test('a failed restore is shown and can be repeated', async () => {
   expect(screen.getByText('Backup restored')).toBeOnTheScreen();
 });
 
+test('a restore that fails after its sheet is closed is still shown', async () => {
+  const services = await openBackup();
+  await pickFile(services, 'Restore a backup', BACKUP_TEXT);
+  services.storage.faults.failWrites = true;
+  await press('Restore 2 items');
+
+  await press('Close');
+  await advanceClock(services, 0);
+
+  expect(screen.getByText(/Could not save to this phone/)).toBeOnTheScreen();
+});
+
 test.each([
   [/^Restore a backup/, 20],
   [/^Import combinations/, 1],
