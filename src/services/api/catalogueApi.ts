@@ -1,8 +1,8 @@
 import { hasErrorCode } from './apiError';
 import type { ApiClient } from './client';
-import type { components } from './schema.generated';
+import type { ApiSchemas } from './types';
 
-export type CatalogueChanges = components['schemas']['CatalogueChanges'] & {
+export type CatalogueChanges = ApiSchemas['CatalogueChanges'] & {
   /** True when `items` is the whole catalogue rather than a delta. */
   isComplete: boolean;
 };
@@ -13,7 +13,7 @@ export async function fetchCatalogueChanges(
   cursor: string | null,
 ): Promise<CatalogueChanges> {
   try {
-    const { data } = await api.get<components['schemas']['CatalogueChanges']>(
+    const { data } = await api.get<ApiSchemas['CatalogueChanges']>(
       '/catalogue',
       { params: { since: cursor ?? undefined } },
     );

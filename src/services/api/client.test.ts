@@ -52,6 +52,18 @@ test('a 429 keeps its Retry-After', async () => {
   expect(error).toMatchObject({ retryAfterMs: 7000 });
 });
 
+test('the message of a 429 names the minutes to wait', async () => {
+  const error = await receiveFailure({
+    status: 429,
+    data: '{"code":"rate_limited"}',
+    headers: { 'Retry-After': '2490' },
+  });
+
+  expect(describeError(error, i18n.t)).toBe(
+    'Too many attempts. Try again in 42 minutes.',
+  );
+});
+
 test('the error page of a proxy is no refusal by the API', async () => {
   const error = await receiveFailure({
     status: 404,

@@ -2,6 +2,8 @@ import type { TFunction } from 'i18next';
 import { ApiError } from './apiError';
 import type { ApiSchemas } from './types';
 
+const MS_PER_MINUTE = 60_000;
+
 export function describeErrorCode(
   code: ApiSchemas['ErrorCode'],
   t: TFunction,
@@ -17,6 +19,11 @@ export function describeErrorCode(
 export function describeError(error: unknown, t: TFunction): string {
   if (!(error instanceof ApiError)) {
     return t('common.storage.saveFailed');
+  }
+  if (error.code === 'rate_limited' && error.retryAfterMs !== undefined) {
+    return t('account.errors.retryAfter', {
+      count: Math.ceil(error.retryAfterMs / MS_PER_MINUTE),
+    });
   }
   switch (error.kind) {
     case 'offline':
