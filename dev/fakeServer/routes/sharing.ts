@@ -22,7 +22,7 @@ function setShared(request: FakeRequest, shared: boolean) {
   const { state } = request;
   const user = requireUser(request);
   const record = findVisibleCombination(request);
-  if (record.ownerId !== user.id) {
+  if (record.ownerId !== user.id || (shared && !user.termsAccepted)) {
     throw new Refusal(403, 'forbidden');
   }
   state.publishEvent({ type: 'community', combinationId: record.id });

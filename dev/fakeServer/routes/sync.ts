@@ -1,9 +1,10 @@
+import { listSchemeIds } from '../../../src/domain/editing/schemeReferences';
 import type { ApiSchemas } from '../../../src/services/api/types';
 import {
   pickServerFields,
   UNPUBLISHED_FIELDS,
 } from '../../../src/services/sync/recordVersions';
-import { buildCombination, buildScheme } from '../../../src/testing/builders';
+import { buildCombination } from '../../../src/testing/builders';
 import { type FakeRequest, Refusal, requireUser, type Routes } from '../route';
 
 type Combination = ApiSchemas['Combination'];
@@ -76,8 +77,11 @@ export const syncRoutes: Routes = {
     const { combinations, schemes } = request.state;
     const [record, mutation] = splitBody<Combination>(request.body);
     return applyMutation(request, combinations, mutation, stored => {
-      const schemeOwnerId = schemes.get(record.agitationSchemeId)?.ownerId;
-      if (schemeOwnerId !== null && schemeOwnerId !== request.user?.id) {
+      const hasUnknownScheme = listSchemeIds(record).some(id => {
+        const ownerId = schemes.get(id)?.ownerId;
+        return ownerId !== null && ownerId !== request.user?.id;
+      });
+      if (hasUnknownScheme) {
         throw new Refusal(400, 'invalid_request', {
           agitationSchemeId: 'unknown_scheme',
         });
@@ -112,10 +116,4 @@ export const syncRoutes: Routes = {
       () => record,
     );
   },
-
-  'DELETE /agitation-schemes/:id': request =>
-    applyMutation(request, request.state.schemes, request.query, stored => ({
-      ...(stored ?? buildScheme()),
-      deleted: true,
-    })),
 };

@@ -126,6 +126,20 @@ describe('saving a record', () => {
       `PUT /combinations/${record.id}`,
     ]);
   });
+
+  test('brings the pattern of a scheme that was deleted before its upload to the other phone', async () => {
+    const first = await testbed.addPhone({ isConnected: false });
+    const second = await testbed.addPhone();
+    const scheme = buildScheme({ intervalSeconds: 45, deleted: true });
+    await first.saveRecords({ schemes: [scheme] });
+
+    await first.setConnected(true);
+
+    expect(second.getState().personal.schemes[scheme.id]).toMatchObject({
+      intervalSeconds: 45,
+      deleted: true,
+    });
+  });
 });
 
 describe('sharing', () => {

@@ -4,7 +4,6 @@ import { findRecord } from '../../domain/recordTable';
 import { buildQueueKey, type QueueEntry } from '../../services/sync/queueEntry';
 import {
   acceptRemoteCombination,
-  acceptRemoteScheme,
   isLaterVersion,
   pickServerFields,
 } from '../../services/sync/recordVersions';
@@ -59,7 +58,7 @@ export function mergeRemoteRecords(
   for (const record of remote.schemes ?? []) {
     const local = personal.schemes[record.id];
     if (!local || !resolveConflict('scheme', local, record)) {
-      schemes.push(acceptRemoteScheme(local, record));
+      schemes.push(record);
     }
   }
   return { combinations, schemes, removedEntries };

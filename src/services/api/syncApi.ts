@@ -12,28 +12,29 @@ export function createSyncApi(api: ApiClient, signal: AbortSignal) {
     return (await api.request<Body>({ ...config, signal })).data;
   }
 
-  /** Resolves to the version that won on the server. */
-  function pushRecord<T extends Combination | AgitationScheme>(
-    url: string,
-    record: T,
-    mutationId: string,
-  ): Promise<T> {
-    const { deleted, updatedAt } = record;
-    return deleted
-      ? send({ method: 'DELETE', url, params: { updatedAt, mutationId } })
-      : send({ method: 'PUT', url, data: { ...record, mutationId } });
-  }
-
   return {
     listChanges: (since: string | undefined) =>
       send<ApiSchemas['SyncChanges']>({
         url: '/combinations',
         params: { since },
       }),
-    pushCombination: (combination: Combination, mutationId: string) =>
-      pushRecord(`/combinations/${combination.id}`, combination, mutationId),
+    /** Resolves to the version that won on the server. */
+    pushCombination(combination: Combination, mutationId: string) {
+      const { id, deleted, updatedAt } = combination;
+      const url = `/combinations/${id}`;
+      return send<ApiSchemas['Combination']>(
+        deleted
+          ? { method: 'DELETE', url, params: { updatedAt, mutationId } }
+          : { method: 'PUT', url, data: { ...combination, mutationId } },
+      );
+    },
+    /** A deleted scheme is sent whole, because a record may still use it. */
     pushScheme: (scheme: AgitationScheme, mutationId: string) =>
-      pushRecord(`/agitation-schemes/${scheme.id}`, scheme, mutationId),
+      send<ApiSchemas['AgitationScheme']>({
+        method: 'PUT',
+        url: `/agitation-schemes/${scheme.id}`,
+        data: { ...scheme, mutationId },
+      }),
     setShared: (combinationId: string, isShared: boolean) =>
       send<ApiSchemas['Combination']>({
         method: isShared ? 'POST' : 'DELETE',

@@ -51,13 +51,3 @@ export function acceptRemoteCombination(
     updatedAt: remote.updatedAt,
   };
 }
-
-/** A deleted scheme keeps its pattern for the records that still use it. */
-export function acceptRemoteScheme(
-  local: AgitationScheme | undefined,
-  remote: AgitationScheme,
-): AgitationScheme {
-  return remote.deleted && local
-    ? { ...local, deleted: true, updatedAt: remote.updatedAt }
-    : remote;
-}
