@@ -1,5 +1,7 @@
+import { copySchemes } from '../../domain/editing/schemeReferences';
 import { listRecords } from '../../domain/recordTable';
 import type { User } from '../../services/api/types';
+import { createId } from '../../services/ids';
 import {
   createQueueEntry,
   listUserEntries,
@@ -69,11 +71,35 @@ export function releaseRecords(userId: string): AppThunk<Promise<void>> {
   });
 }
 
+/**
+ * A record made while signed out can use a scheme of an earlier account, which
+ * the server refuses as a reference. It gets a copy of that scheme.
+ */
+function adoptUnownedRecords(
+  state: RootState,
+  ownerId: string,
+): Required<PersonalRecords> {
+  const adopted = transferRecords(state, null, ownerId);
+  const foreignSchemes = Object.values(state.personal.schemes).filter(
+    scheme => scheme.ownerId !== null && scheme.ownerId !== ownerId,
+  );
+  const copies = adopted.combinations.map(record =>
+    copySchemes(record, record.deleted ? [] : foreignSchemes, createId),
+  );
+  return {
+    combinations: copies.map(({ combination }) => combination),
+    schemes: [
+      ...adopted.schemes,
+      ...copies.flatMap(({ schemes }) => schemes),
+    ].map(scheme => ({ ...scheme, ownerId })),
+  };
+}
+
 /** Gives every unowned record to `user`, and queues its upload. */
 export function adoptRecords(user: User): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    // An address gets a new id only after its account was deleted, which may
-    // have happened on another phone.
+    // An address gets a new id only after its account was deleted, which a
+    // phone that was signed out at the time is not told.
     const deletedAccount = Object.values(getState().sync.checkpoints).find(
       ({ userId, email }) => email === user.email && userId !== user.id,
     );
@@ -82,7 +108,7 @@ export function adoptRecords(user: User): AppThunk<Promise<void>> {
     }
     await dispatch(
       commitChanges(state => {
-        const records = transferRecords(state, null, user.id);
+        const records = adoptUnownedRecords(state, user.id);
         return {
           ...records,
           queuedEntries: createRecordEntries(records),

@@ -1,7 +1,9 @@
 import { replaceSchemeIds } from '../../domain/editing/schemeReferences';
 import { createId } from '../../services/ids';
 import type { QueueEntry } from '../../services/sync/queueEntry';
+import { saveLogEntry } from '../log/logThunks';
 import { savePersonalRecords } from '../personal/personalThunks';
+import { selectLogEntries } from '../slices/logSlice';
 import {
   selectPersonalCombinations,
   selectPersonalSchemes,
@@ -17,9 +19,23 @@ export function hasIdConflict({ operation, rejection }: QueueEntry): boolean {
   );
 }
 
+/** Points the log entries of each key of `newIds` to its value. */
+function relinkLogEntries(
+  newIds: Map<string, string>,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    for (const entry of selectLogEntries(getState())) {
+      const combinationId = newIds.get(entry.combinationId);
+      if (combinationId !== undefined) {
+        await dispatch(saveLogEntry({ ...entry, combinationId }));
+      }
+    }
+  };
+}
+
 /** Replaces every record with an id conflict by a copy with a new id. */
 export function recreateConflictingRecords(): AppThunk<Promise<void>> {
-  return (dispatch, getState) => {
+  return async (dispatch, getState) => {
     const state = getState();
     const newIds = new Map(
       selectPendingChanges(state)
@@ -50,6 +66,7 @@ export function recreateConflictingRecords(): AppThunk<Promise<void>> {
         : replaceRecord(updated);
     });
     const schemes = selectPersonalSchemes(state).flatMap(replaceRecord);
-    return dispatch(savePersonalRecords({ combinations, schemes }));
+    await dispatch(savePersonalRecords({ combinations, schemes }));
+    await dispatch(relinkLogEntries(newIds));
   };
 }
