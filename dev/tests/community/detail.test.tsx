@@ -50,6 +50,15 @@ describe('the catalogue and the community', () => {
     await openCatalogueRecord('hp5 id11 1:1', /HP5 Plus, ID-11 1\+1, EI 400/);
     expect(screen.getAllByText('by Ben')).toHaveLength(1);
   });
+
+  test('a catalogue record lists a time that is shared under a short film name', async () => {
+    server = createServer([
+      buildSharedRecord({ film: 'HP5', manufacturer: '' }),
+    ]);
+    await renderApp(await createPhoneServices(server));
+    await openCatalogueRecord('hp5 id11 1:1', /HP5 Plus, ID-11 1\+1, EI 400/);
+    expect(screen.getByText('by Ben')).toBeVisible();
+  });
 });
 
 describe('a record that was started once', () => {
@@ -186,6 +195,15 @@ describe('moderation', () => {
     expect([...server.state.reports.values()]).toMatchObject([
       { combinationId: RECORD.id, reason: 'spam', comment: 'A shop link' },
     ]);
+  });
+
+  test('the report sheet follows the sign-in sheet', async () => {
+    await openRecord();
+    await press('Report this combination');
+    await enterText('Email address', FIXED_USER.email);
+    await press('Continue with email');
+    await enterText('Six-digit code', '123456');
+    expect(await screen.findByText('Spam or advertising')).toBeVisible();
   });
 
   test('a report that fails keeps its text', async () => {

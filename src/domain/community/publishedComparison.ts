@@ -1,9 +1,11 @@
-import type { CatalogueReference } from '../catalogue';
+import type { CatalogueReference, Film } from '../catalogue';
 import type { Combination } from '../combination';
 import { listFormats } from '../combinationTraits';
 import { isSameDilution } from '../dilution';
 import { findFilm } from '../exposure';
+import { formatFilmName } from '../filmName';
 import { findProduct } from '../products';
+import { compactText } from '../search/text';
 import {
   canCompensateTemperature,
   estimateDevelopSeconds,
@@ -12,7 +14,7 @@ import {
   listKnownTimes,
 } from '../temperature';
 
-export interface PublishedComparison {
+interface PublishedComparison {
   published: Combination;
   /** The catalogue's time at the shared record's base temperature. */
   seconds: number;
@@ -74,4 +76,15 @@ export function compareWithPublished(
     )
     .flatMap(record => compareWithRecord(shared, record) ?? [])
     .sort((a, b) => computeRank(a) - computeRank(b))[0];
+}
+
+/** True also for two spellings of one catalogue film, such as HP5 and HP5 Plus. */
+export function isSameFilm(
+  films: Film[],
+  first: Combination,
+  second: Combination,
+): boolean {
+  const resolveFilm = (record: Combination) =>
+    findFilm(films, record) ?? compactText(formatFilmName(record));
+  return resolveFilm(first) === resolveFilm(second);
 }

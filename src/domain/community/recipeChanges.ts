@@ -18,7 +18,7 @@ export type TimeChange = TimeSubject & {
   newSeconds?: number;
 };
 
-export interface RecipeChanges {
+interface RecipeChanges {
   times: TimeChange[];
   /** The film, developer, dilution or EI differs. */
   hasMaterialChange: boolean;

@@ -4,8 +4,10 @@ import { OfflineTag } from '../../components/OfflineTag';
 import { Section } from '../../components/Section';
 import type { Combination } from '../../domain/combination';
 import type { CommunityQuery } from '../../domain/community/communityQuery';
+import { isSameFilm } from '../../domain/community/publishedComparison';
 import { isSameDilution } from '../../domain/dilution';
-import { compactText } from '../../domain/search/text';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { selectCatalogueReference } from '../../redux/slices/catalogueSlice';
 import { isUnreachableError } from '../../services/api/apiError';
 import { CommunityRow } from '../Community/CommunityRow';
 import { useCommunityList } from '../Community/useCommunityList';
@@ -16,20 +18,24 @@ const MAX_ROW_COUNT = 3;
 
 /** The best-rated shared times for a catalogue record's materials, if any. */
 export function CommunityTimesSection({
-  combination: { film, manufacturer, developer, dilution, ei },
+  combination,
 }: {
   combination: Combination;
 }) {
   const { t } = useTranslation();
   const pushDetail = usePushDetail();
+  const { films } = useAppSelector(selectCatalogueReference);
+  const { film, developer, dilution, ei } = combination;
+  // The server's film filter takes a whole name, but members write HP5 for
+  // HP5 Plus. A search for the first word finds both.
   const query = useMemo<CommunityQuery>(
-    () => ({ sort: 'rating', film, developer, ei }),
+    () => ({ sort: 'rating', q: film.split(' ')[0], developer, ei }),
     [film, developer, ei],
   );
   const list = useCommunityList(query);
   const matches = useListedCombinations(query, list).filter(
     record =>
-      compactText(manufacturer).startsWith(compactText(record.manufacturer)) &&
+      isSameFilm(films, combination, record) &&
       isSameDilution(developer, dilution, record.dilution),
   );
   if (matches.length === 0) {

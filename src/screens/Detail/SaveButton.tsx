@@ -9,6 +9,7 @@ import {
   saveToLibrary,
 } from '../../redux/library/libraryThunks';
 import { selectIsSaved } from '../../redux/library/selectors';
+import { showErrorToast } from './showErrorToast';
 
 /** Renders nothing for the user's own record, which is always in Library. */
 export function SaveButton({ combination }: { combination: Combination }) {
@@ -16,16 +17,14 @@ export function SaveButton({ combination }: { combination: Combination }) {
   const dispatch = useAppDispatch();
   const isSaved = useAppSelector(state => selectIsSaved(state, combination.id));
 
-  function showFailure() {
-    showToast({ message: t('common.storage.saveFailed'), isError: true });
-  }
+  const showFailure = (error: unknown) => showErrorToast(error, t);
 
-  async function save() {
+  async function saveCopy() {
     await dispatch(saveToLibrary(combination));
     showToast({ message: t('detail.saved') });
   }
 
-  async function remove() {
+  async function removeCopy() {
     const undoRemoval = await dispatch(removeFromLibrary(combination.id));
     showToast({
       message: t('detail.removed'),
@@ -45,7 +44,7 @@ export function SaveButton({ combination }: { combination: Combination }) {
       variant="hero"
       isIconFilled={isSaved}
       label={t(isSaved ? 'detail.remove' : 'detail.save')}
-      onPress={() => (isSaved ? remove() : save()).catch(showFailure)}
+      onPress={() => (isSaved ? removeCopy() : saveCopy()).catch(showFailure)}
     />
   );
 }
