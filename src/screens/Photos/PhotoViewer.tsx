@@ -5,7 +5,6 @@ import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   FlatList,
-  Platform,
   ScrollView,
   StatusBar,
   StyleSheet,
@@ -19,7 +18,6 @@ import { IconButton } from '../../components/IconButton';
 import { Overlay } from '../../components/overlays/Overlay';
 import { clamp } from '../../domain/numbers';
 import type { Photo } from '../../domain/photo';
-import { useEnvironment } from '../../hooks/useEnvironment';
 import { usePreference } from '../../hooks/usePreference';
 import { GUTTER } from '../../theme/metrics';
 import { buildPalette } from '../../theme/palettes';
@@ -27,8 +25,6 @@ import { type Theme, ThemeContext, useTheme } from '../../theme/theme';
 import { PhotoImage } from './PhotoImage';
 
 const MAX_ZOOM_SCALE = 4;
-/** iOS presents no modal while another is fading out. */
-const ACTION_DELAY_MS = Platform.OS === 'ios' ? 500 : 0;
 
 export interface PhotoViewerProps {
   photos: Photo[];
@@ -61,7 +57,6 @@ export function PhotoViewer({
 }: PhotoViewerProps) {
   const { t } = useTranslation();
   const theme = useDarkTheme();
-  const { clock } = useEnvironment().services;
   const { width } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const listRef = useRef<FlatList<Photo>>(null);
@@ -71,7 +66,7 @@ export function PhotoViewer({
 
   function runAction(photoId: string): void {
     onClose();
-    clock.scheduleTimeout(() => action?.onPress(photoId), ACTION_DELAY_MS);
+    action?.onPress(photoId);
   }
 
   return (
