@@ -1,8 +1,4 @@
-import type { Account } from '../../dev/backend/accounts';
-import { DEFAULT_SCHEME_ID } from '../../src/domain/editing/createCombination';
 import type { ApiSchemas } from '../../src/services/api/types';
-import { createId } from '../../src/services/ids';
-import { buildCombination } from '../../src/testing/builders';
 import {
   createEmail,
   createMember,
@@ -11,31 +7,20 @@ import {
   signInThroughSheet,
   test,
 } from '../support/backend';
-import type { Phone } from '../support/Phone';
+import {
+  buildUniqueRecord,
+  locateRow,
+  openSharedRecord,
+  shareRecord,
+} from '../support/sharedRecords';
 import { submitProfile } from '../support/signIn';
-
-/** The tests share a server, so each film has a unique name. */
-const buildRecord = () =>
-  buildCombination({
-    film: `Pan ${createId().slice(0, 8)}`,
-    agitationSchemeId: DEFAULT_SCHEME_ID,
-  });
-
-async function shareRecord({ client }: Account, record = buildRecord()) {
-  await client.put(`/combinations/${record.id}`, record);
-  await client.post(`/combinations/${record.id}/share`);
-  return record;
-}
-
-const locateRow = ({ page }: Phone, film: string) =>
-  page.getByRole('button', { name: film });
 
 test('acceptance check 9: Share signs the user in, and another account sees the record', async ({
   phone,
   secondPhone,
   backend,
 }) => {
-  const record = buildRecord();
+  const record = buildUniqueRecord();
   await phone.launch({ apiUrl: backend.apiUrl, combinations: [record] });
   await phone.pressRow(record.film);
 
@@ -60,8 +45,7 @@ test('acceptance check 10: rating 4 and then 2 leaves one rating with an average
   const author = await createMember(backend);
   const record = await shareRecord(author);
   await launchSignedIn(phone, backend, await createMember(backend, 'Ben'));
-  await phone.openTab('Community');
-  await phone.pressRow(record.film);
+  await openSharedRecord(phone, record.film);
   const locateText = (text: string) =>
     phone.page.getByText(text, { exact: true }).filter({ visible: true });
 
@@ -98,4 +82,26 @@ test('an open Community list follows a share, a rating and a withdrawal', async 
 
   await author.client.delete(`/combinations/${second.id}/share`);
   await expect(row).toContainText('No longer in Community');
+});
+
+test("Timer setup keeps a saved time until the member accepts its author's edit", async ({
+  phone,
+  backend,
+}) => {
+  const author = await createMember(backend);
+  const record = await shareRecord(author);
+  await phone.launch({ apiUrl: backend.apiUrl });
+  await openSharedRecord(phone, record.film);
+  await phone.press('Start timer');
+
+  await author.client.put(`/combinations/${record.id}`, {
+    ...record,
+    baseSeconds: 600,
+    updatedAt: new Date().toISOString(),
+  });
+
+  await expect(phone.page.getByText(/was 13:00, now 10:00/)).toBeVisible();
+  await expect(phone.page.getByText('Start · 28:30 in all')).toBeVisible();
+  await phone.press('Use the new version');
+  await expect(phone.page.getByText('Start · 25:30 in all')).toBeVisible();
 });
