@@ -10,7 +10,7 @@ import { consumeFault, type Fault } from './faults';
 import { findRoute, Refusal } from './route';
 import { ROUTES } from './routes';
 import { createServerState } from './state';
-import { FIXED_USER, OTHER_USER } from './users';
+import { FIXED_USER, OTHER_USER, parseUserId } from './users';
 
 /** The progress of an upload while its response is delayed. */
 const HALF_UPLOADED = {
@@ -61,7 +61,7 @@ export function createFakeServer({
   }
 
   function findUser(token: string | undefined): User | undefined {
-    const [userId = ''] = token?.split('.') ?? [];
+    const userId = parseUserId(token);
     if (
       !token ||
       state.revokedTokens.has(token) ||
@@ -91,7 +91,8 @@ export function createFakeServer({
       const token = config.headers.Authorization?.toString().split(' ')[1];
       const user = findUser(token);
       if (token && !user) {
-        throw new Refusal(401, 'unauthorized');
+        const isDeleted = state.deletedUserIds.has(parseUserId(token));
+        throw new Refusal(401, isDeleted ? 'account_deleted' : 'unauthorized');
       }
       const { handleRequest, pathValues } = findRoute(ROUTES, requestLine);
       const { data, params: query = {} } = config;

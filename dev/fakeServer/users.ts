@@ -21,3 +21,8 @@ export const OTHER_USER: User = {
 export function buildSession(user = FIXED_USER, sessionId = 'seeded'): Session {
   return { user, token: `${user.id}.${sessionId}` };
 }
+
+/** Returns the user id in a token of `buildSession`. */
+export function parseUserId(token = ''): string {
+  return token.split('.')[0] ?? '';
+}

@@ -1,5 +1,7 @@
 import type { Account } from '../../dev/backend/accounts';
 import { DEFAULT_SCHEME_ID } from '../../src/domain/editing/createCombination';
+import { duplicateCombination } from '../../src/domain/editing/duplicateCombination';
+import { DEFAULT_PREFERENCES } from '../../src/domain/preferences';
 import type { ApiSchemas } from '../../src/services/api/types';
 import { createId } from '../../src/services/ids';
 import { buildCombination, buildScheme } from '../../src/testing/builders';
@@ -180,4 +182,50 @@ test('deleting the account with "Erase local" returns the app to its first launc
   await expect(phone.page.getByText('Your account is deleted')).toBeVisible();
   await expect(phone.page.getByText('No combinations yet')).toBeVisible();
   await expect(member.client.get('/me')).rejects.toMatchObject({ status: 401 });
+});
+
+test('after the account is deleted elsewhere, the records of a phone join a new account', async ({
+  phone,
+  backend,
+}) => {
+  const [member, successor] = [
+    await createMember(backend),
+    await createMember(backend, 'Ben'),
+  ];
+  const record = buildRecord();
+  await launchSignedIn(phone, backend, member, { combinations: [record] });
+  await expect.poll(() => listServerRecords(member)).toHaveLength(1);
+
+  await member.client.delete('/me');
+  await phone.page.reload();
+  await expect(phone.page.getByText('Your account was deleted')).toBeVisible();
+  await signInThroughSheet(phone, backend, successor.user.email);
+
+  await expect
+    .poll(() => listServerRecords(successor))
+    .toMatchObject([{ id: record.id }]);
+});
+
+test('the server stores a duplicate of each kind of catalogue record unchanged', async ({
+  backend,
+}) => {
+  const { client, user } = await createMember(backend);
+  const { data } =
+    await client.get<ApiSchemas['CatalogueChanges']>('/catalogue');
+  const originalsByKind = new Map(
+    data.items.map(item => [`${item.developer} ${item.dilution}`, item]),
+  );
+
+  for (const original of originalsByKind.values()) {
+    const { combination } = duplicateCombination(original, {
+      createId,
+      defaultSteps: DEFAULT_PREFERENCES.defaultSteps,
+      foreignSchemes: [],
+    });
+    const { data: stored } = await client.put(
+      `/combinations/${combination.id}`,
+      combination,
+    );
+    expect(stored).toEqual({ ...combination, ownerId: user.id });
+  }
 });

@@ -61,6 +61,17 @@ async function openSheet(phone: Phone, faults: Fault[] = []) {
 const waitForText = (phone: Phone, text: string) =>
   phone.page.getByText(text).first().waitFor();
 
+function launchWithRefusedSession(
+  phone: Phone,
+  code: 'unauthorized' | 'account_deleted',
+): Promise<void> {
+  const fault = { request: 'POST /auth/refresh', error: { status: 401, code } };
+  return phone.launch({
+    session: buildSession(),
+    fakeServer: { faults: [fault] },
+  });
+}
+
 const SCENE_OPENERS: Record<string, Scene['open']> = {
   'signed-out': phone => openSettings(phone, {}),
 
@@ -105,18 +116,13 @@ const SCENE_OPENERS: Record<string, Scene['open']> = {
   },
 
   async 'session-expired'(phone) {
-    await phone.launch({
-      session: buildSession(),
-      fakeServer: {
-        faults: [
-          {
-            request: 'POST /auth/refresh',
-            error: { status: 401, code: 'unauthorized' },
-          },
-        ],
-      },
-    });
+    await launchWithRefusedSession(phone, 'unauthorized');
     await waitForText(phone, phone.t('account.reasons.expired.title'));
+  },
+
+  async 'deleted-elsewhere'(phone) {
+    await launchWithRefusedSession(phone, 'account_deleted');
+    await waitForText(phone, phone.t('account.reasons.deleted.title'));
   },
 
   async synced(phone) {

@@ -24,7 +24,7 @@ export function createAppRuntime(services: DeviceServices, config: AppConfig) {
     config,
     api: createApiClient(config.apiUrl, services.network, {
       getSession: () => selectSession(store.getState()),
-      onUnauthorized: () => store.dispatch(expireSession()),
+      onUnauthorized: error => store.dispatch(expireSession(error)),
     }),
     database: createDatabase(services.storage, {
       onUnreadable: key => store.dispatch(unreadableRecordFound(key)),

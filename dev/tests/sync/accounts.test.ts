@@ -4,17 +4,22 @@ import {
   signOut,
 } from '../../../src/redux/account/accountThunks';
 import { duplicateToMine } from '../../../src/redux/editor/combinationThunks';
+import { saveLogEntry } from '../../../src/redux/log/logThunks';
 import {
   selectIsCurator,
   selectSignInPrompt,
   selectUser,
   selectUserId,
 } from '../../../src/redux/slices/accountSlice';
+import { selectLogEntries } from '../../../src/redux/slices/logSlice';
+import { selectPersonalCombinations } from '../../../src/redux/slices/personalSlice';
 import {
   rateCombination,
   setCombinationShared,
 } from '../../../src/redux/sync/queueThunks';
+import { recreateConflictingRecords } from '../../../src/redux/sync/recreateRecords';
 import { buildScheme } from '../../../src/testing/builders';
+import { buildLogEntry } from '../../../src/testing/logBuilders';
 import { buildSession, FIXED_USER, OTHER_USER } from '../../fakeServer/users';
 import { buildRecord, createTestbed, type TestPhone } from './testbed';
 
@@ -83,6 +88,19 @@ describe('the session', () => {
     await phone.runThunk(signOut());
 
     expect(testbed.server.state.revokedTokens).toContain(buildSession().token);
+  });
+
+  test('never pairs a new user with the token of the previous one', async () => {
+    const phone = await testbed.addPhone();
+    const rejectAccess = () => Promise.reject(new Error('The keychain failed'));
+    phone.services.secureStorage.removeToken = rejectAccess;
+    phone.services.secureStorage.writeToken = rejectAccess;
+    await expect(switchToOtherUser(phone)).rejects.toThrow();
+    await phone.setConnected(false);
+
+    await phone.restartApp();
+
+    expect(selectUser(phone.getState())).toBeUndefined();
   });
 
   test('counts as signed out when the keychain fails', async () => {
@@ -192,6 +210,36 @@ describe('two accounts on one phone', () => {
     expect(testbed.getServerRecord(copyId)?.ownerId).toBe(OTHER_USER.id);
   });
 
+  test('a record made signed out with a scheme of the first syncs with the second', async () => {
+    const phone = await testbed.addPhone();
+    const scheme = buildScheme();
+    await phone.saveRecords({ schemes: [scheme] });
+    await phone.runThunk(signOut());
+    const { id } = await phone.createRecord({ agitationSchemeId: scheme.id });
+
+    await phone.runThunk(signIn(OTHER_USER.email, CODE));
+
+    expect(testbed.getServerRecord(id)?.ownerId).toBe(OTHER_USER.id);
+  });
+
+  test('a record that is kept under a new id keeps its log entries', async () => {
+    const record = buildRecord();
+    testbed.server.seedData({
+      combinations: [{ ...record, ownerId: OTHER_USER.id }],
+    });
+    const phone = await testbed.addPhone({ combinations: [record] });
+    const entry = buildLogEntry({ combinationId: record.id });
+    await phone.runThunk(saveLogEntry(entry));
+
+    await phone.runThunk(recreateConflictingRecords());
+
+    const [copy] = selectPersonalCombinations(phone.getState());
+    expect(copy?.id).not.toBe(record.id);
+    expect(selectLogEntries(phone.getState())).toMatchObject([
+      { combinationId: copy?.id },
+    ]);
+  });
+
   test('the second cannot share a record of the first', async () => {
     const phone = await testbed.addPhone();
     const { id } = await phone.createRecord();
@@ -261,7 +309,7 @@ describe('deleting the account', () => {
     expect(selectSignInPrompt(phone.getState())).toBeNull();
   });
 
-  test('lets another phone bring its records to a new account of that address', async () => {
+  test('lets another phone bring its records to any new account', async () => {
     const [first, second] = [
       await testbed.addPhone(),
       await testbed.addPhone(),
@@ -269,6 +317,22 @@ describe('deleting the account', () => {
     const { id } = await second.createRecord();
     await first.runThunk(deleteAccount({ shouldEraseLocal: true }));
     await second.requestSync();
+    expect(selectSignInPrompt(second.getState())?.reason).toBe('deleted');
+
+    await second.runThunk(signIn(OTHER_USER.email, CODE));
+
+    expect(testbed.getServerRecord(id)?.ownerId).toBe(OTHER_USER.id);
+  });
+
+  test('lets a signed-out phone bring its records to a new account of that address', async () => {
+    const [first, second] = [
+      await testbed.addPhone(),
+      await testbed.addPhone({ user: undefined }),
+    ];
+    await second.runThunk(signIn(FIXED_USER.email, CODE));
+    const { id } = await second.createRecord();
+    await second.runThunk(signOut());
+    await first.runThunk(deleteAccount({ shouldEraseLocal: true }));
 
     await second.runThunk(signIn(FIXED_USER.email, CODE));
 

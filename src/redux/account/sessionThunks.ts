@@ -1,4 +1,5 @@
 import { refreshSession } from '../../services/api/accountApi';
+import { hasErrorCode } from '../../services/api/apiError';
 import type { Session } from '../../services/api/types';
 import { buildEntry, buildKey } from '../../services/storage/recordType';
 import { userRecord } from '../../services/storage/userRecord';
@@ -10,6 +11,7 @@ import {
   type SignInPrompt,
 } from '../slices/accountSlice';
 import { measureClockOffset } from '../sync/clockOffset';
+import { releaseRecords } from '../sync/ownership';
 import type { AppThunk } from '../types';
 
 /** A session needs both its token and its user; either alone is signed out. */
@@ -36,8 +38,13 @@ export function storeSession({
     const isSameUser = () => selectUserId(getState()) === userIdAtStart;
     return database.runExclusive(async () => {
       if (isSameUser()) {
-        await database.write([buildEntry(userRecord, user)]);
+        // A failure between the writes must not pair one account's user with
+        // another's token.
+        if (user.id !== userIdAtStart) {
+          await database.remove([buildKey(userRecord)]);
+        }
         await services.secureStorage.writeToken(token);
+        await database.write([buildEntry(userRecord, user)]);
       }
       if (isSameUser()) {
         dispatch(sessionStored({ token, user }));
@@ -73,9 +80,17 @@ export function endSession(
 }
 
 /** The one reaction to a 401. */
-export function expireSession(): AppThunk<Promise<void>> {
-  return (dispatch, getState) =>
-    dispatch(
-      endSession({ reason: 'expired', email: selectUser(getState())?.email }),
-    );
+export function expireSession(error: unknown): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const user = selectUser(getState());
+    if (user && hasErrorCode(error, 'account_deleted')) {
+      await Promise.allSettled([
+        dispatch(endSession({ reason: 'deleted' })),
+        // After a failed write, a new account of this address still gets them.
+        dispatch(releaseRecords(user.id)),
+      ]);
+    } else {
+      await dispatch(endSession({ reason: 'expired', email: user?.email }));
+    }
+  };
 }

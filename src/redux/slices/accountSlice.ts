@@ -2,7 +2,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Session } from '../../services/api/types';
 
 /** Selects the explanation in the sign-in sheet. `report` covers blocking. */
-export type SignInReason = 'sync' | 'share' | 'rate' | 'report' | 'expired';
+export type SignInReason =
+  'sync' | 'share' | 'rate' | 'report' | 'expired' | 'deleted';
 
 export interface SignInPrompt {
   reason: SignInReason;

@@ -18,6 +18,7 @@ import type { SyncContext } from './syncContext';
 /** These concern the session or the server, so the next entry would fail too. */
 const SYNC_ENDING_CODES: ApiSchemas['ErrorCode'][] = [
   'unauthorized',
+  'account_deleted',
   'rate_limited',
   'unavailable',
 ];

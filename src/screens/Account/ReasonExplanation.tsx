@@ -2,6 +2,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Flag from 'lucide-react-native/icons/flag';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Star from 'lucide-react-native/icons/star';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import type { IconComponent } from '../../components/Icon';
@@ -14,6 +15,7 @@ const REASON_ICONS: Record<SignInReason, IconComponent> = {
   rate: Star,
   report: Flag,
   expired: KeyRound,
+  deleted: UserRoundX,
 };
 
 export function ReasonExplanation({ reason }: { reason: SignInReason }) {

@@ -1,8 +1,8 @@
 import axios, {
   type AxiosAdapter,
+  type AxiosError,
   type AxiosInstance,
   HttpStatusCode,
-  isAxiosError,
 } from 'axios';
 import type { Network } from '../device/types';
 import { ApiError, convertAxiosError } from './apiError';
@@ -16,52 +16,58 @@ export type ApiClient = AxiosInstance;
 interface SessionSource {
   getSession(): Session | null;
   /** Called when the server answers the current token with 401. */
-  onUnauthorized(): void;
+  onUnauthorized(error: ApiError): void;
+}
+
+const buildAuthorization = ({ token }: Session) => `Bearer ${token}`;
+
+function isSentWith({ config }: AxiosError, session: Session | null): boolean {
+  return (
+    session !== null &&
+    config?.headers.Authorization === buildAuthorization(session)
+  );
 }
 
 function addSession(
   sendRequest: AxiosAdapter,
-  { getSession, onUnauthorized }: SessionSource,
+  getSession: SessionSource['getSession'],
 ): AxiosAdapter {
   return async config => {
     const session = getSession();
     if (!session) {
       return sendRequest(config);
     }
-    config.headers.setAuthorization(`Bearer ${session.token}`);
-    try {
-      const response = await sendRequest(config);
-      const hasBody = response.status !== HttpStatusCode.NoContent;
-      // Data of an ended session must not reach the next user or an erased phone.
-      if (hasBody && getSession()?.user.id !== session.user.id) {
-        throw new ApiError('cancelled');
-      }
-      return response;
-    } catch (error) {
-      if (
-        isAxiosError(error) &&
-        error.response?.status === HttpStatusCode.Unauthorized &&
-        getSession()?.token === session.token
-      ) {
-        onUnauthorized();
-      }
-      throw error;
+    config.headers.setAuthorization(buildAuthorization(session));
+    const response = await sendRequest(config);
+    const hasBody = response.status !== HttpStatusCode.NoContent;
+    // Data of an ended session must not reach the next user or an erased phone.
+    if (hasBody && getSession()?.user.id !== session.user.id) {
+      throw new ApiError('cancelled');
     }
+    return response;
   };
 }
 
 export function createApiClient(
   apiUrl: string,
   network: Network,
-  sessionSource: SessionSource,
+  { getSession, onUnauthorized }: SessionSource,
 ): ApiClient {
   const client = axios.create({
     baseURL: apiUrl,
     timeout: REQUEST_TIMEOUT_MS,
-    adapter: addSession(network.sendRequest, sessionSource),
+    adapter: addSession(network.sendRequest, getSession),
   });
-  client.interceptors.response.use(undefined, error =>
-    Promise.reject(convertAxiosError(error)),
-  );
+  client.interceptors.response.use(undefined, (cause: AxiosError) => {
+    const error = convertAxiosError(cause);
+    if (
+      error instanceof ApiError &&
+      error.status === HttpStatusCode.Unauthorized &&
+      isSentWith(cause, getSession())
+    ) {
+      onUnauthorized(error);
+    }
+    return Promise.reject(error);
+  });
   return client;
 }
