@@ -18,7 +18,7 @@ import {
 } from '../../domain/editing/schemeReferences';
 import { i18n } from '../../i18n';
 import { createId } from '../../services/ids';
-import { selectSchemesById } from '../library/selectors';
+import { selectSchemesForRecord } from '../library/selectors';
 import { savePersonalRecords } from '../personal/personalThunks';
 import { selectUserId } from '../slices/accountSlice';
 import { selectCatalogueReference } from '../slices/catalogueSlice';
@@ -43,9 +43,13 @@ function replaceDeletedSchemes(
 }
 
 /** Lists other accounts' schemes, which the server refuses as a reference. */
-function listForeignSchemes(state: RootState): AgitationScheme[] {
+function listForeignSchemes(
+  state: RootState,
+  combinationId: string,
+): AgitationScheme[] {
   const userId = selectUserId(state);
-  return Object.values(selectSchemesById(state)).filter(({ id, ownerId }) => {
+  const schemesById = selectSchemesForRecord(state, combinationId);
+  return Object.values(schemesById).filter(({ id, ownerId }) => {
     const isOwn =
       userId === undefined ? id in state.personal.schemes : ownerId === userId;
     return ownerId !== null && !isOwn;
@@ -81,7 +85,7 @@ export function saveCombinationEdit(
       edited.ownerId === null || edited.ownerId === selectUserId(state);
     const { combination, schemes } = copySchemes(
       replaceDeletedSchemes(state, edited),
-      isUsersRecord ? listForeignSchemes(state) : [],
+      isUsersRecord ? listForeignSchemes(state, id) : [],
       createId,
     );
     return dispatch(
@@ -111,7 +115,7 @@ export function duplicateToMine(
     const state = getState();
     const { combination, schemes } = duplicateCombination(original, {
       ...selectEditingContext(state),
-      foreignSchemes: listForeignSchemes(state),
+      foreignSchemes: listForeignSchemes(state, original.id),
       credit: describeCredit(state, original),
     });
     await dispatch(

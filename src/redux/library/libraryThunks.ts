@@ -15,14 +15,15 @@ import {
   savedCombinationsStored,
 } from '../slices/librarySlice';
 import type { AppThunk, RootState } from '../types';
-import { selectSavedCombinations, selectSchemeById } from './selectors';
+import { selectSavedCombinations, selectSchemesForRecord } from './selectors';
 
 function selectSchemesOf(
   state: RootState,
   combination: Combination,
 ): AgitationScheme[] {
+  const schemesById = selectSchemesForRecord(state, combination.id);
   return [...new Set(listSchemeIds(combination))].flatMap(
-    id => selectSchemeById(state, id) ?? [],
+    id => schemesById[id] ?? [],
   );
 }
 
@@ -48,7 +49,7 @@ function storeSavedCombinations(
 
 /**
  * Stores a copy of a catalogue or community record, or replaces the copy.
- * `schemes` defaults to the record's schemes as `selectSchemeById` finds them.
+ * `schemes` defaults to the record's schemes in `selectSchemesForRecord`.
  * Rejects, with the state unchanged, when the write fails.
  */
 export function saveToLibrary(

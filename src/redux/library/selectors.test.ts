@@ -1,22 +1,60 @@
 import { buildCombination, buildScheme } from '../../testing/builders';
 import { startRuntime } from '../../testing/startRuntime';
+import { duplicateToMine } from '../editor/combinationThunks';
+import { entriesReceived } from '../slices/communitySlice';
+import { selectPersonalSchemes } from '../slices/personalSlice';
 import { saveToLibrary } from './libraryThunks';
-import { selectSchemesForRun } from './selectors';
+import { selectSchemesForRecord } from './selectors';
 
-it('runs a saved community record with its own version of a scheme', async () => {
+const OLD_SCHEME = buildScheme({ ownerId: 'author' });
+const NEW_SCHEME = {
+  ...OLD_SCHEME,
+  intervalSeconds: 30,
+  updatedAt: '2027-02-01T12:00:00.000Z',
+};
+
+const buildRecord = () =>
+  buildCombination({ source: 'community', agitationSchemeId: OLD_SCHEME.id });
+
+/** Saves one record, then receives another after its author edited their scheme. */
+async function receiveEditedScheme() {
   const { store } = await startRuntime();
-  const oldScheme = buildScheme({ ownerId: 'author' });
-  const newScheme = {
-    ...oldScheme,
-    intervalSeconds: 30,
-    updatedAt: '2027-02-01T12:00:00.000Z',
-  };
-  const first = buildCombination({ source: 'community' });
-  const second = buildCombination({ source: 'community' });
-  await store.dispatch(saveToLibrary(first, [oldScheme]));
-  await store.dispatch(saveToLibrary(second, [newScheme]));
+  const [saved, received] = [buildRecord(), buildRecord()];
+  await store.dispatch(saveToLibrary(saved, [OLD_SCHEME]));
+  store.dispatch(
+    entriesReceived([
+      { combination: received, schemes: [NEW_SCHEME], photos: [] },
+    ]),
+  );
+  const getScheme = (id: string) =>
+    selectSchemesForRecord(store.getState(), id)[OLD_SCHEME.id];
+  return { store, saved, received, getScheme };
+}
 
-  const schemesById = selectSchemesForRun(store.getState(), first.id);
+describe('of two community records with one scheme', () => {
+  test('the saved one keeps its version when the other is saved', async () => {
+    const { store, saved, received, getScheme } = await receiveEditedScheme();
 
-  expect(schemesById[oldScheme.id]).toEqual(oldScheme);
+    await store.dispatch(saveToLibrary(received));
+
+    expect(getScheme(saved.id)).toEqual(OLD_SCHEME);
+  });
+
+  test('the later one is saved with the later version', async () => {
+    const { store, received, getScheme } = await receiveEditedScheme();
+
+    await store.dispatch(saveToLibrary(received));
+
+    expect(getScheme(received.id)).toEqual(NEW_SCHEME);
+  });
+
+  test('the later one is duplicated with the later version', async () => {
+    const { store, received } = await receiveEditedScheme();
+
+    await store.dispatch(duplicateToMine(received));
+
+    expect(selectPersonalSchemes(store.getState())).toMatchObject([
+      { intervalSeconds: NEW_SCHEME.intervalSeconds },
+    ]);
+  });
 });

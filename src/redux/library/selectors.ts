@@ -55,7 +55,7 @@ function indexSchemes(recipes: Recipe[]): Record<string, AgitationScheme> {
 }
 
 /** Includes deleted personal schemes, which a record may still refer to. */
-export const selectSchemesById = createSelector(
+const selectSchemesById = createSelector(
   selectCommunityEntries,
   selectSavedCombinations,
   selectCatalogueReference,
@@ -73,19 +73,24 @@ export const selectSchemesById = createSelector(
   }),
 );
 
+function selectCommunitySchemes(state: RootState, id: string | undefined) {
+  return id !== undefined &&
+    selectCombinationById(state, id)?.source === 'community'
+    ? (state.library.savedById[id] ?? selectCommunityEntries(state)[id])
+        ?.schemes
+    : undefined;
+}
+
 /**
- * `selectSchemesById` for a run of one record. Two saved community records can
- * hold different versions of their author's scheme; each runs with its own.
+ * `selectSchemesById` for one record. Two community records can hold different
+ * versions of their author's scheme; each is shown and run with its own.
  */
-export const selectSchemesForRun = createSelector(
+export const selectSchemesForRecord = createSelector(
   selectSchemesById,
-  (state: RootState, id: string | undefined) =>
-    id !== undefined && selectCombinationById(state, id)?.source === 'community'
-      ? state.library.savedById[id]?.schemes
-      : undefined,
-  (schemesById, savedSchemes = []): Record<string, AgitationScheme> => ({
+  selectCommunitySchemes,
+  (schemesById, ownSchemes = []): Record<string, AgitationScheme> => ({
     ...schemesById,
-    ...indexById(savedSchemes.filter(({ ownerId }) => ownerId !== null)),
+    ...indexById(ownSchemes.filter(({ ownerId }) => ownerId !== null)),
   }),
 );
 

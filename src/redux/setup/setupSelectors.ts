@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { prepareRun } from '../../domain/setup/prepareRun';
 import {
   selectCombinationById,
-  selectSchemesForRun,
+  selectSchemesForRecord,
 } from '../library/selectors';
 import { selectBatches } from '../slices/batchesSlice';
 import { selectCatalogueReference } from '../slices/catalogueSlice';
@@ -21,7 +21,7 @@ export const selectPreparedRun = createSelector(
   selectChosenCombination,
   selectPreferences,
   (state: RootState) =>
-    selectSchemesForRun(state, selectSetupDraft(state)?.combinationId),
+    selectSchemesForRecord(state, selectSetupDraft(state)?.combinationId),
   selectCatalogueReference,
   selectBatches,
   (draft, combination, preferences, schemesById, reference, batches) => {

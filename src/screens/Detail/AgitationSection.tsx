@@ -10,7 +10,7 @@ import type { Combination } from '../../domain/combination';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { describeAgitation } from '../../i18n/labels';
 import { translateSchemeName } from '../../i18n/schemeNames';
-import { selectSchemeById } from '../../redux/library/selectors';
+import { selectSchemesForRecord } from '../../redux/library/selectors';
 import { selectCatalogueStatus } from '../../redux/slices/catalogueSlice';
 
 function SchemeSummary({
@@ -60,11 +60,10 @@ export function AgitationSection({
 }) {
   const { t } = useTranslation();
   const developStep = combination.steps.find(step => step.kind === 'develop');
-  const scheme = useAppSelector(state =>
-    selectSchemeById(
-      state,
-      developStep?.agitationSchemeId ?? combination.agitationSchemeId,
-    ),
+  const schemeId =
+    developStep?.agitationSchemeId ?? combination.agitationSchemeId;
+  const scheme = useAppSelector(
+    state => selectSchemesForRecord(state, combination.id)[schemeId],
   );
   const isLoading = useAppSelector(selectCatalogueStatus) === 'loading';
 

@@ -11,14 +11,21 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePreference } from '../../hooks/usePreference';
 import { describeAgitation, translateStepName } from '../../i18n/labels';
-import { selectSchemesById } from '../../redux/library/selectors';
+import { selectSchemesForRecord } from '../../redux/library/selectors';
 import { createStylesHook } from '../../theme/theme';
 
-function StepRow({ step }: { step: StepContent }) {
+interface StepRowProps {
+  step: StepContent;
+  combinationId: string;
+}
+
+function StepRow({ step, combinationId }: StepRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatTemperatureRange } = useFormatters();
-  const schemesById = useAppSelector(selectSchemesById);
+  const schemesById = useAppSelector(state =>
+    selectSchemesForRecord(state, combinationId),
+  );
   const ownScheme =
     step.useAgitation && schemesById[step.agitationSchemeId ?? ''];
   const details = [
@@ -60,7 +67,7 @@ export function StepsSection({ combination }: { combination: Combination }) {
     >
       <Card>
         {steps.map((step, index) => (
-          <StepRow key={index} step={step} />
+          <StepRow key={index} step={step} combinationId={combination.id} />
         ))}
         <Divider />
         <View accessible style={styles.row}>

@@ -10,7 +10,7 @@ import { useEnvironment } from '../../hooks/useEnvironment';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePreference } from '../../hooks/usePreference';
 import { selectIsRetired } from '../../redux/catalogue/selectors';
-import { selectSchemesById } from '../../redux/library/selectors';
+import { selectSchemesForRecord } from '../../redux/library/selectors';
 import { selectIsWithdrawn } from '../../redux/slices/communitySlice';
 import { selectPendingShare } from '../../redux/sync/syncSelectors';
 import type { RootState } from '../../redux/types';
@@ -36,7 +36,9 @@ export function SendButton({ combination, shareUrl }: SendButtonProps) {
   const { t } = useTranslation();
   const { services, config } = useEnvironment();
   const formatters = useFormatters();
-  const schemesById = useAppSelector(selectSchemesById);
+  const schemesById = useAppSelector(state =>
+    selectSchemesForRecord(state, combination.id),
+  );
   const [defaultSteps] = usePreference('defaultSteps');
   const isPublic = useAppSelector(state => selectIsPublic(state, combination));
   const kind = isPublic ? 'link' : 'text';
