@@ -110,6 +110,13 @@ export const photosScenes: Scene[] = [
     },
   },
   {
+    name: 'photos-delete-record',
+    async open(phone) {
+      await openOwnRecord(phone, 2);
+      await phone.press(phone.t('common.delete'));
+    },
+  },
+  {
     name: 'photos-remove',
     async open(phone) {
       await openOwnRecord(phone, 2);

@@ -133,15 +133,24 @@ describe('the author', () => {
   });
 
   test('removes the viewed photo after a confirmation', async () => {
-    const services = await openOwnRecord(2);
+    await openOwnRecord(2);
     await press('Photo 2 of 2');
     await press('Remove photo');
-    await advanceClock(services, 1000);
     expect(listServerPhotos()).toHaveLength(2);
 
     await press('Remove');
 
     expect(listServerPhotos()).toEqual([record.photos?.[0]]);
+  });
+
+  test('confirms before a record is deleted with its photos', async () => {
+    await openOwnRecord(1);
+    await press('Delete');
+    expect(server.state.combinations.get(record.id)?.deleted).toBe(false);
+
+    await press('Delete with photos');
+
+    expect(server.state.combinations.get(record.id)?.deleted).toBe(true);
   });
 
   test('is told about a photo that could not be processed', async () => {
@@ -156,10 +165,9 @@ describe('the author', () => {
 
 describe('another member', () => {
   test('reports the viewed photo', async () => {
-    const services = await openRecord(buildRecordWithPhotos(OTHER_USER.id, 2));
+    await openRecord(buildRecordWithPhotos(OTHER_USER.id, 2));
     await press('Photo 2 of 2');
     await press('Report photo');
-    await advanceClock(services, 1000);
 
     await press('Offensive', 'radio');
     await press('Send report');

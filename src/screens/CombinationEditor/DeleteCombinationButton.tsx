@@ -3,6 +3,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/overlays/Dialog';
 import { showToast } from '../../components/overlays/toast';
 import type { Combination } from '../../domain/combination';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
@@ -22,6 +23,7 @@ export function DeleteCombinationButton({
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const [isDeleting, setIsDeleting] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const combination = useAppSelector(state =>
     selectOwnCombination(state, combinationId),
   );
@@ -42,6 +44,7 @@ export function DeleteCombinationButton({
   }
 
   async function deleteRecord(record: Combination): Promise<void> {
+    setIsConfirming(false);
     setIsDeleting(true);
     try {
       await dispatch(deleteCombination(record));
@@ -57,15 +60,32 @@ export function DeleteCombinationButton({
     });
   }
 
+  if (!combination) {
+    return null;
+  }
+  // The server removes the photos at once, so Undo cannot bring them back.
+  const hasPhotos = Boolean(combination.photos?.length);
   return (
-    combination && (
+    <>
       <Button
         variant="plainDestructive"
         icon={Trash2}
         label={t('common.delete')}
         isBusy={isDeleting}
-        onPress={() => deleteRecord(combination)}
+        onPress={() =>
+          hasPhotos ? setIsConfirming(true) : deleteRecord(combination)
+        }
       />
-    )
+      {isConfirming && (
+        <ConfirmDialog
+          isDestructive
+          title={t('photos.deleteRecord.title')}
+          message={t('photos.deleteRecord.message')}
+          confirmLabel={t('photos.deleteRecord.confirm')}
+          onConfirm={() => deleteRecord(combination)}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
   );
 }
