@@ -71,7 +71,7 @@ func NewInvalid(fields Fields) *Error {
 // Write ends the request with the error body for err. Any error other than an
 // *Error is logged, and its text is withheld from the client.
 func Write(c *gin.Context, err error) {
-	public := classify(err)
+	public := classifyError(err)
 	status := statusByCode[public.Code]
 	if status >= http.StatusInternalServerError && !errors.Is(err, context.Canceled) {
 		slog.Error("request failed", "method", c.Request.Method, "route", c.FullPath(), "error", err)
@@ -86,7 +86,7 @@ func Write(c *gin.Context, err error) {
 	c.AbortWithStatusJSON(status, body)
 }
 
-func classify(err error) *Error {
+func classifyError(err error) *Error {
 	if public, ok := errors.AsType[*Error](err); ok {
 		return public
 	}

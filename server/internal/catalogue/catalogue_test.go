@@ -42,7 +42,7 @@ func newFixture(t *testing.T, recordCount int) *fixture {
 	server := servertest.Start(t)
 	f := &fixture{t: t, server: server, phone: server.NewAnonymousClient(), snapshot: snapshot}
 	f.importSnapshot()
-	f.cursor = f.download().NextCursor
+	f.cursor = f.downloadAll().NextCursor
 	return f
 }
 
@@ -53,7 +53,7 @@ func (f *fixture) importSnapshot() catalogue.ImportResult {
 	return result
 }
 
-func (f *fixture) download() api.CatalogueChanges {
+func (f *fixture) downloadAll() api.CatalogueChanges {
 	f.t.Helper()
 	return servertest.Decode[api.CatalogueChanges](f.phone.Get("/catalogue"))
 }
@@ -79,7 +79,7 @@ func buildPath(id uuid.UUID) string { return "/catalogue/" + id.String() }
 func TestDownloadEqualsTheBundledSnapshot(t *testing.T) {
 	f := newFixture(t, -1)
 
-	changes := f.download()
+	changes := f.downloadAll()
 
 	assert.Equal(t, f.snapshot, importer.Snapshot{Items: changes.Items, Reference: *changes.Reference})
 }
@@ -103,7 +103,7 @@ func TestDownloadIsPlainForAClientWithoutGzip(t *testing.T) {
 	f := newFixture(t, 3)
 	f.phone.Header = http.Header{"Accept-Encoding": {"identity"}}
 
-	assert.Len(t, f.download().Items, 3)
+	assert.Len(t, f.downloadAll().Items, 3)
 }
 
 func TestDownloadIsRefusedBeforeTheFirstImport(t *testing.T) {
@@ -117,17 +117,17 @@ func TestDownloadShowsAnEditMadeOnAnotherInstance(t *testing.T) {
 
 	f.editFirstRecord()
 
-	assert.Equal(t, curatedSeconds, f.download().Items[0].BaseSeconds)
+	assert.Equal(t, curatedSeconds, f.downloadAll().Items[0].BaseSeconds)
 }
 
 func TestDownloadShowsANewRatingWithoutReorderingTheRecords(t *testing.T) {
 	f := newFixture(t, 3)
-	expected := f.download().Items
+	expected := f.downloadAll().Items
 	expected[1].RatingAvg, expected[1].RatingCount = 4, 1
 
 	f.server.SignIn("Ann").Rate(expected[1].ID, 4).RequireSuccess()
 
-	assert.Equal(t, expected, f.download().Items)
+	assert.Equal(t, expected, f.downloadAll().Items)
 }
 
 func TestDownloadOmitsMembersRecords(t *testing.T) {
@@ -135,7 +135,7 @@ func TestDownloadOmitsMembersRecords(t *testing.T) {
 	f.server.SignIn("Ann").CreateSharedRecord(nil)
 	f.editFirstRecord()
 
-	assert.Len(t, f.download().Items, 3)
+	assert.Len(t, f.downloadAll().Items, 3)
 }
 
 func TestUnknownCursorIsRefused(t *testing.T) {
@@ -174,7 +174,7 @@ func TestCorrectedTimeKeepsItsRatings(t *testing.T) {
 
 	f.importSnapshot()
 
-	assert.Equal(t, 1, f.download().Items[0].RatingCount)
+	assert.Equal(t, 1, f.downloadAll().Items[0].RatingCount)
 }
 
 func TestChangedReferenceIsInTheDelta(t *testing.T) {
@@ -192,7 +192,7 @@ func TestSchemeThatLeftTheTablesIsKept(t *testing.T) {
 
 	f.importSnapshot()
 
-	assert.Contains(t, f.download().Reference.Schemes, removed)
+	assert.Contains(t, f.downloadAll().Reference.Schemes, removed)
 }
 
 func TestRecordThatLeftTheTablesIsRetiredOnce(t *testing.T) {
@@ -215,7 +215,7 @@ func TestRecordThatReturnsToTheTablesIsRestored(t *testing.T) {
 
 	f.importSnapshot()
 
-	assert.Len(t, f.download().Items, 3)
+	assert.Len(t, f.downloadAll().Items, 3)
 }
 
 func TestImportKeepsACuratorsEdit(t *testing.T) {

@@ -24,7 +24,7 @@ func (h Handler) PutCatalogueRecord(ctx context.Context, request api.PutCatalogu
 	if err != nil {
 		return nil, err
 	}
-	err = h.curate(ctx, request.ID, func(tx *gorm.DB, nextRevision int64) error {
+	err = h.writeAsCurator(ctx, request.ID, func(tx *gorm.DB, nextRevision int64) error {
 		record.Revision, record.UpdatedAt = nextRevision, database.Now()
 		return combination.Save(tx, record)
 	})
@@ -37,7 +37,7 @@ func (h Handler) PutCatalogueRecord(ctx context.Context, request api.PutCatalogu
 
 // DeleteCatalogueRecord retires a record. An unknown id succeeds.
 func (h Handler) DeleteCatalogueRecord(ctx context.Context, request api.DeleteCatalogueRecordRequestObject) (api.DeleteCatalogueRecordResponseObject, error) {
-	err := h.curate(ctx, request.ID, func(tx *gorm.DB, nextRevision int64) error {
+	err := h.writeAsCurator(ctx, request.ID, func(tx *gorm.DB, nextRevision int64) error {
 		record, err := combination.GetWithoutChildren(tx, request.ID)
 		if err != nil {
 			return err
@@ -53,9 +53,9 @@ func (h Handler) DeleteCatalogueRecord(ctx context.Context, request api.DeleteCa
 	return api.DeleteCatalogueRecord204Response{}, nil
 }
 
-// curate runs write with a new revision, exempts the record from later imports
+// writeAsCurator runs write with a new revision, exempts the record from later imports
 // and announces the change.
-func (h Handler) curate(ctx context.Context, id uuid.UUID, write func(tx *gorm.DB, nextRevision int64) error) error {
+func (h Handler) writeAsCurator(ctx context.Context, id uuid.UUID, write func(tx *gorm.DB, nextRevision int64) error) error {
 	err := database.Transact(ctx, h.db, func(tx *gorm.DB) error {
 		nextRevision, err := revision.Next(tx, revision.CatalogueScope)
 		if err != nil {

@@ -1,22 +1,16 @@
 package combination
 
 import (
-	"fmt"
-	"maps"
-	"slices"
-
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"wetside/server/api"
-	"wetside/server/internal/apierror"
 )
 
 const defaultSchemeSlug = "ilford"
 
 // BuildRecord turns a request into the record with the given version. It fills
-// in defaults and checks the rules that openapi.yaml cannot express.
-// publication is nil outside the catalogue.
+// in defaults and validates the result. publication is nil outside the catalogue.
 func BuildRecord(tx *gorm.DB, version Version, input api.RecipeInput, publication *api.Publication) (Record, error) {
 	record := Record{
 		Version:                version,
@@ -52,17 +46,7 @@ func BuildRecord(tx *gorm.DB, version Version, input api.RecipeInput, publicatio
 	if record.AgitationSchemeID, err = resolveSchemeID(tx, input.AgitationSchemeID); err != nil {
 		return Record{}, err
 	}
-
-	fields := apierror.Fields{}
-	record.checkVariations(fields)
-	record.checkSteps(fields)
-	if err := record.checkSchemeReferences(tx, fields); err != nil {
-		return Record{}, err
-	}
-	if len(fields) > 0 {
-		return Record{}, apierror.NewInvalid(fields)
-	}
-	return record, nil
+	return record, record.validate(tx)
 }
 
 func buildVariation(input api.VariationInput) Variation {
@@ -109,74 +93,4 @@ func resolveSchemeID(tx *gorm.DB, id *uuid.UUID) (uuid.UUID, error) {
 	var scheme Scheme
 	err := tx.Where("slug = ?", defaultSchemeSlug).Find(&scheme).Error
 	return scheme.ID, err
-}
-
-// requiresSteps is false for a B&W catalogue record, which can run the user's
-// default steps.
-func (r Record) requiresSteps() bool {
-	return !r.IsCatalogue() || r.Process != api.ProcessBw
-}
-
-func (r Record) checkVariations(fields apierror.Fields) {
-	for index, variation := range r.Variations {
-		if slices.ContainsFunc(r.Variations[:index], func(earlier Variation) bool { return earlier.ID == variation.ID }) {
-			fields[fmt.Sprintf("variations.%d.id", index)] = api.FieldErrorCodeDuplicate
-		}
-		if variation.Computed && r.Process != api.ProcessBw {
-			fields[fmt.Sprintf("variations.%d.computed", index)] = api.FieldErrorCodeInvalid
-		}
-	}
-}
-
-func (r Record) checkSteps(fields apierror.Fields) {
-	developStepCount := 0
-	for index, step := range r.Steps {
-		if step.Kind == api.StepKindDevelop {
-			developStepCount++
-		}
-		for _, earlier := range r.Steps[:index] {
-			if earlier.ID == step.ID {
-				fields[fmt.Sprintf("steps.%d.id", index)] = api.FieldErrorCodeDuplicate
-			}
-			if earlier.Position == step.Position {
-				fields[fmt.Sprintf("steps.%d.order", index)] = api.FieldErrorCodeDuplicate
-			}
-		}
-	}
-	switch {
-	case len(r.Steps) == 0 && r.requiresSteps():
-		fields["steps"] = api.FieldErrorCodeTooFew
-	case len(r.Steps) > 0 && developStepCount != 1:
-		fields["steps"] = api.FieldErrorCodeOneDevelopStep
-	}
-}
-
-// checkSchemeReferences accepts the owner's and the catalogue's schemes. Another
-// member's scheme gets the same error as one that does not exist.
-func (r Record) checkSchemeReferences(tx *gorm.DB, fields apierror.Fields) error {
-	references := r.mapSchemeReferences()
-	var allowedIDs []uuid.UUID
-	err := tx.Model(&Scheme{}).
-		Where("id IN ? AND (owner_id IS NULL OR owner_id = ?)", slices.Collect(maps.Values(references)), r.OwnerID).
-		Pluck("id", &allowedIDs).Error
-	if err != nil {
-		return err
-	}
-	for path, id := range references {
-		if !slices.Contains(allowedIDs, id) {
-			fields[path] = api.FieldErrorCodeUnknownScheme
-		}
-	}
-	return nil
-}
-
-// mapSchemeReferences returns each referenced scheme by the path of its field.
-func (r Record) mapSchemeReferences() map[string]uuid.UUID {
-	references := map[string]uuid.UUID{"agitationSchemeId": r.AgitationSchemeID}
-	for index, step := range r.Steps {
-		if step.AgitationSchemeID != nil {
-			references[fmt.Sprintf("steps.%d.agitationSchemeId", index)] = *step.AgitationSchemeID
-		}
-	}
-	return references
 }

@@ -35,6 +35,12 @@ func TestMembersRecipePage(t *testing.T) {
 		}
 	})
 
+	t.Run("shows no scheme for a develop step without agitation", func(t *testing.T) {
+		steps := []servertest.Object{servertest.NewStep(1, api.StepKindDevelop, servertest.Object{"useAgitation": false})}
+		id := author.CreateSharedRecord(servertest.Object{"steps": steps}).ID
+		assert.NotContains(t, getText(visitor.WithTest(t), "/c/"+id.String()), "every minute")
+	})
+
 	t.Run("links to the record in the app", func(t *testing.T) {
 		id := author.CreateSharedRecord(nil).ID.String()
 		assert.Contains(t, getText(visitor.WithTest(t), "/c/"+id), `href="wetside://combinations/`+id+`"`)

@@ -37,14 +37,14 @@ func (h Handler) DeleteCombination(ctx context.Context, request api.DeleteCombin
 func (h Handler) pushRecord(ctx context.Context, id uuid.UUID, mutation api.Mutation, recipe api.RecipeInput) (api.Combination, error) {
 	userID := identity.FromContext(ctx).UserID
 	var winner combination.Record
-	var wins, wasUnshared bool
+	var isWinner, wasUnshared bool
 	err := database.Transact(ctx, h.DB, func(tx *gorm.DB) (err error) {
 		var version combination.Version
-		version, wins, err = decideWrite(tx, winner.TableName(), userID, id, mutation)
+		version, isWinner, err = decideWrite(tx, winner.TableName(), userID, id, mutation)
 		switch {
-		case wins && version.Deleted:
+		case isWinner && version.Deleted:
 			wasUnshared, err = deleteRecord(tx, version)
-		case wins:
+		case isWinner:
 			err = saveRecord(tx, version, recipe)
 		}
 		if err != nil {
@@ -56,7 +56,7 @@ func (h Handler) pushRecord(ctx context.Context, id uuid.UUID, mutation api.Muta
 	if err != nil {
 		return api.Combination{}, err
 	}
-	if wins {
+	if isWinner {
 		h.Events.NotifyOwner(userID)
 		if winner.Shared || wasUnshared {
 			h.Events.AnnounceCommunityChange(id)

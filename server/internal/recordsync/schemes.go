@@ -39,13 +39,13 @@ func (h Handler) DeleteScheme(ctx context.Context, request api.DeleteSchemeReque
 func (h Handler) pushScheme(ctx context.Context, id uuid.UUID, mutation api.Mutation, edit func(*combination.Scheme)) (api.AgitationScheme, error) {
 	userID := identity.FromContext(ctx).UserID
 	var winner combination.Scheme
-	var wins bool
+	var isWinner bool
 	err := database.Transact(ctx, h.DB, func(tx *gorm.DB) (err error) {
 		var version combination.Version
-		if version, wins, err = decideWrite(tx, winner.TableName(), userID, id, mutation); err != nil {
+		if version, isWinner, err = decideWrite(tx, winner.TableName(), userID, id, mutation); err != nil {
 			return err
 		}
-		if err := tx.Where("id = ?", id).Find(&winner).Error; err != nil || !wins {
+		if err := tx.Where("id = ?", id).Find(&winner).Error; err != nil || !isWinner {
 			return err
 		}
 		winner.Version = version
@@ -55,7 +55,7 @@ func (h Handler) pushScheme(ctx context.Context, id uuid.UUID, mutation api.Muta
 	if err != nil {
 		return api.AgitationScheme{}, err
 	}
-	if wins {
+	if isWinner {
 		h.Events.NotifyOwner(userID)
 	}
 	return winner.ToAPI(), nil

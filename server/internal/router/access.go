@@ -33,7 +33,7 @@ func newAccessControl(operations operationTable, authenticate Authenticator, lim
 			return
 		}
 		ctx := c.Request.Context()
-		caller, accessErr := authorize(c.Request, operations.find(c).access, authenticate)
+		caller, accessErr := authorizeRequest(c.Request, operations.find(c).access, authenticate)
 		caller.Network = resolveNetwork(c.ClientIP())
 
 		limitKey := caller.Network
@@ -48,7 +48,7 @@ func newAccessControl(operations operationTable, authenticate Authenticator, lim
 	}
 }
 
-func authorize(request *http.Request, access accessLevel, authenticate Authenticator) (identity.Caller, error) {
+func authorizeRequest(request *http.Request, access accessLevel, authenticate Authenticator) (identity.Caller, error) {
 	token := readToken(request)
 	if access == accessPublic || (access == accessOptional && token == "") {
 		return identity.Caller{}, nil

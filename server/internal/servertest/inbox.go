@@ -23,7 +23,7 @@ type Inbox struct {
 }
 
 func startInbox(t testing.TB) *Inbox {
-	listener := listen(t)
+	listener := openListener(t)
 	inbox := &Inbox{url: "smtp://" + listener.Addr().String() + "?tls=none", messages: make(chan mail.Message, inboxCapacity), t: t}
 	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
 		return &smtpSession{messages: inbox.messages}, nil

@@ -98,12 +98,12 @@ func startInstance(t testing.TB, inbox *Inbox, settings config.Config, options [
 	require.NoError(t, err)
 	t.Cleanup(func() { assert.NoError(t, instance.Close()) })
 
-	listener := listen(t)
+	listener := openListener(t)
 	stop := runUntilCleanup(t, func(ctx context.Context) error { return instance.Serve(ctx, listener) })
 	return &Server{App: instance, URL: "http://" + listener.Addr().String(), Inbox: inbox, Stop: stop, t: t}
 }
 
-func listen(t testing.TB) net.Listener {
+func openListener(t testing.TB) net.Listener {
 	t.Helper()
 	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(t, err)
