@@ -1,11 +1,9 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { StackHeader } from '../../components/Headers';
 import { useDiscardGuard } from '../../components/overlays/DiscardGuard';
 import { showToast } from '../../components/overlays/toast';
-import { ScrollScreen } from '../../components/Screen';
 import { type Batch, isBatchUsableFor } from '../../domain/chemistry/batch';
 import type { BatchInput } from '../../domain/chemistry/batchInput';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
@@ -18,8 +16,10 @@ import {
 import { chooseBatch } from '../../redux/setup/setupThunks';
 import { selectBatchesById } from '../../redux/slices/batchesSlice';
 import { createId } from '../../services/ids';
+import { EditorFrame } from '../CombinationEditor/EditorFrame';
 import { BatchFields } from './BatchFields';
 import { ChemistryChoice } from './ChemistryChoice';
+import { describeBatchBlocker } from './describeBatchBlocker';
 import { RuleSection } from './RuleSection';
 import { useBatchForm } from './useBatchForm';
 
@@ -34,7 +34,8 @@ export function BatchEditorScreen({
     batchId === undefined ? undefined : selectBatchesById(state)[batchId],
   );
   const { form, initialValues } = useBatchForm(batch, { developer, dilution });
-  const { isDirty, isValid, isSubmitting } = form.formState;
+  const values = form.watch();
+  const { isDirty, isSubmitting } = form.formState;
   const { discardDialog, allowLeaving } = useDiscardGuard(isDirty);
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
 
@@ -80,41 +81,29 @@ export function BatchEditorScreen({
   }
 
   return (
-    <ScrollScreen
-      header={
-        <StackHeader
-          title={t(batchId ? 'chemistry.editBatch' : 'chemistry.newBatch')}
-        />
-      }
-      footer={
-        <>
-          {hasWriteFailed && (
-            <Banner tone="error" message={t('common.storage.saveFailed')} />
-          )}
-          <Button
-            label={t('common.save')}
-            disabled={!isValid}
-            isBusy={isSubmitting}
-            onPress={form.handleSubmit(input =>
-              leaveAfter(() => saveBatch(input)),
-            )}
-          />
-        </>
-      }
+    <EditorFrame
+      title={t(batchId ? 'chemistry.editBatch' : 'chemistry.newBatch')}
+      blocker={describeBatchBlocker(t, values)}
+      saveError={hasWriteFailed ? t('common.storage.saveFailed') : undefined}
+      isSaving={isSubmitting}
+      onSave={form.handleSubmit(input => leaveAfter(() => saveBatch(input)))}
     >
       {batchId === undefined && developer === '' && (
         <ChemistryChoice form={form} />
       )}
       <BatchFields form={form} />
-      <RuleSection form={form} />
+      {(values.developer !== '' || values.ownRule !== null) && (
+        <RuleSection form={form} />
+      )}
       {batch && (
         <Button
           variant="plainDestructive"
+          icon={Trash2}
           label={t('chemistry.delete')}
           onPress={() => leaveAfter(() => deleteWithUndo(batch))}
         />
       )}
       {discardDialog}
-    </ScrollScreen>
+    </EditorFrame>
   );
 }

@@ -1,6 +1,5 @@
 import { Controller, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { RowCard } from '../../components/Card';
 import { DateField } from '../../components/fields/DateField';
 import {
   TextField,
@@ -10,6 +9,7 @@ import { VolumeField } from '../../components/fields/VolumeField';
 import { StepperRow } from '../../components/rows/StepperRow';
 import { BATCH_LIMITS } from '../../domain/chemistry/batchInput';
 import { useInputError } from '../../hooks/useInputError';
+import { FieldSection } from '../CombinationEditor/FieldSection';
 import type { BatchForm } from './useBatchForm';
 
 interface BatchTextFieldProps extends TextFieldProps {
@@ -35,63 +35,71 @@ export function BatchFields({ form }: { form: BatchForm }) {
   const { t } = useTranslation();
   return (
     <>
-      <BatchTextField
-        form={form}
-        name="developer"
-        label={t('chemistry.developer')}
-      />
-      <BatchTextField
-        form={form}
-        name="dilution"
-        autoCapitalize="none"
-        label={t('chemistry.dilution')}
-      />
-      <Controller
-        control={form.control}
-        name="volumeMl"
-        render={({ field, fieldState }) => (
-          <VolumeField
-            label={t('chemistry.volume')}
-            value={field.value}
-            isInvalid={fieldState.invalid}
-            onChange={field.onChange}
-          />
-        )}
-      />
-      <RowCard>
+      <FieldSection title={t('editor.sections.chemistry')}>
+        <BatchTextField
+          form={form}
+          name="developer"
+          label={t('chemistry.developer')}
+          placeholder={t('editor.example', { value: 'XTOL' })}
+        />
+        <BatchTextField
+          form={form}
+          name="dilution"
+          autoCapitalize="none"
+          label={t('chemistry.dilution')}
+          placeholder={t('editor.dilutionPlaceholder')}
+        />
         <Controller
           control={form.control}
-          name="developedRollCount"
-          render={({ field }) => (
-            <StepperRow
-              label={t('chemistry.developed.label')}
-              description={t('chemistry.developed.description')}
+          name="volumeMl"
+          render={({ field, fieldState }) => (
+            <VolumeField
+              label={t('chemistry.volume')}
               value={field.value}
-              valueText={String(field.value)}
-              min={0}
-              max={BATCH_LIMITS.rollCount.max}
+              isInvalid={fieldState.invalid}
               onChange={field.onChange}
             />
           )}
         />
-      </RowCard>
-      <Controller
-        control={form.control}
-        name="mixedOn"
-        render={({ field }) => (
-          <DateField
-            label={t('chemistry.mixedOn')}
-            value={field.value}
-            onChange={field.onChange}
+      </FieldSection>
+      <FieldSection
+        title={t('chemistry.batch')}
+        row={
+          <Controller
+            control={form.control}
+            name="developedRollCount"
+            render={({ field }) => (
+              <StepperRow
+                label={t('chemistry.developed.label')}
+                description={t('chemistry.developed.description')}
+                value={field.value}
+                valueText={String(field.value)}
+                min={0}
+                max={BATCH_LIMITS.rollCount.max}
+                onChange={field.onChange}
+              />
+            )}
           />
-        )}
-      />
-      <BatchTextField
-        form={form}
-        name="name"
-        maxLength={BATCH_LIMITS.nameLength}
-        label={t('chemistry.name')}
-      />
+        }
+      >
+        <Controller
+          control={form.control}
+          name="mixedOn"
+          render={({ field }) => (
+            <DateField
+              label={t('chemistry.mixedOn')}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        <BatchTextField
+          form={form}
+          name="name"
+          maxLength={BATCH_LIMITS.nameLength}
+          label={t('chemistry.name')}
+        />
+      </FieldSection>
     </>
   );
 }

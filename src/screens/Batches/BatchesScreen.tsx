@@ -39,7 +39,11 @@ export function BatchesScreen({ navigation }: StackScreenProps<'Batches'>) {
           title={t('chemistry.empty.title')}
           message={t('chemistry.empty.message')}
         >
-          <Button label={t('chemistry.newBatch')} onPress={createBatch} />
+          <Button
+            icon={Plus}
+            label={t('chemistry.newBatch')}
+            onPress={createBatch}
+          />
         </EmptyState>
       )}
       {batches.map(batch => (

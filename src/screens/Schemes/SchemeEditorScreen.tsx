@@ -87,7 +87,7 @@ export function SchemeEditorScreen({
   const stepSeconds = previewSeconds ?? choosePreviewSeconds(values);
   return (
     <EditorFrame
-      title={t('schemes.editorTitle')}
+      title={t(ownScheme ? 'schemes.edit' : 'schemes.new')}
       preview={
         <SchemePreview
           events={buildPreviewEvents(values, stepSeconds)}
