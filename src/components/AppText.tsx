@@ -1,7 +1,7 @@
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { Palette } from '../theme/palettes';
-import { useTheme } from '../theme/theme';
-import { buildTextStyle, type TextVariant } from '../theme/typography';
+import { createStylesHook, useTheme } from '../theme/theme';
+import { buildTextStyles, type TextVariant } from '../theme/typography';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -14,18 +14,19 @@ export function AppText({
   style,
   ...props
 }: AppTextProps) {
-  const { colors, fontScale } = useTheme();
+  const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <Text
       // The theme's font scale already includes the system's.
       allowFontScaling={false}
       android_hyphenationFrequency="normal"
-      style={[
-        buildTextStyle(variant, fontScale),
-        { color: colors[color] },
-        style,
-      ]}
+      style={[styles[variant], { color: colors[color] }, style]}
       {...props}
     />
   );
 }
+
+const useStyles = createStylesHook(({ fontScale }) =>
+  StyleSheet.create(buildTextStyles(fontScale)),
+);

@@ -55,3 +55,10 @@ export function buildTextStyle(
   const fontSize = size * Math.min(fontScale, maxScale);
   return { ...style, fontSize, lineHeight: Math.round(fontSize * 1.32) };
 }
+
+export function buildTextStyles(fontScale: number) {
+  const variants = Object.keys(VARIANTS) as TextVariant[];
+  return Object.fromEntries(
+    variants.map(variant => [variant, buildTextStyle(variant, fontScale)]),
+  ) as Record<TextVariant, TextStyle>;
+}
