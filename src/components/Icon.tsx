@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import { type ComponentType, memo } from 'react';
 import type { Palette } from '../theme/palettes';
 import { useTheme } from '../theme/theme';
 
@@ -17,7 +17,7 @@ interface IconProps {
   isFilled?: boolean;
 }
 
-export function Icon({
+export const Icon = memo(function IconContent({
   icon: Glyph,
   size = 22,
   color = 'text',
@@ -32,4 +32,4 @@ export function Icon({
       aria-hidden
     />
   );
-}
+});

@@ -20,13 +20,14 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** Metro inlines imports, so `getComponent` loads a screen on its first use. */
 export function RootNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen
         name="Run"
-        component={RunScreen}
+        getComponent={() => RunScreen}
         options={{
           animation: 'fade',
           autoHideHomeIndicator: true,
@@ -34,24 +35,33 @@ export function RootNavigator() {
           gestureEnabled: false,
         }}
       />
-      <Stack.Screen name="Intro" component={IntroScreen} />
-      <Stack.Screen name="Catalogue" component={CatalogueScreen} />
-      <Stack.Screen name="Detail" component={DetailScreen} />
+      <Stack.Screen name="Intro" getComponent={() => IntroScreen} />
+      <Stack.Screen name="Catalogue" getComponent={() => CatalogueScreen} />
+      <Stack.Screen name="Detail" getComponent={() => DetailScreen} />
       <Stack.Screen
         name="CombinationEditor"
-        component={CombinationEditorScreen}
+        getComponent={() => CombinationEditorScreen}
       />
-      <Stack.Screen name="Schemes" component={SchemesScreen} />
-      <Stack.Screen name="SchemeEditor" component={SchemeEditorScreen} />
-      <Stack.Screen name="Batches" component={BatchesScreen} />
-      <Stack.Screen name="BatchEditor" component={BatchEditorScreen} />
-      <Stack.Screen name="Log" component={LogScreen} />
-      <Stack.Screen name="LogEntry" component={LogEntryScreen} />
-      <Stack.Screen name="Backup" component={BackupScreen} />
-      <Stack.Screen name="About" component={AboutScreen} />
-      <Stack.Screen name="BlockedMembers" component={BlockedMembersScreen} />
-      <Stack.Screen name="CatalogueAdmin" component={CatalogueAdminScreen} />
-      <Stack.Screen name="Reports" component={ReportsScreen} />
+      <Stack.Screen name="Schemes" getComponent={() => SchemesScreen} />
+      <Stack.Screen
+        name="SchemeEditor"
+        getComponent={() => SchemeEditorScreen}
+      />
+      <Stack.Screen name="Batches" getComponent={() => BatchesScreen} />
+      <Stack.Screen name="BatchEditor" getComponent={() => BatchEditorScreen} />
+      <Stack.Screen name="Log" getComponent={() => LogScreen} />
+      <Stack.Screen name="LogEntry" getComponent={() => LogEntryScreen} />
+      <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
+      <Stack.Screen name="About" getComponent={() => AboutScreen} />
+      <Stack.Screen
+        name="BlockedMembers"
+        getComponent={() => BlockedMembersScreen}
+      />
+      <Stack.Screen
+        name="CatalogueAdmin"
+        getComponent={() => CatalogueAdminScreen}
+      />
+      <Stack.Screen name="Reports" getComponent={() => ReportsScreen} />
     </Stack.Navigator>
   );
 }

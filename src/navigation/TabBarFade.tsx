@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useTheme } from '../theme/theme';
 
 /** Fades scrolling content out before it shows below the floating tab bar. */
-export function TabBarFade() {
+export const TabBarFade = memo(function TabBarFadeContent() {
   const { background } = useTheme().colors;
   return (
     <View style={styles.fade}>
@@ -18,7 +19,7 @@ export function TabBarFade() {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fade: {

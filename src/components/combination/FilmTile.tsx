@@ -1,55 +1,59 @@
+import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import type { Combination } from '../../domain/combination';
 import { FILM_TILE_TEXT_COLOR, getFilmTileColor } from '../../theme/palettes';
 import { FONTS } from '../../theme/typography';
 
-const PERFORATION_KEYS = [0, 1, 2, 3, 4];
+const WIDTH = 46;
+const HEIGHT = 56;
+
+/** Two rows of five rounded holes, as one path instead of twelve views. */
+const PERFORATION_PATH = [5, 47]
+  .flatMap(top =>
+    [6.7, 14.3, 22, 29.7, 37.3].map(
+      left => `M${left} ${top}h2q1 0 1 1v2q0 1-1 1h-2q-1 0-1-1v-2q0-1 1-1z`,
+    ),
+  )
+  .join('');
+
+const Perforations = memo(function PerforationsContent() {
+  return (
+    <Svg aria-hidden width={WIDTH} height={HEIGHT} style={styles.perforations}>
+      <Path
+        d={PERFORATION_PATH}
+        fill={FILM_TILE_TEXT_COLOR}
+        fillOpacity={0.7}
+      />
+    </Svg>
+  );
+});
 
 /** A frame of film in the manufacturer's colour, showing the EI. */
 export function FilmTile({
   manufacturer,
   ei,
 }: Pick<Combination, 'manufacturer' | 'ei'>) {
-  const perforations = (
-    <View style={styles.perforations}>
-      {PERFORATION_KEYS.map(key => (
-        <View key={key} style={styles.perforation} />
-      ))}
-    </View>
-  );
   return (
     <View
       style={[styles.tile, { backgroundColor: getFilmTileColor(manufacturer) }]}
     >
-      {perforations}
+      <Perforations />
       <Text allowFontScaling={false} style={styles.ei}>
         {ei}
       </Text>
-      {perforations}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   tile: {
-    width: 46,
-    height: 56,
-    justifyContent: 'space-between',
-    paddingVertical: 5,
+    width: WIDTH,
+    height: HEIGHT,
+    justifyContent: 'center',
     borderRadius: 10,
   },
-  perforations: {
-    flexDirection: 'row',
-    justifyContent: 'space-evenly',
-    paddingHorizontal: 2,
-    opacity: 0.7,
-  },
-  perforation: {
-    width: 4,
-    height: 4,
-    borderRadius: 1,
-    backgroundColor: FILM_TILE_TEXT_COLOR,
-  },
+  perforations: { position: 'absolute', top: 0, left: 0 },
   ei: {
     fontFamily: FONTS.bold,
     fontSize: 13.5,

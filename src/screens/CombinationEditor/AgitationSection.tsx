@@ -1,3 +1,5 @@
+import { memo } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
@@ -14,14 +16,17 @@ import type { CombinationFormState } from './useCombinationForm';
 import { useField } from './useField';
 
 interface AgitationSectionProps extends Pick<DraftSubject, 'target'> {
-  form: CombinationFormState;
+  control: CombinationFormState['control'];
 }
 
-export function AgitationSection({ form, target }: AgitationSectionProps) {
+export const AgitationSection = memo(function AgitationSectionContent({
+  control,
+  target,
+}: AgitationSectionProps) {
   const { t } = useTranslation();
-  const { value, onChange } = useField(form.control, 'agitationSchemeId');
+  const { value, onChange } = useField(control, 'agitationSchemeId');
   const scheme = useAppSelector(state => selectEffectiveScheme(state, value));
-  const { baseSeconds } = form.values;
+  const baseSeconds = useWatch({ control, name: 'baseSeconds' });
   const stepSeconds =
     baseSeconds !== null && isWithinLimit('baseSeconds', baseSeconds)
       ? baseSeconds
@@ -46,7 +51,7 @@ export function AgitationSection({ form, target }: AgitationSectionProps) {
       </Card>
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: 4 },

@@ -2,6 +2,7 @@ import FileClock from 'lucide-react-native/icons/file-clock';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
+import { BelowFold } from '../../components/BelowFold';
 import { TextField } from '../../components/fields/TextField';
 import { useDiscardGuard } from '../../components/overlays/DiscardGuard';
 import { useUndoToast } from '../../components/overlays/useUndoToast';
@@ -110,17 +111,19 @@ export function CombinationForm<SaveResult>({
       <FilmSection form={form} />
       <ChemistrySection form={form} />
       <KitOffer form={form} />
-      <TimeSection form={form} />
-      <VariationList form={form} />
-      <AgitationSection form={form} target={subject.target} />
-      <StepList form={form} target={subject.target} />
-      <TextField
-        multiline
-        label={t('editor.fields.notes')}
-        placeholder={t('editor.notesPlaceholder')}
-        {...toTextProps(notes)}
-      />
-      {renderExtraFields?.(form, releaseForm)}
+      <TimeSection control={form.control} />
+      <BelowFold>
+        <VariationList control={form.control} />
+        <AgitationSection control={form.control} target={subject.target} />
+        <StepList control={form.control} target={subject.target} />
+        <TextField
+          multiline
+          label={t('editor.fields.notes')}
+          placeholder={t('editor.notesPlaceholder')}
+          {...toTextProps(notes)}
+        />
+        {renderExtraFields?.(form, releaseForm)}
+      </BelowFold>
       {discardDialog}
     </EditorFrame>
   );

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { RowCard } from '../../components/Card';
 import { Section } from '../../components/Section';
@@ -14,16 +16,20 @@ import { useEditableList } from './useEditableList';
 import { useField } from './useField';
 
 interface StepListProps extends Pick<DraftSubject, 'target'> {
-  form: CombinationFormState;
+  control: CombinationFormState['control'];
 }
 
-export function StepList({ form, target }: StepListProps) {
+export const StepList = memo(function StepListContent({
+  control,
+  target,
+}: StepListProps) {
   const { t } = useTranslation();
-  const { value: steps, onChange } = useField(form.control, 'steps');
+  const { value: steps, onChange } = useField(control, 'steps');
+  const baseSeconds = useWatch({ control, name: 'baseSeconds' });
   const list = useEditableList(steps, onChange);
   const isFull = steps.length >= INPUT_LIMITS.steps.max;
   const getSeconds = (step: StepValues) =>
-    step.kind === 'develop' ? form.values.baseSeconds : step.seconds;
+    step.kind === 'develop' ? baseSeconds : step.seconds;
   const summary = t('editor.steps.summary', {
     count: steps.length,
     total: formatDuration(sum(steps.map(step => getSeconds(step) ?? 0))),
@@ -70,4 +76,4 @@ export function StepList({ form, target }: StepListProps) {
       </RowCard>
     </Section>
   );
-}
+});

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -10,10 +12,14 @@ import { FieldSection } from './FieldSection';
 import type { CombinationFormState } from './useCombinationForm';
 import { useField } from './useField';
 
-export function TimeSection({ form }: { form: CombinationFormState }) {
+export const TimeSection = memo(function TimeSectionContent({
+  control,
+}: Pick<CombinationFormState, 'control'>) {
   const { t } = useTranslation();
-  const { control } = form;
-  const { baseSeconds, baseTempC, process } = form.values;
+  const [baseSeconds, baseTempC, process] = useWatch({
+    control,
+    name: ['baseSeconds', 'baseTempC', 'process'],
+  });
   const compensation = useField(control, 'temperatureCompensated');
   const isUnreliable =
     process === 'bw' && baseTempC !== null && !isInReliableRange(baseTempC);
@@ -51,6 +57,6 @@ export function TimeSection({ form }: { form: CombinationFormState }) {
       />
     </FieldSection>
   );
-}
+});
 
 const styles = StyleSheet.create({ time: { paddingRight: 4 } });

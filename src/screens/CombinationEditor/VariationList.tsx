@@ -1,3 +1,5 @@
+import { memo } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { RowCard } from '../../components/Card';
 import { Section } from '../../components/Section';
@@ -13,10 +15,17 @@ import { useEditableList } from './useEditableList';
 import { useField } from './useField';
 import { VariationRow } from './VariationRow';
 
-export function VariationList({ form }: { form: CombinationFormState }) {
+export const VariationList = memo(function VariationListContent({
+  control,
+}: Pick<CombinationFormState, 'control'>) {
   const { t } = useTranslation();
-  const { value, onChange } = useField(form.control, 'variations');
-  const variations = recomputeVariations(form.values, value);
+  const { value, onChange } = useField(control, 'variations');
+  const [process, temperatureCompensated, baseSeconds, baseTempC] = useWatch({
+    control,
+    name: ['process', 'temperatureCompensated', 'baseSeconds', 'baseTempC'],
+  });
+  const base = { process, temperatureCompensated, baseSeconds, baseTempC };
+  const variations = recomputeVariations(base, value);
   const list = useEditableList(variations, onChange);
   const isFull = variations.length >= INPUT_LIMITS.variations.max;
 
@@ -35,9 +44,9 @@ export function VariationList({ form }: { form: CombinationFormState }) {
         {variations.map(variation => (
           <VariationRow
             key={variation.id}
-            base={form.values}
+            base={base}
             variation={variation}
-            errors={findVariationErrors(form.values, variations, variation)}
+            errors={findVariationErrors(base, variations, variation)}
             isExpanded={variation.id === list.expandedId}
             onToggle={() => list.toggleItem(variation)}
             onChange={list.replaceItem}
@@ -61,4 +70,4 @@ export function VariationList({ form }: { form: CombinationFormState }) {
       </RowCard>
     </Section>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useStore } from 'react-redux';
 import {
   combinationFormSchema,
@@ -34,7 +34,6 @@ export function useCombinationForm(
 
   const {
     control,
-    watch,
     getValues,
     reset,
     trigger,
@@ -48,9 +47,12 @@ export function useCombinationForm(
   });
 
   useEffect(() => {
-    // A draft or a search can contain invalid values.
-    trigger();
-  }, [trigger]);
+    // A draft or a search can contain invalid values. `trigger` renders the
+    // whole form again, which a valid one does not need.
+    if (!combinationFormSchema.safeParse(getValues()).success) {
+      trigger();
+    }
+  }, [getValues, trigger]);
 
   useEffect(
     () =>
@@ -79,7 +81,8 @@ export function useCombinationForm(
     trigger();
   }
 
-  const values = watch();
+  // `watch` would render every field again on each keystroke.
+  const values = useWatch({ control, compute: allValues => allValues });
   return {
     control,
     handleSubmit,

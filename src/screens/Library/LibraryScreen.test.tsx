@@ -5,8 +5,7 @@ import { SEARCH_LABEL } from '../../testing/catalogueActions';
 import { createFakeServices } from '../../testing/fakes/services';
 import { enterText, press, renderApp } from '../../testing/renderApp';
 
-async function renderLibrary() {
-  const services = createFakeServices();
+async function renderLibrary(services = createFakeServices()) {
   await services.storage.setMany(
     buildStoredValues({
       combinations: [
@@ -47,6 +46,15 @@ it('acceptance check 1: a fresh install shows "No combinations yet"', async () =
 
 it('lists personal and saved records, newest first, without deleted ones', async () => {
   await renderLibrary();
+  expect(listShownFilms()).toEqual(['Ilford HP5 Plus', 'Kodak Tri-X 400']);
+});
+
+it('lists its records while the catalogue is still loading', async () => {
+  const services = createFakeServices();
+  const { getMany } = services.storage;
+  services.storage.getMany = keys =>
+    keys.includes('catalogue/manifest') ? new Promise(() => {}) : getMany(keys);
+  await renderLibrary(services);
   expect(listShownFilms()).toEqual(['Ilford HP5 Plus', 'Kodak Tri-X 400']);
 });
 

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -28,16 +28,15 @@ export function LogList({ entries }: { entries: LogEntry[] }) {
   const bottomInset = useBottomInset();
   const listRef = useRef<FlashListRef<LogListItem>>(null);
   const [query, setQuery] = useState('');
-  const appliedQuery = useDeferredValue(query);
   const items = useMemo(
-    () => groupByMonth(searchLog(entries, appliedQuery)),
-    [entries, appliedQuery],
+    () => groupByMonth(searchLog(entries, query)),
+    [entries, query],
   );
 
   useSearchIndexing(entries);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [appliedQuery]);
+  }, [query]);
 
   function renderItem({ item }: { item: LogListItem }) {
     return (

@@ -1,6 +1,6 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Play from 'lucide-react-native/icons/play';
-import { useLayoutEffect, useState } from 'react';
+import { useCallback, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { TabHeader } from '../../components/Headers';
@@ -14,18 +14,10 @@ import { selectPreparedRun } from '../../redux/setup/setupSelectors';
 import { chooseCombination } from '../../redux/setup/setupThunks';
 import { selectCatalogueStatus } from '../../redux/slices/catalogueSlice';
 import { useTheme } from '../../theme/theme';
-import { AuthorChangeCheck } from '../Community/SavedCopyNotices';
-import { AlertNotices } from '../Run/AlertNotices';
 import { useRunStarter } from '../Run/useRunStarter';
-import { CombinationCard } from './CombinationCard';
 import { CombinationPicker } from './CombinationPicker';
-import { DerivationSection } from './DerivationSection';
-import { MixCard } from './MixCard';
 import { NoCombination } from './NoCombination';
-import { OptionsCard } from './OptionsCard';
-import { SetupNotices } from './SetupNotices';
-import { StepsSection } from './StepsSection';
-import { TemperatureCard } from './TemperatureCard';
+import { SetupSections } from './SetupSections';
 
 export function SetupScreen({ route, navigation }: TabScreenProps<'Timer'>) {
   const { t } = useTranslation();
@@ -38,7 +30,7 @@ export function SetupScreen({ route, navigation }: TabScreenProps<'Timer'>) {
   const time = run ? formatDuration(computePlanSeconds(run.plan)) : '';
   const { requestStart, dialogs } = useRunStarter();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const openPicker = () => setIsPickerOpen(true);
+  const openPicker = useCallback(() => setIsPickerOpen(true), []);
 
   const { combinationId, tempC } = route.params ?? {};
   useLayoutEffect(() => {
@@ -78,19 +70,7 @@ export function SetupScreen({ route, navigation }: TabScreenProps<'Timer'>) {
       }
     >
       {!run && <NoCombination onChoose={openPicker} />}
-      {run && (
-        <>
-          <AuthorChangeCheck combination={run.input.combination} />
-          <CombinationCard run={run} onPress={openPicker} />
-          <TemperatureCard run={run} />
-          <SetupNotices run={run} />
-          <MixCard run={run} />
-          <AlertNotices plan={run.plan} />
-          <StepsSection run={run} />
-          <OptionsCard key={run.plan.combinationId} run={run} />
-          <DerivationSection run={run} />
-        </>
-      )}
+      {run && <SetupSections run={run} onChoose={openPicker} />}
       {isPickerOpen && (
         <CombinationPicker onClose={() => setIsPickerOpen(false)} />
       )}
