@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -97,7 +97,7 @@ export function LogEntryForm({ entry }: { entry: LogEntry }) {
       title={t('log.entry.title')}
       actions={
         <IconButton
-          icon={Trash}
+          icon={Trash2}
           label={t('common.delete')}
           disabled={isDeleting || entry.deleted}
           onPress={deleteEntry}

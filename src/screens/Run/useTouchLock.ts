@@ -22,9 +22,12 @@ export function useTouchLock(): TouchLock {
   const [isLocked, setIsLocked] = useState(false);
 
   useEffect(() => {
+    if (!isLocked) {
+      return;
+    }
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
-      () => isLocked,
+      () => true,
     );
     return () => subscription.remove();
   }, [isLocked]);
