@@ -39,12 +39,10 @@ export function loadLog(): AppThunk<Promise<void>> {
         if (index > 0) {
           await yieldToEventLoop(services.clock);
         }
-        const chunk = await Promise.all(
-          ids
-            .slice(index, index + CHUNK_ENTRY_COUNT)
-            .map(id => database.readDocument(logEntryRecord, id)),
+        const chunkIds = ids.slice(index, index + CHUNK_ENTRY_COUNT);
+        entries.push(
+          ...(await database.readCollection(logEntryRecord, chunkIds)),
         );
-        entries.push(...chunk.filter(entry => entry !== null));
       }
       dispatch(logLoaded(entries));
     } catch {

@@ -16,8 +16,8 @@ export interface DatabaseObserver {
 export interface Database {
   /** Resolves to null when the value is absent or unreadable. */
   readDocument<T>(type: RecordType<T>, id?: string): Promise<T | null>;
-  /** Leaves out unreadable members. */
-  readCollection<T>(type: RecordType<T>): Promise<T[]>;
+  /** Reads the members `ids`, or else all. Leaves out unreadable members. */
+  readCollection<T>(type: RecordType<T>, ids?: string[]): Promise<T[]>;
   /** Writes all entries or none. */
   write(entries: StorageEntry[]): Promise<void>;
   remove(keys: string[]): Promise<void>;
@@ -77,7 +77,13 @@ export function createDatabase(
       const [document] = await readKeys(type, [buildKey(type, id)]);
       return document ?? null;
     },
-    async readCollection(type) {
+    async readCollection(type, ids) {
+      if (ids) {
+        return readKeys(
+          type,
+          ids.map(id => buildKey(type, id)),
+        );
+      }
       const prefix = buildKey(type, '');
       const allKeys = await storage.getAllKeys();
       return readKeys(
