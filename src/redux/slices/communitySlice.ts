@@ -37,12 +37,14 @@ const initialState: CommunityState = {
   revision: 0,
 };
 
-const selectAvailableEntries = createSelector(
+/** Leaves out withdrawn records, and catalogue records that Detail fetched. */
+const selectSharedEntries = createSelector(
   (state: CommunityState) => state.entriesById,
   (state: CommunityState) => state.withdrawnIds,
   (entriesById, withdrawnIds) =>
     Object.values(entriesById).filter(
-      ({ combination }) => !withdrawnIds[combination.id],
+      ({ combination }) =>
+        combination.source === 'community' && !withdrawnIds[combination.id],
     ),
 );
 
@@ -127,13 +129,11 @@ export const communitySlice = createSlice({
     selectShareUrl: (state, id: string) =>
       state.withdrawnIds[id] ? undefined : state.entriesById[id]?.shareUrl,
     /** The cached records that members share. */
-    selectSharedCombinations: createSelector(selectAvailableEntries, entries =>
-      entries
-        .map(({ combination }) => combination)
-        .filter(({ source }) => source === 'community'),
+    selectSharedCombinations: createSelector(selectSharedEntries, entries =>
+      entries.map(({ combination }) => combination),
     ),
     selectCommunityCache: createSelector(
-      selectAvailableEntries,
+      selectSharedEntries,
       (state: CommunityState) => state.myRatings,
       (entries, myRatings): CommunityCache => ({
         entries: entries.slice(-MAX_STORED_ENTRY_COUNT),
