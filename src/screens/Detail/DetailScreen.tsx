@@ -1,5 +1,6 @@
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
+import { BelowFold } from '../../components/BelowFold';
 import { Button } from '../../components/Button';
 import { showToast } from '../../components/overlays/toast';
 import { ScrollScreen } from '../../components/Screen';
@@ -92,20 +93,22 @@ export function DetailScreen({
         <PublishedComparisonCard combination={combination} />
       )}
       <TimesSection combination={combination} onSelect={openTimer} />
-      <DetailPhotos combination={combination} />
-      <AgitationSection combination={combination} />
-      <StepsSection combination={combination} />
-      <NotesSection combination={combination} />
-      <SharingSection combination={combination} />
-      <RatingSection combination={combination} />
-      {combination.source === 'catalogue' && (
-        <CommunityTimesSection combination={combination} />
-      )}
-      <CombinationLogSection combinationId={combination.id} />
-      <SendButton combination={combination} shareUrl={shareUrl} />
-      <SourceSection combination={combination} />
-      <AuthorSection combination={combination} />
-      <DeleteCombinationButton combinationId={combinationId} />
+      <BelowFold>
+        <DetailPhotos combination={combination} />
+        <AgitationSection combination={combination} />
+        <StepsSection combination={combination} />
+        <NotesSection combination={combination} />
+        <SharingSection combination={combination} />
+        <RatingSection combination={combination} />
+        {combination.source === 'catalogue' && (
+          <CommunityTimesSection combination={combination} />
+        )}
+        <CombinationLogSection combinationId={combination.id} />
+        <SendButton combination={combination} shareUrl={shareUrl} />
+        <SourceSection combination={combination} />
+        <AuthorSection combination={combination} />
+        <DeleteCombinationButton combinationId={combinationId} />
+      </BelowFold>
     </ScrollScreen>
   );
 }
