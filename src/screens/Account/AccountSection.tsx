@@ -3,7 +3,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Flag from 'lucide-react-native/icons/flag';
 import LogOut from 'lucide-react-native/icons/log-out';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
@@ -81,7 +81,7 @@ function SignedInAccount({ user }: { user: User }) {
         />
         <LinkRow
           isDestructive
-          icon={Trash}
+          icon={Trash2}
           label={t('account.delete.action')}
           onPress={() => setDialog('delete')}
         />

@@ -98,12 +98,12 @@ export function DetailScreen({
         <AgitationSection combination={combination} />
         <StepsSection combination={combination} />
         <NotesSection combination={combination} />
+        <CombinationLogSection combinationId={combination.id} />
         <SharingSection combination={combination} />
         <RatingSection combination={combination} />
         {combination.source === 'catalogue' && (
           <CommunityTimesSection combination={combination} />
         )}
-        <CombinationLogSection combinationId={combination.id} />
         <SendButton combination={combination} shareUrl={shareUrl} />
         <SourceSection combination={combination} />
         <AuthorSection combination={combination} />
