@@ -30,6 +30,15 @@ test('creates a batch from the list of published rules', async () => {
   expect(screen.getByText('0 of 15 rolls developed')).toBeOnTheScreen();
 });
 
+test('names the field that a new batch still needs', async () => {
+  await renderSetup({});
+  await press('Chemistry batches');
+
+  await press('New batch');
+
+  expect(screen.getByText('Still needed: Developer or kit')).toBeOnTheScreen();
+});
+
 test('applies a chosen batch to every step that it affects', async () => {
   await renderSetup({ entries: [buildBatchEntry(batch), TETENAL_SETUP] });
 
