@@ -5,6 +5,7 @@ import (
 	"maps"
 	"net/http"
 	"net/url"
+	"slices"
 	"testing"
 
 	"github.com/google/uuid"
@@ -59,15 +60,16 @@ func FuzzBodyNeverCausesAServerError(f *testing.F) {
 func FuzzFieldValueNeverCausesAServerError(f *testing.F) {
 	curator, routes := startFuzzTarget(f)
 	for index, route := range routes {
-		for field := range route.body {
+		for fieldIndex := range len(route.body) {
 			for _, value := range []string{`null`, `-1`, `1e999`, `400.0`, `"\u0000"`, `"\ud800"`, `"9999-12-31T23:59:59-23:59"`, `[{}]`} {
-				f.Add(uint(index), field, value)
+				f.Add(uint(index), uint(fieldIndex), value)
 			}
 		}
 	}
 
-	f.Fuzz(func(t *testing.T, routeIndex uint, field, value string) {
+	f.Fuzz(func(t *testing.T, routeIndex, fieldIndex uint, value string) {
 		route := routes[routeIndex%uint(len(routes))]
+		field := slices.Sorted(maps.Keys(route.body))[fieldIndex%uint(len(route.body))]
 		body := maps.Clone(route.body)
 		body[field] = value
 		if json.Valid([]byte(value)) {
