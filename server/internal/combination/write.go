@@ -57,11 +57,17 @@ func Save(tx *gorm.DB, records ...Record) error {
 		}
 	}
 	ids := convertAll(records, func(record Record) uuid.UUID { return record.ID })
-	if err := replaceChildren(tx, ids, variations); err != nil {
-		return fmt.Errorf("replace variations: %w", err)
+	err = tx.Exec(`
+		WITH deleted AS (DELETE FROM variations WHERE combination_id IN @ids)
+		DELETE FROM steps WHERE combination_id IN @ids`, map[string]any{"ids": ids}).Error
+	if err != nil {
+		return fmt.Errorf("delete variations and steps: %w", err)
 	}
-	if err := replaceChildren(tx, ids, steps); err != nil {
-		return fmt.Errorf("replace steps: %w", err)
+	if err := insertRows(tx, variations); err != nil {
+		return fmt.Errorf("insert variations: %w", err)
+	}
+	if err := insertRows(tx, steps); err != nil {
+		return fmt.Errorf("insert steps: %w", err)
 	}
 	return nil
 }
@@ -78,7 +84,7 @@ func SaveTombstone(tx *gorm.DB, version Version) error {
 	if err := Save(tx, Record{Version: version, Format: api.FilmFormatOther, Process: api.ProcessBw}); err != nil {
 		return err
 	}
-	return replaceChildren[Photo](tx, []uuid.UUID{version.ID}, nil)
+	return tx.Where("combination_id = ?", version.ID).Delete(&Photo{}).Error
 }
 
 // SaveSchemes creates or replaces schemes. It returns ErrNotOwner if an id is
@@ -116,9 +122,10 @@ func upsertOwned[Row any](tx *gorm.DB, table string, rows []Row) error {
 	return nil
 }
 
-func replaceChildren[Child any](tx *gorm.DB, combinationIDs []uuid.UUID, children []Child) error {
-	if err := tx.Where("combination_id IN ?", combinationIDs).Delete(new(Child)).Error; err != nil || len(children) == 0 {
-		return err
+// insertRows accepts an empty list, which GORM's Create does not.
+func insertRows[Row any](tx *gorm.DB, rows []Row) error {
+	if len(rows) == 0 {
+		return nil
 	}
-	return tx.Create(children).Error
+	return tx.Create(rows).Error
 }

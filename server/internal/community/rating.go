@@ -2,12 +2,9 @@ package community
 
 import (
 	"context"
-	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"wetside/server/api"
 	"wetside/server/internal/apierror"
@@ -18,10 +15,9 @@ import (
 )
 
 type rating struct {
-	CombinationID uuid.UUID `gorm:"primaryKey"`
-	UserID        uuid.UUID `gorm:"primaryKey"`
+	CombinationID uuid.UUID
+	UserID        uuid.UUID
 	Stars         int
-	UpdatedAt     time.Time
 }
 
 // RateCombination replaces the caller's vote and recomputes the average under
@@ -39,10 +35,7 @@ func (h Handler) RateCombination(ctx context.Context, request api.RateCombinatio
 		case record.IsOwnedBy(vote.UserID):
 			return apierror.New(api.ErrorCodeOwnRecord, "a user cannot rate an own record")
 		}
-		if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&vote).Error; err != nil {
-			return fmt.Errorf("save rating: %w", err)
-		}
-		return recomputeRating(tx, &record)
+		return saveVote(tx, &record, vote)
 	})
 	if err != nil {
 		return nil, err
@@ -87,11 +80,20 @@ func RemoveRatings(tx *gorm.DB, userID uuid.UUID) error {
 		FROM removed WHERE id = combination_id`, arguments).Error
 }
 
-func recomputeRating(tx *gorm.DB, locked *combination.Record) error {
-	err := tx.Raw(`SELECT coalesce(sum(stars), 0), count(*) FROM ratings WHERE combination_id = ?`, locked.ID).
-		Row().Scan(&locked.RatingSum, &locked.RatingCount)
-	if err != nil {
-		return fmt.Errorf("sum ratings: %w", err)
-	}
-	return combination.UpdateLocked(tx, *locked, map[string]any{"rating_sum": locked.RatingSum, "rating_count": locked.RatingCount})
+// saveVote stores vote and recomputes the totals of locked. It is one statement
+// because the ratings of all catalogue records wait for the same lock.
+func saveVote(tx *gorm.DB, locked *combination.Record, vote rating) error {
+	arguments := map[string]any{"id": locked.ID, "revision": locked.Revision, "user": vote.UserID, "stars": vote.Stars, "now": database.Now()}
+	return tx.Raw(`
+		WITH saved AS (
+			INSERT INTO ratings (combination_id, user_id, stars, updated_at) VALUES (@id, @user, @stars, @now)
+			ON CONFLICT (combination_id, user_id) DO UPDATE SET stars = excluded.stars, updated_at = excluded.updated_at
+			RETURNING stars
+		), votes AS (
+			SELECT stars FROM saved
+			UNION ALL
+			SELECT stars FROM ratings WHERE combination_id = @id AND user_id <> @user
+		)
+		UPDATE combinations SET (rating_sum, rating_count) = (SELECT sum(stars), count(*) FROM votes), revision = @revision
+		WHERE id = @id RETURNING rating_sum, rating_count`, arguments).Row().Scan(&locked.RatingSum, &locked.RatingCount)
 }
