@@ -54,11 +54,14 @@ const useStyles = createStylesHook(({ colors }) =>
       maxWidth: '100%',
       minHeight: MIN_TOUCH_SIZE,
       justifyContent: 'center',
-      paddingHorizontal: 10,
-      paddingVertical: 4,
+      paddingHorizontal: 9,
+      paddingVertical: 3,
+      borderWidth: 1,
+      borderColor: 'transparent',
       borderRadius: RADII.field - 3,
     },
-    selected: { backgroundColor: colors.surface },
+    // The border marks the selection in dark mode, where the track is lighter.
+    selected: { borderColor: colors.accent, backgroundColor: colors.surface },
     label: { textAlign: 'center' },
   }),
 );
