@@ -8,6 +8,7 @@ import { type Environment, EnvironmentContext } from './hooks/useEnvironment';
 import { i18n } from './i18n';
 import { AppNavigation } from './navigation/AppNavigation';
 import { createAppRuntime } from './redux/store';
+import { ErrorBoundary } from './screens/Startup/ErrorBoundary';
 import { StartupGate } from './screens/Startup/StartupGate';
 
 export function App({ services, config }: Environment) {
@@ -30,7 +31,9 @@ export function App({ services, config }: Environment) {
             <I18nextProvider i18n={i18n}>
               <AppThemeProvider>
                 <StartupGate onRetry={runtime.start}>
-                  <AppNavigation />
+                  <ErrorBoundary>
+                    <AppNavigation />
+                  </ErrorBoundary>
                 </StartupGate>
               </AppThemeProvider>
             </I18nextProvider>

@@ -2,11 +2,9 @@ import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { ScrollScreen } from '../../components/Screen';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectStartupStatus } from '../../redux/slices/appSlice';
+import { FailureScreen } from './FailureScreen';
 
 /** Renders `children` once the stored state is loaded. */
 export function StartupGate({
@@ -21,17 +19,12 @@ export function StartupGate({
   }
   if (status === 'failed') {
     return (
-      <ScrollScreen>
-        <View style={styles.failure}>
-          <EmptyState
-            icon={DatabaseZap}
-            title={t('common.storage.openFailedTitle')}
-            message={t('common.storage.openFailedMessage')}
-          >
-            <Button label={t('common.retry')} onPress={onRetry} />
-          </EmptyState>
-        </View>
-      </ScrollScreen>
+      <FailureScreen
+        icon={DatabaseZap}
+        title={t('common.storage.openFailedTitle')}
+        message={t('common.storage.openFailedMessage')}
+        onRetry={onRetry}
+      />
     );
   }
   return children;
@@ -40,5 +33,4 @@ export function StartupGate({
 const styles = StyleSheet.create({
   // Black, because the app may be reopening into a run in the dark.
   loading: { flex: 1, backgroundColor: 'black' },
-  failure: { flexGrow: 1, justifyContent: 'center' },
 });

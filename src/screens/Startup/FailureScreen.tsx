@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import type { IconComponent } from '../../components/Icon';
+import { ScrollScreen } from '../../components/Screen';
+
+interface FailureScreenProps {
+  icon: IconComponent;
+  title: string;
+  message: string;
+  onRetry: () => void;
+}
+
+/** Takes the place of the whole app. */
+export function FailureScreen({ onRetry, ...content }: FailureScreenProps) {
+  const { t } = useTranslation();
+  return (
+    <ScrollScreen>
+      <View style={styles.centered}>
+        <EmptyState {...content}>
+          <Button label={t('common.retry')} onPress={onRetry} />
+        </EmptyState>
+      </View>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { flexGrow: 1, justifyContent: 'center' },
+});
