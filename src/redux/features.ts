@@ -1,6 +1,6 @@
 import { accountFeature } from './account/accountFeature';
-import { catalogueFeature } from './catalogue/catalogueFeature';
 import { batchesFeature } from './batches/batchesFeature';
+import { catalogueFeature } from './catalogue/catalogueFeature';
 import { communityFeature } from './community/communityFeature';
 import { deviceStateFeature } from './deviceStateFeature';
 import { editorFeature } from './editor/editorFeature';

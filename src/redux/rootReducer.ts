@@ -1,12 +1,12 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { accountSlice } from './slices/accountSlice';
 import { appSlice } from './slices/appSlice';
+import { batchesSlice } from './slices/batchesSlice';
 import { catalogueSlice } from './slices/catalogueSlice';
 import { communitySlice } from './slices/communitySlice';
 import { editorSlice } from './slices/editorSlice';
 import { librarySlice } from './slices/librarySlice';
 import { logSlice } from './slices/logSlice';
-import { batchesSlice } from './slices/batchesSlice';
 import { personalSlice } from './slices/personalSlice';
 import { photosSlice } from './slices/photosSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
@@ -17,16 +17,16 @@ import { timerSlice } from './slices/timerSlice';
 export const rootReducer = combineSlices(
   accountSlice,
   appSlice,
-  timerSlice,
+  batchesSlice,
   catalogueSlice,
   communitySlice,
   editorSlice,
   librarySlice,
   logSlice,
-  batchesSlice,
   personalSlice,
   photosSlice,
   preferencesSlice,
   setupSlice,
   syncSlice,
+  timerSlice,
 );

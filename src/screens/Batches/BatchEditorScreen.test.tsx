@@ -100,7 +100,7 @@ test('refuses a volume outside the limits', async () => {
   await enterText('Volume', '1');
 
   expect(
-    screen.getByText('Enter a value from 50 ml to 20000 ml.'),
+    screen.getByText('Enter a value from 50 ml to 20000 ml'),
   ).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });

@@ -106,7 +106,7 @@ describe('temperature', () => {
     await enterText('Developer temperature', '68');
 
     expect(
-      screen.getByText('Enter a value from 5 °C to 45 °C.'),
+      screen.getByText('Enter a value from 5 °C to 45 °C'),
     ).toBeOnTheScreen();
     expect(getButton('Done')).toBeDisabled();
   });
