@@ -111,8 +111,8 @@ export function CombinationForm<SaveResult>({
       <FilmSection form={form} />
       <ChemistrySection form={form} />
       <KitOffer form={form} />
-      <TimeSection control={form.control} />
       <BelowFold>
+        <TimeSection control={form.control} />
         <VariationList control={form.control} />
         <AgitationSection control={form.control} target={subject.target} />
         <StepList control={form.control} target={subject.target} />
