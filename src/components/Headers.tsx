@@ -11,7 +11,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, MIN_TOUCH_SIZE, RADII } from '../theme/metrics';
-import { createStylesHook } from '../theme/theme';
+import { createStylesHook, useTheme } from '../theme/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -49,13 +49,14 @@ interface HeaderProps {
 /** The large title of a tab. */
 export function TabHeader({ title, actions }: HeaderProps) {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   return (
     <HeaderFrame style={[styles.row, styles.wrapping]}>
       <AppText
         role="heading"
         variant="title"
-        style={isNarrow && styles.narrowTitle}
+        style={isNarrow && !isLargeText && styles.narrowTitle}
       >
         {title}
       </AppText>
