@@ -228,6 +228,18 @@ test('a draft with a half-typed step survives the app being killed', async () =>
   expect(screen.getByText('5. Hypo cle')).toBeOnTheScreen();
 });
 
+test('a restored draft shows the error of its base time', async () => {
+  const services = await renderApp();
+  await enterRecipe({ time: '0:05' });
+
+  await relaunchApp(services);
+  await press('Continue');
+
+  expect(
+    screen.getByText('Enter a time from 0:10 to 2:00:00'),
+  ).toBeOnTheScreen();
+});
+
 test('a saved combination leaves no draft', async () => {
   const services = await renderApp();
   await enterRecipe();
