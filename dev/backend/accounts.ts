@@ -5,7 +5,7 @@ import { waitUntil } from './waitUntil';
 
 type Session = components['schemas']['Session'];
 
-export interface InboxMessage {
+interface InboxMessage {
   to: string;
   subject: string;
   text: string;

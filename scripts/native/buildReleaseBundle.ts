@@ -11,7 +11,7 @@ import {
 export const PLATFORMS = ['android', 'ios'] as const;
 export type PhonePlatform = (typeof PLATFORMS)[number];
 
-export interface ReleaseBundle {
+interface ReleaseBundle {
   bytecodeByteCount: number;
   /** Every bundled module, relative to the project root. */
   sourcePaths: string[];

@@ -13,7 +13,7 @@ export interface Dilution {
   waterParts: number;
 }
 
-export interface MixVolumes {
+interface MixVolumes {
   concentrateMl: number[];
   waterMl: number;
 }

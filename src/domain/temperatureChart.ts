@@ -17,7 +17,7 @@ export interface ChartPoint extends KnownTime {
   isEstimate: boolean;
 }
 
-export interface TemperatureChartData {
+interface TemperatureChartData {
   /** One point per labelled temperature. */
   ticks: ChartPoint[];
   /** The ticks and the known times between them, coldest first. */

@@ -28,11 +28,7 @@ export type AppThunk<Result = void> = ThunkAction<
   Dependencies,
   UnknownAction
 >;
-export type StartListening = TypedStartListening<
-  RootState,
-  AppDispatch,
-  Dependencies
->;
+type StartListening = TypedStartListening<RootState, AppDispatch, Dependencies>;
 
 /** What a feature's background work is given once the stored state is loaded. */
 export interface FeatureContext extends Dependencies {

@@ -16,7 +16,7 @@ export function useBoxIso(combination: Combination): number | undefined {
 }
 
 /** Returns, for example, `Push +2`, or undefined at box speed. */
-export function describePush(
+export function describeEiChange(
   t: TFunction,
   ei: number,
   boxIso = ei,
@@ -47,7 +47,7 @@ export function useCombinationTags(combination: Combination): string[] {
     describeFormats(t, combination),
     combination.process !== 'bw' &&
       t(`common.processes.${combination.process}`),
-    describePush(t, combination.ei, boxIso),
+    describeEiChange(t, combination.ei, boxIso),
     combination.publication?.rotary && t('catalogue.tags.rotary'),
     isStandDevelopment(combination) && t('catalogue.tags.stand'),
     Boolean(combination.publication?.caution) && t('detail.caution'),

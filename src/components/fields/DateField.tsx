@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -22,7 +21,7 @@ interface DateFieldProps extends FieldProps {
 export function DateField({ value, onChange, ...fieldProps }: DateFieldProps) {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
-  const text = useFormatters().formatDate(dayjs(value).valueOf());
+  const text = useFormatters().formatDate(value);
   return (
     <Field {...fieldProps}>
       <Touchable

@@ -60,7 +60,7 @@ export function fillCombinationDefaults(
 }
 
 /** The fields of a record that no editor changes. */
-export type RecordMetadata = Omit<Combination, keyof CombinationInput>;
+type RecordMetadata = Omit<Combination, keyof CombinationInput>;
 
 export function buildNewRecordMetadata(id: string): RecordMetadata {
   return {

@@ -17,7 +17,7 @@ export const RULE_NAMES = [
   'zeroInterval',
 ] as const;
 
-export type RuleName = (typeof RULE_NAMES)[number];
+type RuleName = (typeof RULE_NAMES)[number];
 
 /** The message of a validation issue. `useInputError` translates it. */
 export type InputErrorKey = LimitName | RuleName;

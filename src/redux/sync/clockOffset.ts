@@ -1,3 +1,4 @@
+import { clamp } from '../../domain/numbers';
 import { clockOffsetChanged } from '../slices/syncSlice';
 import type { AppThunk } from '../types';
 
@@ -17,9 +18,7 @@ export function measureClockOffset<Body extends { serverTime: string }>(
     const maxOffsetMs = serverMs - sentAtMs;
     const { clockOffsetMs } = getState().sync;
     dispatch(
-      clockOffsetChanged(
-        Math.min(Math.max(clockOffsetMs, minOffsetMs), maxOffsetMs),
-      ),
+      clockOffsetChanged(clamp(clockOffsetMs, minOffsetMs, maxOffsetMs)),
     );
     return body;
   };

@@ -21,7 +21,7 @@ const MAX_TIMEOUT_MS = { agitationStart: 30_000, stepEnd: 600_000 };
 
 type NotificationText = Pick<ScheduledNotification, 'title' | 'body'>;
 
-function describeAgitation(seconds: number): string {
+function describeAgitationCue(seconds: number): string {
   return seconds < 60
     ? t('run.notification.agitateSeconds', { seconds })
     : t('run.notification.agitateFor', {
@@ -41,7 +41,7 @@ function describeStepStart(plan: RunPlan, stepIndex: number): string {
   }
   const [event] = listStepAgitations(step, step.seconds);
   return event?.offsetSeconds === 0
-    ? describeAgitation(event.seconds)
+    ? describeAgitationCue(event.seconds)
     : t('run.notification.started', { step: translateStepName(t, step.name) });
 }
 
@@ -56,7 +56,7 @@ function describeCue(plan: RunPlan, cue: NotifiedCue): NotificationText {
           body: combination,
         }
       : {
-          title: describeAgitation(Math.ceil(cue.agitationSeconds)),
+          title: describeAgitationCue(Math.ceil(cue.agitationSeconds)),
           body: `${stepName} · ${combination}`,
         };
   }

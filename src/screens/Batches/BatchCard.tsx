@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -30,10 +29,7 @@ export function BatchCard({ batch, onPress }: BatchCardProps) {
   const isUsedUp = !hasCapacityFor(batch, 1);
   const solution = formatDeveloper(batch);
   // No-break spaces keep the date on one line.
-  const date = formatDate(dayjs(batch.mixedOn).valueOf()).replace(
-    / /g,
-    '\u00a0',
-  );
+  const date = formatDate(batch.mixedOn).replace(/ /g, '\u00a0');
   const extensionLabels = describeExtensions(t, batch, formatNumber);
 
   return (

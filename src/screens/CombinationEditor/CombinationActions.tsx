@@ -45,7 +45,7 @@ interface CombinationProps {
 }
 
 /** Offers an editable copy of a read-only record, and opens it in the editor. */
-export function DuplicatePrompt({
+function DuplicatePrompt({
   combination,
   onClose,
 }: CombinationProps & { onClose: () => void }) {

@@ -3,7 +3,7 @@ import type { Combination } from '../../domain/combination';
 import type { CombinationValues } from '../../domain/editing/combinationInput';
 import { extractCombinationValues } from '../../domain/editing/combinationValues';
 import { fillCombinationDefaults } from '../../domain/editing/createCombination';
-import { parseQuery } from '../../domain/editing/parseQuery';
+import { parseQueryFields } from '../../domain/editing/parseQueryFields';
 import { useAppSelector } from '../../hooks/useAppStore';
 import type { RootStackParamList } from '../../navigation/routes';
 import { selectEditingContext } from '../../redux/editor/selectors';
@@ -23,7 +23,7 @@ export function useInitialValues(
   const [initialValues] = useState(() => {
     const values =
       combinationId === undefined
-        ? fillCombinationDefaults(parseQuery(query, reference), context)
+        ? fillCombinationDefaults(parseQueryFields(query, reference), context)
         : stored && extractCombinationValues(stored, context);
     return values && { ...values, ...extraValues };
   });

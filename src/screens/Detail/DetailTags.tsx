@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import {
-  describePush,
+  describeEiChange,
   useBoxIso,
 } from '../../components/combination/useCombinationTags';
 import { TagList } from '../../components/Tag';
@@ -10,7 +10,7 @@ import { isStandDevelopment } from '../../domain/combinationTraits';
 export function DetailTags({ combination }: { combination: Combination }) {
   const { t } = useTranslation();
   const boxIso = useBoxIso(combination);
-  const push = describePush(t, combination.ei, boxIso);
+  const push = describeEiChange(t, combination.ei, boxIso);
   const labels = [
     t(`common.sources.${combination.source}`),
     t(`common.processes.${combination.process}`),

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { describePush as describeEiChange } from '../../components/combination/useCombinationTags';
+import { describeEiChange } from '../../components/combination/useCombinationTags';
 import type { Dilution } from '../../domain/dilution';
 
 /** Returns `Push +1`, `Pull −1` or `Normal`. */

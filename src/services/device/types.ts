@@ -158,7 +158,7 @@ export interface PickedFile {
   readText(): Promise<string>;
 }
 
-export interface TextFile {
+interface TextFile {
   name: string;
   mimeType: string;
   text: string;
@@ -178,7 +178,7 @@ export interface PickedImage {
   formPart: Blob | { uri: string; name: string; type: string };
 }
 
-export type ImagePickResult =
+type ImagePickResult =
   | { status: 'picked'; image: PickedImage }
   | { status: 'cancelled' | 'denied' | 'unavailable' };
 

@@ -9,7 +9,7 @@ import {
 /** Holds a copy of each unreadable value, out of reach of later writes. */
 export const UNREADABLE_PREFIX = 'unreadable/';
 
-export interface DatabaseObserver {
+interface DatabaseObserver {
   onUnreadable(key: string): void;
 }
 

@@ -10,7 +10,7 @@ export const ANDROID_VIBRATION_PATTERNS = {
   stepEnd: [1, 600, 200, 600, 200, 600],
 };
 
-export type AlertCueKind = keyof typeof ANDROID_VIBRATION_PATTERNS;
+type AlertCueKind = keyof typeof ANDROID_VIBRATION_PATTERNS;
 
 /** The delay before each pulse in milliseconds; iOS fixes a pulse at about 400. */
 export const IOS_VIBRATION_PATTERNS: Record<AlertCueKind, number[]> = {

@@ -34,7 +34,7 @@ function extractProduct<Product extends Film | Developer>(
  * Reads a search such as `hp5 id11 1:1` into fields. Words that are not
  * recognised become the film or, when the film is known, the developer.
  */
-export function parseQuery(
+export function parseQueryFields(
   query: string,
   { films, developers }: CatalogueReference,
 ): Partial<CombinationValues> {

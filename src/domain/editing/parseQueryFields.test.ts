@@ -1,5 +1,5 @@
 import type { CatalogueSnapshot } from '../catalogue';
-import { parseQuery } from './parseQuery';
+import { parseQueryFields } from './parseQueryFields';
 
 const { reference } = jest.requireActual<CatalogueSnapshot>(
   '../../assets/catalogue/snapshot.json',
@@ -13,7 +13,7 @@ test.each([
   ['fp4 Caffenol C', 'FP4 Plus', 125, 'Caffenol C', ''],
   ['', '', null, '', ''],
 ])('reads "%s"', (query, film, ei, developer, dilution) => {
-  expect(parseQuery(query, reference)).toMatchObject({
+  expect(parseQueryFields(query, reference)).toMatchObject({
     film,
     ei,
     developer,
@@ -22,5 +22,5 @@ test.each([
 });
 
 test('the developer decides the process of a cross-processed film', () => {
-  expect(parseQuery('velvia 50 cs41', reference).process).toBe('c41');
+  expect(parseQueryFields('velvia 50 cs41', reference).process).toBe('c41');
 });
