@@ -6,7 +6,8 @@ import { LETTER_WIDTH_EM, LINE_HEIGHT_RATIO, RunText } from './RunText';
 const DETAIL_SIZE = 15;
 const HEADLINE_SIZE = 20;
 const PROMINENT_SIZE = 30;
-const CAPITAL_WIDTH_EM = 0.7;
+/** The mean of the widest translation, BEWEGEN, with its letter spacing. */
+const CAPITAL_WIDTH_EM = 0.76;
 /** A longer word would become too small, so it may break instead. */
 const MAX_UNBROKEN_WORD_LENGTH = 18;
 const SHRINK_FACTOR = 0.95;
