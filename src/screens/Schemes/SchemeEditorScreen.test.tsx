@@ -77,7 +77,7 @@ test('editing a scheme in use names its combinations before it saves', async () 
   expect(screen.getAllByText('HP5 Plus · ID-11 1+1')).not.toHaveLength(0);
   await press('Save for all');
 
-  expect(screen.getByText(/^Continuous\s+Used by 1/)).toBeOnTheScreen();
+  expect(screen.getByText(/^The whole time\s+Used by 1/)).toBeOnTheScreen();
 });
 
 test('deleting a scheme in use gives its combinations the chosen one', async () => {
