@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/aws/aws-sdk-go-v2/aws"
+	"github.com/aws/aws-sdk-go-v2/aws/retry"
 	awshttp "github.com/aws/aws-sdk-go-v2/aws/transport/http"
 	"github.com/aws/aws-sdk-go-v2/service/s3"
 	"github.com/aws/aws-sdk-go-v2/service/s3/types"
@@ -17,7 +18,10 @@ import (
 	"wetside/server/internal/config"
 )
 
-const storeTimeout = 30 * time.Second
+const (
+	storeTimeout      = 30 * time.Second
+	storeRetryBackoff = 100 * time.Millisecond
+)
 
 var (
 	errObjectMissing    = errors.New("object does not exist")
@@ -33,8 +37,9 @@ func NewS3Client(settings config.Storage) *s3.Client {
 		Credentials:  aws.CredentialsProviderFunc(func(context.Context) (aws.Credentials, error) { return credentials, nil }),
 		HTTPClient:   awshttp.NewBuildableClient().WithTimeout(storeTimeout),
 		UsePathStyle: true,
-		// The app and the job queue retry, so a request fails at once.
-		Retryer: aws.NopRetryer{},
+		// A healthy store returns an occasional 500. The backoff is short, because
+		// the app and the job queue retry after an outage.
+		Retryer: retry.AddWithMaxBackoffDelay(retry.NewStandard(), storeRetryBackoff),
 	})
 }
 
