@@ -11,8 +11,9 @@ import {
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-const ROOT_DIRECTORY = path.resolve(__dirname, '..');
-const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
+import { PROJECT_ROOT } from './runCommand';
+
+const SERVER_DIRECTORY = path.join(PROJECT_ROOT, 'server');
 const API_DOCUMENT = path.join(SERVER_DIRECTORY, 'api/openapi.yaml');
 
 function readOutput(command: string, args: string[], cwd: string): string {
@@ -50,7 +51,7 @@ function generateApiTypes(): string {
     'npx',
     // A request field that has a default stays optional.
     ['openapi-typescript', API_DOCUMENT, '--default-non-nullable=false'],
-    ROOT_DIRECTORY,
+    PROJECT_ROOT,
   );
 }
 
@@ -71,7 +72,7 @@ const GENERATORS = {
 
 const isCheck = process.argv.includes('--check');
 for (const [fileName, generateContent] of Object.entries(GENERATORS)) {
-  const filePath = path.join(ROOT_DIRECTORY, fileName);
+  const filePath = path.join(PROJECT_ROOT, fileName);
   const content = generateContent();
   if (existsSync(filePath) && readFileSync(filePath, 'utf8') === content) {
     continue;

@@ -26,7 +26,7 @@ export interface Account extends Session {
 interface AccountDependencies {
   apiUrl: string;
   inboxUrl: string;
-  grantCurator: (email: string) => Promise<void>;
+  grantCurator: (email: string) => Promise<unknown>;
 }
 
 export function createAccountTools({

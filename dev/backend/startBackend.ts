@@ -1,9 +1,8 @@
-import { execFile } from 'node:child_process';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { promisify } from 'node:util';
 
+import { runCommand } from '../../scripts/runCommand';
 import { createAccountTools } from './accounts';
 import { Service } from './Service';
 import {
@@ -12,28 +11,7 @@ import {
   findAddresses,
 } from './settings';
 
-const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
-
-const executeFile = promisify(execFile);
-
 export type Backend = Awaited<ReturnType<typeof startBackend>>;
-
-/** Runs a command to its end. The error's message is the command's own. */
-async function runCommand(
-  executable: string,
-  args: string[],
-  environment: NodeJS.ProcessEnv = {},
-): Promise<void> {
-  try {
-    await executeFile(executable, args, {
-      cwd: ROOT_DIRECTORY,
-      env: { ...process.env, ...environment },
-    });
-  } catch (error) {
-    const { stderr, message } = error as Error & { stderr?: string };
-    throw new Error(stderr?.trim() || message);
-  }
-}
 
 async function buildExecutables(directory: string) {
   const wetside = path.join(directory, 'wetside');
@@ -53,7 +31,7 @@ export async function startBackend(options: BackendOptions = {}) {
   const { dataDirectory, onOutput } = options;
   const directory =
     dataDirectory ?? (await mkdtemp(path.join(tmpdir(), 'wetside-')));
-  const cleanups: (() => Promise<void>)[] = [];
+  const cleanups: (() => Promise<unknown>)[] = [];
 
   /** Ends the processes and deletes the temporary data, last created first. */
   async function stop(): Promise<void> {

@@ -1,12 +1,8 @@
 import { mkdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 
-import {
-  OUTPUT_DIRECTORY,
-  PROJECT_ROOT,
-  runCommand,
-  runReactNative,
-} from './runCommand';
+import { PROJECT_ROOT, runCommand } from '../runCommand';
+import { OUTPUT_DIRECTORY, runReactNative } from './runReactNative';
 
 export const PLATFORMS = ['android', 'ios'] as const;
 export type PhonePlatform = (typeof PLATFORMS)[number];

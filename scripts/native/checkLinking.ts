@@ -4,7 +4,8 @@ import path from 'node:path';
 
 import { dependencies } from '../../package.json';
 import { type PhonePlatform, PLATFORMS } from './buildReleaseBundle';
-import { OUTPUT_DIRECTORY, PROJECT_ROOT, runReactNative } from './runCommand';
+import { PROJECT_ROOT } from '../runCommand';
+import { OUTPUT_DIRECTORY, runReactNative } from './runReactNative';
 
 interface AutolinkingConfig {
   dependencies: Record<

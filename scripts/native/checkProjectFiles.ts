@@ -10,7 +10,7 @@ import {
   CUE_KINDS,
   getSoundName,
 } from '../../src/services/device/native/soundName';
-import { PROJECT_ROOT, runCommand } from './runCommand';
+import { PROJECT_ROOT, runCommand } from '../runCommand';
 
 const XML_DIRECTORIES = [
   'android/app/src',
