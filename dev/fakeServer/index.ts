@@ -155,7 +155,6 @@ export function createFakeServer({
           Promise.resolve().then(handlers.onOpen);
         }
         return {
-          send() {},
           close() {
             if (state.sockets.delete(handlers)) {
               handlers.onClose();

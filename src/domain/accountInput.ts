@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { countCharacters } from './editing/limits';
 
 const SIGN_IN_CODE_LENGTH = 6;
 export const DISPLAY_NAME_LENGTH = { min: 2, max: 30 };
@@ -17,12 +18,11 @@ export const signInCodeSchema = z
   .transform(text => text.replace(/\D/g, ''))
   .pipe(z.string().length(SIGN_IN_CODE_LENGTH));
 
-/** The server counts code points, not UTF-16 units. */
 export const displayNameSchema = z
   .string()
   .trim()
   .refine(name => {
-    const { length } = [...name];
+    const length = countCharacters(name);
     return (
       length >= DISPLAY_NAME_LENGTH.min && length <= DISPLAY_NAME_LENGTH.max
     );

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { BYTES_PER_MEGABYTE } from './backup/fileLimits';
 
 export const MAX_PHOTO_COUNT = 4;
 /** The API's body limit is 12 MiB, which leaves room for the multipart framing. */
@@ -22,5 +23,5 @@ export function listReadyPhotos(photos: Photo[] = []): Photo[] {
 }
 
 export function isPhotoTooLarge(byteCount: number): boolean {
-  return byteCount > MAX_PHOTO_MEGABYTES * 1_000_000;
+  return byteCount > MAX_PHOTO_MEGABYTES * BYTES_PER_MEGABYTE;
 }

@@ -1,4 +1,4 @@
-export interface Limit {
+interface Limit {
   min: number;
   max: number;
   /** Selects the error text. `duration` is in seconds and shown as m:ss. */

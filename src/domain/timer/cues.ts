@@ -128,8 +128,8 @@ export function listCues(session: TimerSession, options: CueOptions): Cue[] {
   let { progress } = session;
   while (progress.state === 'running') {
     for (const cue of listPhaseCues(session.plan, progress, options)) {
-      const rival = cuesByTime.get(cue.atMs);
-      if (!rival || compareImportance(cue, rival) <= 0) {
+      const existingCue = cuesByTime.get(cue.atMs);
+      if (!existingCue || compareImportance(cue, existingCue) <= 0) {
         cuesByTime.set(cue.atMs, cue);
       }
     }

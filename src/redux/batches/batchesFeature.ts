@@ -29,7 +29,7 @@ function persistBatches(): AppThunk<Promise<void>> {
   };
 }
 
-function countFinishedRun({
+function addRunToBatch({
   sessionId,
   plan: { settings },
   finishedAtMs,
@@ -61,7 +61,7 @@ export const batchesFeature: Feature = {
   start({ startListening, dispatch }) {
     startListening({
       actionCreator: runFinished,
-      effect: action => dispatch(countFinishedRun(action.payload)),
+      effect: action => dispatch(addRunToBatch(action.payload)),
     });
     startListening({
       predicate: (action, state) =>

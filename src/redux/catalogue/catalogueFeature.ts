@@ -5,6 +5,7 @@ import {
   catalogueReplaced,
   selectCatalogueCombinations,
 } from '../slices/catalogueSlice';
+import { hasComeOnline } from '../sync/onlineState';
 import type { AppThunk, Feature } from '../types';
 import { loadCatalogue, refreshCatalogue } from './catalogueThunks';
 import { selectSearchIndex, selectSortedCatalogue } from './selectors';
@@ -36,9 +37,8 @@ export const catalogueFeature: Feature = {
       effect: () => dispatch(prepareSearch()),
     });
     startListening({
-      predicate: (_action, { app }, { app: previousApp }) =>
-        (app.isConnected && !previousApp.isConnected) ||
-        (app.isActive && !previousApp.isActive),
+      predicate: (_action, state, previousState) =>
+        hasComeOnline(state, previousState),
       effect: () => dispatch(refreshCatalogue()),
     });
   },

@@ -76,7 +76,7 @@ function applyChanges(
   };
 }
 
-function pullChanges(): AppThunk<Promise<void>> {
+function pullCatalogueChanges(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { api, database, config }) => {
     const previous = getState().catalogue;
     const changes = await fetchCatalogueChanges(api, previous.cursor);
@@ -119,7 +119,7 @@ export function refreshCatalogue(): AppThunk<Promise<void>> {
     if (isQueued()) {
       return;
     }
-    const hasFailed = await dispatch(pullChanges()).then(
+    const hasFailed = await dispatch(pullCatalogueChanges()).then(
       () => false,
       () => true,
     );

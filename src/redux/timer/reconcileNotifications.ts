@@ -10,6 +10,7 @@ import type {
   Notifications,
   ScheduledNotification,
 } from '../../services/device/types';
+import { createTaskQueue, type TaskQueue } from '../../services/taskQueue';
 import {
   buildCountdownNotification,
   buildCueNotification,
@@ -36,20 +37,16 @@ export interface NotificationTarget {
   requestedAtMs: number;
 }
 
-const queues = new WeakMap<Notifications, Promise<unknown>>();
+const queues = new WeakMap<Notifications, TaskQueue>();
 
 /** Runs one `task` at a time, for the app and its background handler alike. */
 export function enqueueNotificationTask<Result>(
   notifications: Notifications,
   task: () => Promise<Result>,
 ): Promise<Result> {
-  const result = Promise.resolve(queues.get(notifications)).then(task);
-  // The caller receives the rejection; later tasks still run.
-  queues.set(
-    notifications,
-    result.catch(() => undefined),
-  );
-  return result;
+  const enqueue = queues.get(notifications) ?? createTaskQueue();
+  queues.set(notifications, enqueue);
+  return enqueue(task);
 }
 
 function listExpectedNotifications(

@@ -17,7 +17,7 @@ import { startNotificationSync } from './notificationSync';
 import { runFinished } from './runEvents';
 import { startTimerLoop } from './timerLoop';
 
-function restoreSession(): AppThunk<Promise<void>> {
+function restoreTimerSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { database }) => {
     const session = await database.readDocument(timerSessionRecord);
     if (session) {
@@ -109,7 +109,7 @@ function announceFinishedRuns(context: FeatureContext): void {
 }
 
 export const timerFeature: Feature = {
-  restore: restoreSession,
+  restore: restoreTimerSession,
   start(context) {
     persistDocument(context, timerSessionRecord, selectSessionToStore);
     keepSoundsLoaded(context);

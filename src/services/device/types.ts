@@ -30,7 +30,6 @@ export interface SocketHandlers {
 }
 
 export interface Socket {
-  send(text: string): void;
   close(): void;
 }
 

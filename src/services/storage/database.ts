@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from '../device/types';
+import { createTaskQueue } from '../taskQueue';
 import {
   buildKey,
   decodeValue,
@@ -25,17 +26,6 @@ export interface Database {
   clear(): Promise<void>;
   /** Runs `task` after every earlier task, for a read-modify-write. Not reentrant. */
   runExclusive<Result>(task: () => Promise<Result>): Promise<Result>;
-}
-
-/** Returns a function that runs its tasks one at a time, in call order. */
-function createTaskQueue() {
-  let lastTask: Promise<unknown> = Promise.resolve();
-  return <Result>(task: () => Promise<Result>): Promise<Result> => {
-    const result = lastTask.then(task);
-    // The caller receives the rejection; later tasks still run.
-    lastTask = result.catch(() => undefined);
-    return result;
-  };
 }
 
 /**

@@ -9,6 +9,6 @@ export const UNREACHABLE_NETWORK: Network = {
     ),
   openSocket(_url, handlers) {
     Promise.resolve().then(handlers.onClose);
-    return { send() {}, close() {} };
+    return { close() {} };
   },
 };
