@@ -131,9 +131,7 @@ export const editorScenes: Scene[] = [
     name: 'editor-save-failed',
     async open(phone) {
       await openOwnEditor(phone);
-      await phone.page.evaluate(() => {
-        window.previewServices.storage.faults.failWrites = true;
-      });
+      await phone.failStorageWrites();
       await phone.press(phone.t('common.save'));
       await phone.page
         .getByText(phone.t('common.storage.saveFailed'))

@@ -1,7 +1,7 @@
 import type { LogEntry } from '../../src/domain/log/logEntry';
-import { createRunSettings } from '../../src/domain/setup/runSettings';
 import { buildCombination, buildScheme } from '../../src/testing/builders';
 import { buildLogEntry, buildStoredLog } from '../../src/testing/logBuilders';
+import { buildRunSettings } from '../../src/testing/timerBuilders';
 
 const DAY_MS = 86_400_000;
 
@@ -63,14 +63,14 @@ export const SAMPLE_ENTRIES = [
       { name: 'Wash', kind: 'wash', plannedSeconds: 600, actualSeconds: 600 },
     ],
     settings: {
-      ...createRunSettings(22),
+      ...buildRunSettings(22),
       tank: { presetId: 'patersonTwo35', volumeMl: 580 },
       rollCount: 2,
     },
   }),
   buildSampleEntry(TRI_X, 6, {
     settings: {
-      ...createRunSettings(20),
+      ...buildRunSettings(20),
       batch: { id: 'batch', name: 'D-76, December' },
       adjustments: {
         rotary: true,

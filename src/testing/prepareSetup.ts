@@ -6,16 +6,16 @@ import { DEFAULT_PREFERENCES } from '../domain/preferences';
 import { type PreparedRun, prepareRun } from '../domain/setup/prepareRun';
 import {
   type Adjustments,
-  createRunSettings,
   NO_ADJUSTMENTS,
   type RunSettings,
 } from '../domain/setup/runSettings';
 import { buildScheme } from './builders';
 import { CATALOGUE_IDS } from './setupBuilders';
+import { buildRunSettings } from './timerBuilders';
 
 const schemesById = indexById([...catalogue.reference.schemes, buildScheme()]);
 
-export function findRecord(
+export function findCatalogueRecord(
   predicate: (record: Combination) => unknown,
 ): Combination {
   const record = catalogue.items.find(predicate);
@@ -25,10 +25,12 @@ export function findRecord(
   return record;
 }
 
-export const tetenal = findRecord(
+export const tetenal = findCatalogueRecord(
   ({ id }) => id === CATALOGUE_IDS.portraInTetenal,
 );
-export const cs41 = findRecord(({ id }) => id === CATALOGUE_IDS.portraInCs41);
+export const cs41 = findCatalogueRecord(
+  ({ id }) => id === CATALOGUE_IDS.portraInCs41,
+);
 
 export const DD_X = { developer: 'DD-X', dilution: '1+4' };
 export const T_MAX = { developer: 'T-Max Developer', dilution: '1+4' };
@@ -47,7 +49,7 @@ export function prepareSetup(
   return prepareRun({
     combination,
     settings: {
-      ...createRunSettings(combination.baseTempC),
+      ...buildRunSettings(combination.baseTempC),
       ...settings,
       batch: batch ?? null,
       adjustments: { ...NO_ADJUSTMENTS, ...adjustments },

@@ -1,13 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildStoredValues, type StoredData } from './builders';
-import { createFakeServices } from './fakes/services';
-import { press, renderApp } from './renderApp';
+import { type StoredData } from './builders';
+import { renderAppWith } from './editorActions';
+import { press } from './renderApp';
 
 /** Launches the app on a phone that stores `data`, and opens the Timer tab. */
 export async function renderSetup(data: StoredData) {
-  const services = createFakeServices();
-  await services.storage.setMany(buildStoredValues(data));
-  await renderApp(services);
+  const services = await renderAppWith(data);
   await press('Timer', 'tab');
   await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
   return services;

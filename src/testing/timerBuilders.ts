@@ -1,5 +1,18 @@
-import { createRunSettings } from '../domain/setup/runSettings';
+import { NO_ADJUSTMENTS, type RunSettings } from '../domain/setup/runSettings';
 import type { RunPlan, RunStep } from '../domain/timer/runPlan';
+
+/** Returns the settings that run a combination unchanged at `tempC`. */
+export function buildRunSettings(tempC: number): RunSettings {
+  return {
+    tempC,
+    stepOverrides: [],
+    tank: null,
+    rollCount: 1,
+    batch: null,
+    adjustments: NO_ADJUSTMENTS,
+    countedWash: false,
+  };
+}
 
 /** A 3:00 develop step: 30 s of agitation, then 10 s every minute. */
 export function buildRunStep(overrides: Partial<RunStep> = {}): RunStep {
@@ -47,7 +60,7 @@ export function buildRunPlan(overrides: Partial<RunPlan> = {}): RunPlan {
     pourSeconds: 15,
     startDelaySeconds: 0,
     drainWarningSeconds: 0,
-    settings: createRunSettings(20),
+    settings: buildRunSettings(20),
     ...overrides,
   };
 }

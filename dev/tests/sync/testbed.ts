@@ -21,7 +21,7 @@ import {
 } from '../../fakeServer/testing';
 import { FIXED_USER } from '../../fakeServer/users';
 
-export type TestPhone = Awaited<ReturnType<typeof startPhone>>;
+export type TestPhone = Awaited<ReturnType<typeof startSyncingPhone>>;
 
 /** Longer than any backoff. */
 export const RETRY_WINDOW_MS = 60_000;
@@ -35,7 +35,7 @@ export function buildRecord(overrides: Partial<Combination> = {}): Combination {
 }
 
 /** Each operation resolves after all the work that needs no time to pass. */
-async function startPhone(services: FakeServices) {
+async function startSyncingPhone(services: FakeServices) {
   let runtime = await startRuntime(services);
   const getState = () => runtime.store.getState();
   const getRecord = (id: string) =>
@@ -113,7 +113,7 @@ export function createTestbed() {
         ...options,
       });
       Object.assign(services.clock, createPhoneClock(serverClock));
-      return startPhone(services);
+      return startSyncingPhone(services);
     },
     advanceTime: serverClock.advance,
   };

@@ -3,7 +3,7 @@ import { buildCombination } from '../../testing/builders';
 import {
   cs41,
   DD_X,
-  findRecord,
+  findCatalogueRecord,
   prepareSetup,
   T_MAX,
   tetenal,
@@ -41,7 +41,7 @@ test("extends E-6's colour developer", () => {
   const developer = 'Tetenal Colortec E-6';
   const batch = buildBatch({ developer, developedRollCount: 4 });
   const { steps } = prepareSetup(
-    findRecord(record => record.developer === developer),
+    findCatalogueRecord(record => record.developer === developer),
     { batch },
   );
 
@@ -105,12 +105,12 @@ test('replaces the agitation cues of a rotary run with a label', () => {
 test.each([
   [
     'a record published for rotary',
-    findRecord(record => record.publication?.rotary),
+    findCatalogueRecord(record => record.publication?.rotary),
   ],
   [
     'a personal copy of one',
     {
-      ...findRecord(record => record.publication?.rotary),
+      ...findCatalogueRecord(record => record.publication?.rotary),
       publication: undefined,
     },
   ],
@@ -131,7 +131,7 @@ test("takes a kit's push time for the chosen temperature", () => {
 });
 
 test("adds a kit's push difference to the record's time", () => {
-  const record = findRecord(
+  const record = findCatalogueRecord(
     ({ developer, baseSeconds }) =>
       developer === 'Kodak E-6' && baseSeconds === 360,
   );
@@ -143,7 +143,7 @@ test("adds a kit's push difference to the record's time", () => {
 });
 
 test('never pushes a record that is already a push', () => {
-  const record = findRecord(
+  const record = findCatalogueRecord(
     ({ developer, baseSeconds }) =>
       developer === 'Kodak E-6' && baseSeconds === 480,
   );

@@ -47,16 +47,3 @@ export const NO_ADJUSTMENTS: Adjustments = {
   percent: 0,
   pushStops: 0,
 };
-
-/** Returns the settings that run a combination unchanged at `tempC`. */
-export function createRunSettings(tempC: number): RunSettings {
-  return {
-    tempC,
-    stepOverrides: [],
-    tank: null,
-    rollCount: 1,
-    batch: null,
-    adjustments: NO_ADJUSTMENTS,
-    countedWash: false,
-  };
-}

@@ -3,7 +3,7 @@ import {
   type Choices,
   cs41,
   DD_X,
-  findRecord,
+  findCatalogueRecord,
   prepareSetup,
   T_MAX,
   tetenal,
@@ -72,7 +72,7 @@ test.each<[string, Combination, Choices]>([
   ],
   [
     'rotaryTimeInInversionTank',
-    findRecord(
+    findCatalogueRecord(
       record => record.publication?.rotary && record.baseSeconds > 300,
     ),
     { tank: { presetId: 'paterson35', volumeMl: 290 } },
@@ -88,7 +88,9 @@ test("does not warn of a colour kit's temperature or short time", () => {
 });
 
 test("keeps the source's caution for an estimate", () => {
-  const record = findRecord(({ id }) => id === CATALOGUE_IDS.triXInHc110);
+  const record = findCatalogueRecord(
+    ({ id }) => id === CATALOGUE_IDS.triXInHc110,
+  );
 
   expect(listCautions(prepareSetup(record, { tempC: 20.5 }))).toEqual([
     record.publication?.caution,

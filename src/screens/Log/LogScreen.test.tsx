@@ -1,6 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { LogEntry } from '../../domain/log/logEntry';
-import { createRunSettings } from '../../domain/setup/runSettings';
 import {
   buildCombination,
   buildScheme,
@@ -16,6 +15,7 @@ import {
   relaunchApp,
   renderApp,
 } from '../../testing/renderApp';
+import { buildRunSettings } from '../../testing/timerBuilders';
 
 const HP5 = buildCombination();
 const ENTRY = buildLogEntry({
@@ -23,7 +23,7 @@ const ENTRY = buildLogEntry({
   note: 'Harbour at dusk',
   tempC: 22,
   settings: {
-    ...createRunSettings(22),
+    ...buildRunSettings(22),
     tank: { presetId: null, volumeMl: 500 },
     batch: { id: 'deleted', name: 'December stock' },
     adjustments: {

@@ -1,21 +1,30 @@
-import { createFakeServer } from '../../../dev/fakeServer';
+import { selectExportedRecords } from '../../../src/redux/backup/backupSelectors';
+import {
+  createBackup,
+  restoreBackup,
+} from '../../../src/redux/backup/backupThunks';
+import { selectLogEntries } from '../../../src/redux/slices/logSlice';
+import { selectPersonalCombinations } from '../../../src/redux/slices/personalSlice';
+import {
+  type Backup,
+  parseBackup,
+} from '../../../src/services/storage/backupFile';
+import { buildBatchEntry } from '../../../src/services/storage/batchRecord';
+import { buildBackup } from '../../../src/testing/backupBuilders';
+import { buildCombination, buildScheme } from '../../../src/testing/builders';
+import { buildSavedEntry } from '../../../src/testing/buildSavedEntry';
+import {
+  buildLogEntry,
+  buildStoredLog,
+} from '../../../src/testing/logBuilders';
+import { buildBatch } from '../../../src/testing/setupBuilders';
+import { startRuntime } from '../../../src/testing/startRuntime';
+import { createFakeServer } from '../../fakeServer';
 import {
   createPhoneServices,
   type PhoneOptions,
-} from '../../../dev/fakeServer/testing';
-import { FIXED_USER, OTHER_USER } from '../../../dev/fakeServer/users';
-import { type Backup, parseBackup } from '../../services/storage/backupFile';
-import { buildBatchEntry } from '../../services/storage/batchRecord';
-import { buildBackup } from '../../testing/backupBuilders';
-import { buildCombination, buildScheme } from '../../testing/builders';
-import { buildSavedEntry } from '../../testing/buildSavedEntry';
-import { buildLogEntry, buildStoredLog } from '../../testing/logBuilders';
-import { buildBatch } from '../../testing/setupBuilders';
-import { startRuntime } from '../../testing/startRuntime';
-import { selectLogEntries } from '../slices/logSlice';
-import { selectPersonalCombinations } from '../slices/personalSlice';
-import { selectExportedRecords } from './backupSelectors';
-import { createBackup, restoreBackup } from './backupThunks';
+} from '../../fakeServer/testing';
+import { FIXED_USER, OTHER_USER } from '../../fakeServer/users';
 
 const LATER = '2027-01-08T12:00:00.000Z';
 const SYNC_DURATION_MS = 5000;
@@ -30,7 +39,7 @@ const BACKUP = buildBackup({
   batches: [BATCH],
 });
 
-async function startPhone(
+async function startBackupPhone(
   options: PhoneOptions = {},
   server = createFakeServer({ catalogue: [] }),
 ) {
@@ -58,7 +67,7 @@ function assignOwner(backup: Backup, ownerId: string | null): Backup {
 }
 
 test('a new phone exports the same backup that it restored', async () => {
-  const oldPhone = await startPhone({
+  const oldPhone = await startBackupPhone({
     combinations: [COMBINATION],
     schemes: [SCHEME],
     preferences: { unit: 'F' },
@@ -70,7 +79,7 @@ test('a new phone exports the same backup that it restored', async () => {
     ],
   });
   const backup = await oldPhone.exportBackup();
-  const { services, restore } = await startPhone();
+  const { services, restore } = await startBackupPhone();
   await restore(backup);
   const { store } = await startRuntime(services);
 
@@ -84,7 +93,7 @@ test('a new phone exports the same backup that it restored', async () => {
 });
 
 test('a backup holds neither the token nor the email address', async () => {
-  const { store, services } = await startPhone({ user: FIXED_USER });
+  const { store, services } = await startBackupPhone({ user: FIXED_USER });
   const text = await store.dispatch(createBackup());
 
   expect(text).not.toContain(await services.secureStorage.readToken());
@@ -92,7 +101,7 @@ test('a backup holds neither the token nor the email address', async () => {
 });
 
 test('a backup leaves out deleted records', async () => {
-  const phone = await startPhone({
+  const phone = await startBackupPhone({
     combinations: [{ ...COMBINATION, deleted: true }],
     entries: buildStoredLog([{ ...ENTRY, deleted: true }]),
   });
@@ -103,7 +112,7 @@ test('a backup leaves out deleted records', async () => {
 });
 
 test('restoring twice writes nothing the second time', async () => {
-  const { services, restore } = await startPhone();
+  const { services, restore } = await startBackupPhone();
   await restore(BACKUP);
   const writeCount = services.storage.writes.length;
   await restore(BACKUP);
@@ -113,7 +122,7 @@ test('restoring twice writes nothing the second time', async () => {
 
 test('a later edit on the phone is kept', async () => {
   const edited = { ...COMBINATION, baseSeconds: 800, updatedAt: LATER };
-  const phone = await startPhone({ combinations: [edited] });
+  const phone = await startBackupPhone({ combinations: [edited] });
   await phone.restore(BACKUP);
 
   expect(phone.getRecords().combinations).toEqual([edited]);
@@ -121,7 +130,7 @@ test('a later edit on the phone is kept', async () => {
 
 test('a later edit in the backup replaces the phone’s version', async () => {
   const edited = { ...ENTRY, note: 'Dense', updatedAt: LATER };
-  const phone = await startPhone({ entries: buildStoredLog([ENTRY]) });
+  const phone = await startBackupPhone({ entries: buildStoredLog([ENTRY]) });
   await phone.restore({ ...BACKUP, logEntries: [edited] });
 
   expect(phone.getRecords().logEntries).toEqual([edited]);
@@ -129,7 +138,7 @@ test('a later edit in the backup replaces the phone’s version', async () => {
 
 test('records deleted after the backup come back', async () => {
   const deletion = { deleted: true, updatedAt: LATER };
-  const phone = await startPhone({
+  const phone = await startBackupPhone({
     combinations: [{ ...COMBINATION, ...deletion }],
     entries: buildStoredLog([{ ...ENTRY, ...deletion }]),
   });
@@ -142,7 +151,7 @@ test('records deleted after the backup come back', async () => {
 });
 
 test('all records are stored in one write', async () => {
-  const { services, restore } = await startPhone();
+  const { services, restore } = await startBackupPhone();
   const writeCount = services.storage.writes.length;
   await restore(BACKUP);
 
@@ -152,7 +161,7 @@ test('all records are stored in one write', async () => {
 });
 
 test('a failed write changes nothing', async () => {
-  const phone = await startPhone();
+  const phone = await startBackupPhone();
   const records = phone.getRecords();
   phone.services.storage.faults.failWrites = true;
 
@@ -171,7 +180,7 @@ describe('in the account that made the backup', () => {
     const record = { ...COMBINATION, ownerId: FIXED_USER.id };
     const combinations = [{ ...record, ...serverChanges, updatedAt: LATER }];
     server.seedData({ schemes: ownBackup.schemes, combinations });
-    const phone = await startPhone(
+    const phone = await startBackupPhone(
       {
         user: FIXED_USER,
         isConnected,
@@ -206,7 +215,9 @@ describe.each([
 
   test('are uploaded under new ids', async () => {
     const server = createFakeServer({ catalogue: [] });
-    await (await startPhone({ user: FIXED_USER }, server)).restore(backup);
+    await (
+      await startBackupPhone({ user: FIXED_USER }, server)
+    ).restore(backup);
 
     const [uploaded] = [...server.state.combinations.values()];
     expect(uploaded).toMatchObject({
@@ -219,7 +230,7 @@ describe.each([
   });
 
   test('keep their log entries and scheme', async () => {
-    const phone = await startPhone({ user: FIXED_USER });
+    const phone = await startBackupPhone({ user: FIXED_USER });
     await phone.restore(backup);
 
     expect(phone.getRecords().combinations).toMatchObject([
@@ -231,7 +242,7 @@ describe.each([
   });
 
   test('are not duplicated by a second restore', async () => {
-    const { store, restore } = await startPhone({ user: FIXED_USER });
+    const { store, restore } = await startBackupPhone({ user: FIXED_USER });
     await restore(backup);
     await restore(backup);
 
