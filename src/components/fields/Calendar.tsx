@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { formatCalendarDate } from '../../domain/calendarDate';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { useFormatters } from '../../hooks/useFormatters';
 import { MIN_TOUCH_SIZE, RADII } from '../../theme/metrics';
@@ -37,7 +38,7 @@ export function Calendar({ value, onChange }: CalendarProps) {
     if (!day.isSame(month, 'month')) {
       return <View key={dayIndex} style={styles.day} />;
     }
-    const date = day.format('YYYY-MM-DD');
+    const date = formatCalendarDate(day);
     const isSelected = date === value;
     const isFuture = day.isAfter(today, 'day');
     return (

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { z } from 'zod';
+import { formatCalendarDate } from '../calendarDate';
 import { createTextRule, temperatureRule } from '../editing/rules';
 import type { LogEntry } from './logEntry';
 
@@ -15,7 +16,7 @@ export type LogEntryInput = z.output<typeof logEntryInputSchema>;
 
 export function extractLogEntryInput(entry: LogEntry): LogEntryInput {
   const { date, tempC, note } = entry;
-  return { day: dayjs(date).format('YYYY-MM-DD'), tempC, note };
+  return { day: formatCalendarDate(date), tempC, note };
 }
 
 /** Moving an entry to another day keeps its local time of day. */

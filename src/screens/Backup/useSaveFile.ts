@@ -1,6 +1,6 @@
-import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/overlays/toast';
+import { formatCalendarDate } from '../../domain/calendarDate';
 import { useEnvironment } from '../../hooks/useEnvironment';
 
 const MIME_TYPES = { json: 'application/json', csv: 'text/csv' };
@@ -14,7 +14,7 @@ export function useSaveFile() {
     extension: keyof typeof MIME_TYPES,
     text: string,
   ): Promise<void> {
-    const date = dayjs(clock.getNowMs()).format('YYYY-MM-DD');
+    const date = formatCalendarDate(clock.getNowMs());
     const name = `wetside-${baseName}-${date}.${extension}`;
     if (await files.saveFile({ name, mimeType: MIME_TYPES[extension], text })) {
       showToast({ message: t('backup.fileSaved') });

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import { formatCalendarDate } from '../../domain/calendarDate';
 import type { Batch } from '../../domain/chemistry/batch';
 import {
   type BatchInput,
@@ -21,10 +21,7 @@ export function useBatchForm(batch: Batch | undefined, solution: Solution) {
   const [initialValues] = useState(() =>
     batch
       ? extractBatchValues(batch)
-      : buildNewBatchValues(
-          solution,
-          dayjs(clock.getNowMs()).format('YYYY-MM-DD'),
-        ),
+      : buildNewBatchValues(solution, formatCalendarDate(clock.getNowMs())),
   );
   const form = useForm<BatchValues, unknown, BatchInput>({
     defaultValues: initialValues,
