@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { INPUT_LIMITS } from './editing/limits';
 import { tankSchema } from './setup/runSettings';
 
 export const RUN_COLORS = ['red', 'amber', 'dimWhite'] as const;
@@ -6,6 +7,7 @@ export const ALERT_SOUNDS = ['chime', 'beep', 'bell'] as const;
 export const TEMPERATURE_UNITS = ['C', 'F'] as const;
 export const THEME_MODES = ['system', 'light', 'dark'] as const;
 export const ACCENTS = ['orange', 'green', 'blue', 'purple', 'pink'] as const;
+export const BETWEEN_STEPS_MODES = ['continue', 'pour', 'wait'] as const;
 export const LANGUAGES = ['en', 'de', 'fr', 'es'] as const;
 
 export type RunColor = (typeof RUN_COLORS)[number];
@@ -14,7 +16,22 @@ export type TemperatureUnit = (typeof TEMPERATURE_UNITS)[number];
 export type Accent = (typeof ACCENTS)[number];
 export type Language = (typeof LANGUAGES)[number];
 
-const stepSecondsSchema = z.int().min(5).max(7200);
+/** The inclusive limits of the numeric preferences and of their controls. */
+export const PREFERENCE_RANGES = {
+  brightness: { min: 20, max: 100 },
+  fontScale: { min: 1, max: 2 },
+  volume: { min: 0, max: 100 },
+  leadInSeconds: { min: 0, max: 10 },
+  pourSeconds: { min: 5, max: 60 },
+  startDelaySeconds: { min: 0, max: 60 },
+  drainWarningSeconds: { min: 0, max: 30 },
+};
+
+function createRangeSchema({ min, max }: { min: number; max: number }) {
+  return z.number().min(min).max(max);
+}
+
+const stepSecondsSchema = createRangeSchema(INPUT_LIMITS.stepSeconds).int();
 
 export const defaultStepTimesSchema = z.object({
   stopSeconds: stepSecondsSchema,
@@ -26,15 +43,19 @@ export const defaultStepTimesSchema = z.object({
 export const preferencesSchema = z.object({
   color: z.enum(RUN_COLORS).default('red'),
   /** Percentage by which the Run palette is scaled. */
-  brightness: z.int().min(20).max(100).default(100),
-  fontScale: z.number().min(1).max(2).default(1),
+  brightness: createRangeSchema(PREFERENCE_RANGES.brightness)
+    .int()
+    .default(100),
+  fontScale: createRangeSchema(PREFERENCE_RANGES.fontScale).default(1),
   sound: z.enum(ALERT_SOUNDS).default('chime'),
-  volume: z.int().min(0).max(100).default(80),
+  volume: createRangeSchema(PREFERENCE_RANGES.volume).int().default(80),
   vibrate: z.boolean().default(true),
   alertInSilent: z.boolean().default(true),
   /** Off for users who do not want a locked screen to light up. */
   notifyInBackground: z.boolean().default(true),
-  leadInSeconds: z.int().min(0).max(10).default(5),
+  leadInSeconds: createRangeSchema(PREFERENCE_RANGES.leadInSeconds)
+    .int()
+    .default(5),
   unit: z.enum(TEMPERATURE_UNITS).default('C'),
   language: z.enum(['system', ...LANGUAGES]).default('system'),
   themeMode: z.enum(THEME_MODES).default('system'),
@@ -47,11 +68,17 @@ export const preferencesSchema = z.object({
     washSeconds: 600,
   }),
 
-  betweenSteps: z.enum(['continue', 'pour', 'wait']).default('continue'),
-  pourSeconds: z.int().min(5).max(60).default(15),
-  startDelaySeconds: z.int().min(0).max(60).default(0),
+  betweenSteps: z.enum(BETWEEN_STEPS_MODES).default('continue'),
+  pourSeconds: createRangeSchema(PREFERENCE_RANGES.pourSeconds)
+    .int()
+    .default(15),
+  startDelaySeconds: createRangeSchema(PREFERENCE_RANGES.startDelaySeconds)
+    .int()
+    .default(0),
   /** 0 turns the warning off. */
-  drainWarningSeconds: z.int().min(0).max(30).default(10),
+  drainWarningSeconds: createRangeSchema(PREFERENCE_RANGES.drainWarningSeconds)
+    .int()
+    .default(10),
   inversionTicks: z.boolean().default(false),
   volumeUnit: z.enum(['ml', 'flOz']).default('ml'),
   tank: tankSchema.nullable().default(null),

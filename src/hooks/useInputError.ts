@@ -13,6 +13,10 @@ export function useInputError() {
     if (message === undefined) {
       return undefined;
     }
+    if (message === 'zeroInterval') {
+      const { max } = INPUT_LIMITS.intervalSeconds;
+      return t('editor.errors.zeroInterval', { max });
+    }
     if (!isLimitName(message)) {
       const ruleName = RULE_NAMES.find(name => name === message);
       return t(`editor.errors.${ruleName ?? 'invalid'}`);

@@ -7,7 +7,7 @@ import { getDevelopStep, type PreparedRun } from './prepareRun';
 import { findTankPreset } from './tanks';
 
 /** A shorter B&W time risks uneven development. */
-const SHORT_TIME_SECONDS = 300;
+export const SHORT_TIME_SECONDS = 300;
 
 const WARNING_CONDITIONS = {
   outsideReliableRange: ({ input, plan }) =>

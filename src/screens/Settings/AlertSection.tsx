@@ -14,7 +14,11 @@ import { SliderRow } from '../../components/rows/SliderRow';
 import { StepperRow } from '../../components/rows/StepperRow';
 import { SwitchRow } from '../../components/rows/SwitchRow';
 import { Section } from '../../components/Section';
-import { ALERT_SOUNDS, type Preferences } from '../../domain/preferences';
+import {
+  ALERT_SOUNDS,
+  PREFERENCE_RANGES,
+  type Preferences,
+} from '../../domain/preferences';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import {
@@ -79,8 +83,7 @@ export function AlertSection() {
           label={t('settings.alerts.volume')}
           description={t('settings.alerts.volumeDescription')}
           value={preferences.volume}
-          min={0}
-          max={100}
+          {...PREFERENCE_RANGES.volume}
           step={5}
           formatValue={percent => t('common.percent', { percent })}
           onChange={volume => changeAndPreview({ volume })}
@@ -121,8 +124,7 @@ export function AlertSection() {
           description={t('settings.alerts.leadInDescription')}
           value={preferences.leadInSeconds}
           valueText={formatLeadTime(preferences.leadInSeconds)}
-          min={0}
-          max={10}
+          {...PREFERENCE_RANGES.leadInSeconds}
           onChange={leadInSeconds => change({ leadInSeconds })}
         />
         <StepperRow
@@ -130,8 +132,7 @@ export function AlertSection() {
           description={t('settings.alerts.drainWarningDescription')}
           value={preferences.drainWarningSeconds}
           valueText={formatLeadTime(preferences.drainWarningSeconds)}
-          min={0}
-          max={30}
+          {...PREFERENCE_RANGES.drainWarningSeconds}
           step={5}
           onChange={drainWarningSeconds => change({ drainWarningSeconds })}
         />

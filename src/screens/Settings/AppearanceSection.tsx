@@ -17,6 +17,7 @@ import {
   ACCENTS,
   type Language,
   LANGUAGES,
+  PREFERENCE_RANGES,
   THEME_MODES,
 } from '../../domain/preferences';
 import { usePreference } from '../../hooks/usePreference';
@@ -92,8 +93,8 @@ export function AppearanceSection() {
           icon={ALargeSmall}
           label={t('settings.appearance.fontScale')}
           value={Math.round(fontScale * 100)}
-          min={100}
-          max={200}
+          min={PREFERENCE_RANGES.fontScale.min * 100}
+          max={PREFERENCE_RANGES.fontScale.max * 100}
           step={10}
           formatValue={percent => t('common.percent', { percent })}
           onChange={percent => setFontScale(percent / 100)}

@@ -6,7 +6,7 @@ import { RowCard } from '../../components/Card';
 import { SliderRow } from '../../components/rows/SliderRow';
 import { Section } from '../../components/Section';
 import { Touchable } from '../../components/Touchable';
-import { RUN_COLORS } from '../../domain/preferences';
+import { PREFERENCE_RANGES, RUN_COLORS } from '../../domain/preferences';
 import { usePreference } from '../../hooks/usePreference';
 import { buildDarkroomPalette } from '../../theme/palettes';
 import { useStyles } from './SettingsScreen.styles';
@@ -78,8 +78,7 @@ export function DarkroomSection() {
           icon={SunDim}
           label={t('settings.darkroom.brightness')}
           value={brightness}
-          min={20}
-          max={100}
+          {...PREFERENCE_RANGES.brightness}
           step={5}
           formatValue={percent => t('common.percent', { percent })}
           onChange={setBrightness}

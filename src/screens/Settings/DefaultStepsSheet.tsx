@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { DurationField } from '../../components/fields/DurationField';
 import { Sheet } from '../../components/overlays/Sheet';
 import { defaultStepTimesSchema } from '../../domain/preferences';
+import { useInputError } from '../../hooks/useInputError';
 import { usePreference } from '../../hooks/usePreference';
 
 export const DEFAULT_STEP_FIELDS = [
@@ -16,6 +17,7 @@ export const DEFAULT_STEP_FIELDS = [
 
 export function DefaultStepsSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
+  const translateInputError = useInputError();
   const [defaultSteps, setDefaultSteps] = usePreference('defaultSteps');
   const { control, formState, handleSubmit } = useForm({
     defaultValues: defaultSteps,
@@ -53,7 +55,7 @@ export function DefaultStepsSheet({ onClose }: { onClose: () => void }) {
               label={t(`common.stepNames.${name}`)}
               value={field.value}
               onChange={field.onChange}
-              error={fieldState.error && t('settings.developing.stepTimeError')}
+              error={fieldState.error && translateInputError('stepSeconds')}
             />
           )}
         />

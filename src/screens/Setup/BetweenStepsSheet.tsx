@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { RowCard } from '../../components/Card';
 import { OptionRow } from '../../components/rows/OptionRow';
 import { StepperRow } from '../../components/rows/StepperRow';
-import { preferencesSchema } from '../../domain/preferences';
+import {
+  BETWEEN_STEPS_MODES,
+  PREFERENCE_RANGES,
+} from '../../domain/preferences';
 import { usePreference } from '../../hooks/usePreference';
 import { InputSheet } from './InputSheet';
-
-const { shape } = preferencesSchema;
 
 interface SecondsRowProps {
   name: 'pourSeconds' | 'startDelaySeconds' | 'drainWarningSeconds';
@@ -15,7 +16,6 @@ interface SecondsRowProps {
 function SecondsRow({ name }: SecondsRowProps) {
   const { t } = useTranslation();
   const [seconds, setSeconds] = usePreference(name);
-  const { minValue, maxValue } = shape[name].unwrap();
   return (
     <StepperRow
       label={t(`setup.between.${name}.label`)}
@@ -24,8 +24,7 @@ function SecondsRow({ name }: SecondsRowProps) {
       valueText={
         seconds === 0 ? t('common.off') : t('common.seconds', { seconds })
       }
-      min={minValue ?? 0}
-      max={maxValue ?? Infinity}
+      {...PREFERENCE_RANGES[name]}
       step={5}
       onChange={setSeconds}
     />
@@ -38,7 +37,7 @@ export function BetweenStepsSheet({ onClose }: { onClose: () => void }) {
   return (
     <InputSheet title={t('setup.between.title')} onClose={onClose}>
       <RowCard>
-        {shape.betweenSteps.unwrap().options.map(option => (
+        {BETWEEN_STEPS_MODES.map(option => (
           <OptionRow
             key={option}
             label={t(`setup.between.${option}.label`)}

@@ -4,6 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { showToast } from '../../components/overlays/toast';
+import { formatDuration } from '../../domain/duration';
+import { INPUT_LIMITS } from '../../domain/editing/limits';
 import { buildAdjustedCombination } from '../../domain/setup/adjustedCombination';
 import type { PreparedRun } from '../../domain/setup/prepareRun';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
@@ -23,7 +25,12 @@ export function SaveCombinationButton({ run }: { run: PreparedRun }) {
       schemes.find(scheme => scheme.slug === 'continuous')?.id,
     );
     if (!combination) {
-      showToast({ isError: true, message: t('setup.save.outsideLimits') });
+      const message = t('setup.save.outsideLimits', {
+        minTime: formatDuration(INPUT_LIMITS.baseSeconds.min),
+        maxTime: formatDuration(INPUT_LIMITS.baseSeconds.max),
+        maxEi: INPUT_LIMITS.ei.max,
+      });
+      showToast({ isError: true, message });
       return;
     }
     setIsSaving(true);

@@ -9,6 +9,7 @@ import {
   listCautions,
   listWarnings,
   type SetupWarning,
+  SHORT_TIME_SECONDS,
 } from '../../domain/setup/warnings';
 import { RELIABLE_RANGE_C } from '../../domain/temperature';
 import { useAppDispatch } from '../../hooks/useAppStore';
@@ -26,6 +27,7 @@ export function SetupNotices({ run }: { run: PreparedRun }) {
   const values = {
     range: formatTemperatureRange(RELIABLE_RANGE_C.min, RELIABLE_RANGE_C.max),
     batch: run.input.settings.batch?.name,
+    shortTime: formatDuration(SHORT_TIME_SECONDS),
   };
   const dismissals: Partial<Record<SetupWarning, () => void>> = {
     pushUnavailable: () => dispatch(changeAdjustments({ pushStops: 0 })),
