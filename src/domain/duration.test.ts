@@ -61,3 +61,23 @@ test.each([
 ])('parses the fields "%s" and "%s" as %s', (minutes, seconds, expected) => {
   expect(parseDurationFields({ minutes, seconds })).toBe(expected);
 });
+
+test('parses any two fields to null or to whole, non-negative seconds', () => {
+  const fieldText = fc.string({
+    unit: fc.constantFrom(...'00199:.,- e'),
+    maxLength: 30,
+  });
+  const digits = fc.stringMatching(/^\d{0,30}$/);
+  fc.assert(
+    fc.property(
+      fc.oneof(fieldText, digits),
+      fc.oneof(fieldText, digits),
+      (minutes, seconds) => {
+        expect(String(parseDurationFields({ minutes, seconds }))).toMatch(
+          /^(null|\d+)$/,
+        );
+      },
+    ),
+    { seed: 1, numRuns: 5000 },
+  );
+});

@@ -322,6 +322,26 @@ describe('generated files', () => {
     );
   });
 
+  test('any text after a valid header yields a plan or a FileError', () => {
+    const body = fc.oneof(
+      fc.string({ unit: 'binary' }),
+      fc.string({
+        unit: fc.constantFrom(...',,;"\'=\r\n\t 0:9a'),
+        maxLength: 60,
+      }),
+    );
+    fc.assert(
+      fc.property(body, text => {
+        try {
+          return planImport(`${HEADER}\n${text}`, [], CONTEXT).rows.length > 0;
+        } catch (error) {
+          return error instanceof FileError;
+        }
+      }),
+      options,
+    );
+  });
+
   test('a note survives being written and imported', () => {
     const note = fc
       .oneof(cell, fc.stringMatching(/^[=@a,;"\n\t ]{0,8}$/))

@@ -17,25 +17,36 @@ const ONE_STEP = { steps: [buildRunStep()] };
 const listLogEntries = (timer: TestTimer) =>
   selectLogEntries(timer.getStore().getState());
 
+/** Each state, with the plan, the seconds and the commands that lead to it. */
+const TIMER_STATES: [string, Partial<RunPlan>, number, TimerCommand[]][] = [
+  ['the start delay', { startDelaySeconds: 30 }, 3, []],
+  ['a running step', {}, 200, []],
+  ['a lengthened step', {}, 100, ['addTime']],
+  ['a paused step', {}, 50, ['pause']],
+  ['a pour countdown', { betweenSteps: 'pour' }, 182, []],
+  ['a wait', { betweenSteps: 'wait' }, 190, []],
+  ['an undo window', {}, 50, ['nextStep']],
+  ['Done with an undo', ONE_STEP, 50, ['nextStep']],
+  ['Done', ONE_STEP, 200, []],
+];
+
+async function reachState(
+  timer: TestTimer,
+  seconds: number,
+  commands: TimerCommand[],
+) {
+  await timer.advance(seconds);
+  for (const command of commands) {
+    await timer.send(command);
+  }
+}
+
 describe('killing the app', () => {
-  test.each<[string, Partial<RunPlan>, number, TimerCommand[]]>([
-    ['the start delay', { startDelaySeconds: 30 }, 3, []],
-    ['a running step', {}, 200, []],
-    ['a lengthened step', {}, 100, ['addTime']],
-    ['a paused step', {}, 50, ['pause']],
-    ['a pour countdown', { betweenSteps: 'pour' }, 182, []],
-    ['a wait', { betweenSteps: 'wait' }, 190, []],
-    ['an undo window', {}, 50, ['nextStep']],
-    ['Done with an undo', ONE_STEP, 50, ['nextStep']],
-    ['Done', ONE_STEP, 200, []],
-  ])(
+  test.each(TIMER_STATES)(
     'in %s changes neither the session nor its notifications',
     async (_state, plan, seconds, commands) => {
       const timer = await startTimer({ plan });
-      await timer.advance(seconds);
-      for (const command of commands) {
-        await timer.send(command);
-      }
+      await reachState(timer, seconds, commands);
       const session = timer.getSession();
       const pending = timer.listPending();
 
@@ -103,6 +114,51 @@ test('a run goes on when storage fails', async () => {
 
   expect(timer.listPlayed('stepEnd')).toEqual([180, 210]);
 });
+
+describe.each(TIMER_STATES)(
+  'when every write has failed up to %s',
+  (_state, plan, seconds, commands) => {
+    async function reachUnsavedState() {
+      const timer = await startTimer({ plan });
+      timer.services.storage.faults.failWrites = true;
+      // A new run, so that its first write fails too.
+      timer.getStore().dispatch(startRun(buildRunPlan(plan)));
+      await reachState(timer, seconds, commands);
+      return timer;
+    }
+
+    test('the failure is reported', async () => {
+      const timer = await reachUnsavedState();
+
+      expect(timer.getStore().getState().app.unsavedDocuments).toContain(
+        timerSessionRecord.name,
+      );
+    });
+
+    test('the progress is that of a run with working storage', async () => {
+      const storedTimer = await startTimer({ plan });
+      await reachState(storedTimer, seconds, commands);
+
+      const timer = await reachUnsavedState();
+
+      expect(timer.getSession()?.progress).toEqual(
+        storedTimer.getSession()?.progress,
+      );
+    });
+
+    test('a retry stores the session, which then survives a kill', async () => {
+      const timer = await reachUnsavedState();
+      const session = timer.getSession();
+      timer.services.storage.faults.failWrites = false;
+      timer.getStore().dispatch(saveRetryRequested());
+      await flushPromises();
+
+      await timer.relaunch(4);
+
+      expect(timer.getSession()).toEqual(session);
+    });
+  },
+);
 
 describe('a finished run', () => {
   test('is logged once, also across relaunches', async () => {
