@@ -67,7 +67,11 @@ test('parses any two fields to null or to whole, non-negative seconds', () => {
     unit: fc.constantFrom(...'00199:.,- e'),
     maxLength: 30,
   });
-  const digits = fc.stringMatching(/^\d{0,30}$/);
+  const digits = fc.string({
+    unit: fc.constantFrom(...'019'),
+    maxLength: 30,
+    size: 'max',
+  });
   fc.assert(
     fc.property(
       fc.oneof(fieldText, digits),

@@ -40,7 +40,7 @@ export function parseDurationFields(fields: {
   const secondsText = fields.seconds.trim();
   if (
     (minutesText === '' && secondsText === '') ||
-    !/^\d*$/.test(secondsText)
+    !/^\d{0,9}$/.test(secondsText)
   ) {
     return null;
   }
