@@ -90,6 +90,64 @@ describe('the session', () => {
     expect(testbed.server.state.revokedTokens).toContain(buildSession().token);
   });
 
+  test('is revoked on reconnecting after an offline sign-out and a restart', async () => {
+    const phone = await testbed.addPhone();
+    await phone.setConnected(false);
+    await phone.runThunk(signOut());
+    await phone.restartApp();
+    expect(selectUser(phone.getState())).toBeUndefined();
+
+    await phone.setConnected(true);
+
+    expect(testbed.server.state.revokedTokens).toContain(buildSession().token);
+    expect(await phone.services.secureStorage.readToken()).toBeNull();
+  });
+
+  test('is revoked by the next sign-in after a failed sign-out request', async () => {
+    const phone = await testbed.addPhone();
+    testbed.server.setFaults([
+      { request: 'POST /auth/logout', lose: 'request' },
+    ]);
+
+    await switchToOtherUser(phone);
+
+    expect([...testbed.server.state.revokedTokens]).toEqual([
+      buildSession().token,
+    ]);
+  });
+
+  test('leaves no token when the server had revoked it already', async () => {
+    const phone = await testbed.addPhone();
+    testbed.server.state.revokedTokens.add(buildSession().token);
+
+    await phone.runThunk(signOut());
+
+    expect(await phone.services.secureStorage.readToken()).toBeNull();
+  });
+
+  test('survives a late response to the previous sign-out', async () => {
+    const phone = await testbed.addPhone();
+    testbed.server.setFaults([{ request: 'POST /auth/logout', delayMs: 1000 }]);
+    await switchToOtherUser(phone);
+
+    await testbed.advanceTime(1000);
+    await phone.restartApp();
+
+    expect(selectUser(phone.getState())).toEqual(OTHER_USER);
+  });
+
+  test('stays ended when an offline sign-out cannot remove the stored user', async () => {
+    const phone = await testbed.addPhone();
+    await phone.setConnected(false);
+    phone.services.storage.removeMany = () =>
+      Promise.reject(new Error('The storage failed'));
+    await phone.runThunk(signOut());
+
+    await phone.restartApp();
+
+    expect(selectUser(phone.getState())).toBeUndefined();
+  });
+
   test('never pairs a new user with the token of the previous one', async () => {
     const phone = await testbed.addPhone();
     const rejectAccess = () => Promise.reject(new Error('The keychain failed'));

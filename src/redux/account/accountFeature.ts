@@ -1,24 +1,29 @@
 import { selectUser } from '../slices/accountSlice';
 import { hasComeOnline, selectIsOnline } from '../sync/onlineState';
 import type { Feature } from '../types';
-import { renewSession, restoreSession } from './sessionThunks';
+import { renewSession, restoreSession, revokeOrphanedToken } from './sessionThunks';
 
 export const accountFeature: Feature = {
   restore: restoreSession,
   start({ dispatch, getState, startListening }) {
-    /** Also brings in a new name or curator flag. */
-    function renewIfSignedIn(): void {
-      if (selectUser(getState()) && selectIsOnline(getState())) {
+    /** A renewal also brings in a new name or curator flag. */
+    function renewOrRevokeToken(): void {
+      if (!selectIsOnline(getState())) {
+        return;
+      }
+      if (selectUser(getState())) {
         // The old token stays valid, and the next return to the app retries.
         dispatch(renewSession()).catch(() => undefined);
+      } else {
+        dispatch(revokeOrphanedToken());
       }
     }
 
     startListening({
       predicate: (_action, state, previousState) =>
         hasComeOnline(state, previousState),
-      effect: renewIfSignedIn,
+      effect: renewOrRevokeToken,
     });
-    renewIfSignedIn();
+    renewOrRevokeToken();
   },
 };

@@ -3,23 +3,25 @@ import { i18n } from '../../i18n';
 import {
   deleteMe,
   login,
-  logout,
   requestCode,
   updateMe,
 } from '../../services/api/accountApi';
 import type { ApiSchemas } from '../../services/api/types';
+import { buildKey } from '../../services/storage/recordType';
+import { userRecord } from '../../services/storage/userRecord';
 import {
   selectSession,
   selectSignInPrompt,
   selectUser,
   selectUserId,
+  sessionEnded,
   signInPrompted,
   type SignInReason,
 } from '../slices/accountSlice';
 import { measureClockOffset } from '../sync/clockOffset';
 import { releaseRecords } from '../sync/ownership';
 import type { AppDispatch, AppThunk, RootState } from '../types';
-import { endSession, storeSession } from './sessionThunks';
+import { endSession, revokeOrphanedToken, storeSession } from './sessionThunks';
 
 const addAppListener = addListener.withTypes<RootState, AppDispatch>();
 
@@ -60,6 +62,8 @@ export function sendSignInCode(email: string): AppThunk<Promise<void>> {
 
 export function signIn(email: string, code: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { api }) => {
+    // The last chance for an earlier token, which the new one overwrites.
+    dispatch(revokeOrphanedToken());
     const session = await dispatch(
       measureClockOffset(() =>
         login(api, { provider: 'email', email, token: code }),
@@ -81,11 +85,19 @@ export function updateProfile(
   };
 }
 
-/** Works offline too: the phone then forgets the token without revoking it. */
+/** Works offline too: the keychain keeps the token until it can be revoked. */
 export function signOut(): AppThunk<Promise<void>> {
-  return (dispatch, _getState, { api }) => {
-    logout(api).catch(() => undefined);
-    return dispatch(endSession());
+  return async (dispatch, _getState, { database }) => {
+    dispatch(sessionEnded(null));
+    dispatch(revokeOrphanedToken());
+    try {
+      await database.runExclusive(() =>
+        database.remove([buildKey(userRecord)]),
+      );
+    } catch {
+      // With its user still stored, the token would restore the session.
+      await dispatch(endSession());
+    }
   };
 }
 

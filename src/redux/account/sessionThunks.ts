@@ -1,4 +1,4 @@
-import { refreshSession } from '../../services/api/accountApi';
+import { logout, refreshSession } from '../../services/api/accountApi';
 import { hasErrorCode } from '../../services/api/apiError';
 import type { Session } from '../../services/api/types';
 import { buildEntry, buildKey } from '../../services/storage/recordType';
@@ -76,6 +76,40 @@ export function endSession(
         database.remove([buildKey(userRecord)]),
       ]),
     );
+  };
+}
+
+/**
+ * Revokes and removes a token that the keychain holds without a signed-in user.
+ * After a failure the token stays for the next call. Never rejects.
+ */
+export function revokeOrphanedToken(): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { api, database, services }) => {
+    const { secureStorage } = services;
+    const readOrphanedToken = async () =>
+      selectUser(getState()) ? null : secureStorage.readToken();
+    try {
+      const token = await database.runExclusive(readOrphanedToken);
+      if (token === null) {
+        return;
+      }
+      await logout(api, token).catch(error => {
+        const isRevoked =
+          hasErrorCode(error, 'unauthorized') ||
+          hasErrorCode(error, 'account_deleted');
+        if (!isRevoked) {
+          throw error;
+        }
+      });
+      await database.runExclusive(async () => {
+        // A sign-in may have replaced the token during the request.
+        if ((await readOrphanedToken()) === token) {
+          await secureStorage.removeToken();
+        }
+      });
+    } catch {
+      // `accountFeature` retries when the phone next comes online.
+    }
   };
 }
 

@@ -1,4 +1,4 @@
-import type { ApiClient } from './client';
+import { type ApiClient, buildAuthorization } from './client';
 import type { ApiSchemas, User } from './types';
 
 export async function requestCode(
@@ -16,8 +16,10 @@ export async function refreshSession(api: ApiClient) {
   return (await api.post<ApiSchemas['Session']>('/auth/refresh')).data;
 }
 
-export async function logout(api: ApiClient): Promise<void> {
-  await api.post('/auth/logout');
+export async function logout(api: ApiClient, token: string): Promise<void> {
+  await api.post('/auth/logout', undefined, {
+    headers: { Authorization: buildAuthorization({ token }) },
+  });
 }
 
 export async function updateMe(api: ApiClient, input: ApiSchemas['UserInput']) {

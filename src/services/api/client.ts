@@ -19,7 +19,9 @@ interface SessionSource {
   onUnauthorized(error: ApiError): void;
 }
 
-const buildAuthorization = ({ token }: Session) => `Bearer ${token}`;
+export function buildAuthorization({ token }: Pick<Session, 'token'>): string {
+  return `Bearer ${token}`;
+}
 
 function isSentWith({ config }: AxiosError, session: Session | null): boolean {
   return (
@@ -34,7 +36,7 @@ function addSession(
 ): AxiosAdapter {
   return async config => {
     const session = getSession();
-    if (!session) {
+    if (!session || config.headers.hasAuthorization()) {
       return sendRequest(config);
     }
     config.headers.setAuthorization(buildAuthorization(session));
