@@ -1,3 +1,5 @@
+import snapshot from '../../../src/assets/catalogue/snapshot.json';
+import type { CatalogueReference } from '../../../src/domain/catalogue';
 import {
   applyCommunityQuery,
   type CommunitySort,
@@ -12,13 +14,8 @@ import { findVisibleCombination } from './sharing';
 type Combination = ApiSchemas['Combination'];
 
 const PAGE_SIZE = 20;
-const SEARCH_INDEX = createSearchIndex({
-  schemes: [],
-  films: [],
-  developers: [],
-  sources: [],
-  kits: [],
-});
+const REFERENCE: CatalogueReference = snapshot.reference;
+const SEARCH_INDEX = createSearchIndex(REFERENCE);
 
 function getBlockedIds({ state, user }: FakeRequest): Set<string> {
   return state.blocks.get(user?.id ?? '') ?? new Set();
@@ -53,7 +50,7 @@ function listCommunity(request: FakeRequest): ApiSchemas['CommunityPage'] {
     ({ shared: isShared, deleted, ownerId }) =>
       isShared && !deleted && ownerId !== null && !blockedIds.has(ownerId),
   );
-  const matches = applyCommunityQuery(SEARCH_INDEX, shared, {
+  const matches = applyCommunityQuery(SEARCH_INDEX, REFERENCE, shared, {
     ...textFilters,
     sort: sort as CommunitySort,
     ei: ei ? Number(ei) : undefined,

@@ -32,8 +32,12 @@ type ImportResult struct {
 }
 
 // Import makes the stored catalogue equal snapshot in one transaction, except
-// for the records that a curator has added, edited or retired.
+// for the records that a curator has added, edited or retired. It first applies
+// the catalogue's aliases to the members' records.
 func Import(ctx context.Context, db *gorm.DB, snapshot importer.Snapshot) (ImportResult, error) {
+	if err := combination.UpdateFilterKeys(db.WithContext(ctx)); err != nil {
+		return ImportResult{}, err
+	}
 	var result ImportResult
 	err := database.Transact(ctx, db, func(tx *gorm.DB) error {
 		nextRevision, err := revision.Next(tx, revision.CatalogueScope)

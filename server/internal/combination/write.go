@@ -97,8 +97,8 @@ func buildIndexedRecord(record Record, aliases search.Aliases) indexedRecord {
 	names := append(aliases.ListNames(record.Film, record.Developer), record.Film, record.Manufacturer, record.Developer, strconv.Itoa(record.EI))
 	return indexedRecord{
 		Record:       record,
-		FilmKey:      search.BuildNameKey(record.Film),
-		DeveloperKey: search.BuildNameKey(record.Developer),
+		FilmKey:      aliases.FilmKeys.BuildFilterKey(record.Film),
+		DeveloperKey: aliases.DeveloperKeys.BuildFilterKey(record.Developer),
 		DilutionKey:  search.BuildDilutionKey(record.Dilution),
 		SearchTerms:  search.BuildTerms(record.Dilution, names...),
 	}

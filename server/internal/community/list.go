@@ -42,16 +42,20 @@ var orders = map[api.CommunitySort]paging.Order[combination.Record]{
 
 // ListCommunity returns one page of shared records with their schemes.
 func (h Handler) ListCommunity(ctx context.Context, request api.ListCommunityRequestObject) (api.ListCommunityResponseObject, error) {
+	aliases, err := search.LoadAliases()
+	if err != nil {
+		return nil, fmt.Errorf("load aliases: %w", err)
+	}
 	viewerID := identity.FromContext(ctx).UserID
 	params := request.Params
 	var page paging.Page[combination.Record]
 	var schemes []combination.Scheme
-	err := database.ReadSnapshot(ctx, h.DB, func(tx *gorm.DB) error {
+	err = database.ReadSnapshot(ctx, h.DB, func(tx *gorm.DB) error {
 		query, err := selectSearchMatches(tx, params.Q)
 		if err != nil {
 			return fmt.Errorf("plan search: %w", err)
 		}
-		query = applyFilters(excludeBlocked(combination.SelectWithChildren(query), viewerID).Where("shared"), params)
+		query = applyFilters(excludeBlocked(combination.SelectWithChildren(query), viewerID).Where("shared"), params, aliases)
 		if page, err = orders[*params.Sort].FindPage(query, params.Cursor, *params.Limit); err != nil {
 			return fmt.Errorf("list shared records: %w", err)
 		}
@@ -65,12 +69,12 @@ func (h Handler) ListCommunity(ctx context.Context, request api.ListCommunityReq
 	}, err
 }
 
-func applyFilters(query *gorm.DB, params api.ListCommunityParams) *gorm.DB {
+func applyFilters(query *gorm.DB, params api.ListCommunityParams, aliases search.Aliases) *gorm.DB {
 	if params.Film != nil {
-		query = query.Where("film_key = ?", search.BuildNameKey(*params.Film))
+		query = query.Where("film_key = ?", aliases.FilmKeys.BuildFilterKey(*params.Film))
 	}
 	if params.Developer != nil {
-		query = query.Where("developer_key = ?", search.BuildNameKey(*params.Developer))
+		query = query.Where("developer_key = ?", aliases.DeveloperKeys.BuildFilterKey(*params.Developer))
 	}
 	if params.Dilution != nil {
 		query = query.Where("dilution_key = ?", search.BuildDilutionKey(*params.Dilution))

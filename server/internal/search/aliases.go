@@ -9,13 +9,15 @@ import (
 
 // Aliases holds the other names of the catalogue's films and developers.
 type Aliases struct {
-	films, developers aliasTable
+	FilmKeys, DeveloperKeys ProductKeys
+	films, developers       aliasTable
 }
 
 // LoadAliases reads the embedded catalogue on its first call.
 var LoadAliases = sync.OnceValues(func() (Aliases, error) {
 	snapshot, err := importer.BuildEmbeddedSnapshot()
 	aliases := Aliases{films: aliasTable{}, developers: aliasTable{}}
+	aliases.FilmKeys, aliases.DeveloperKeys = buildProductKeys(snapshot.Reference)
 	for _, film := range snapshot.Reference.Films {
 		aliases.films.addProduct(film.Name, film.Aliases)
 	}

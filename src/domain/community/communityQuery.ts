@@ -1,5 +1,7 @@
+import type { CatalogueReference, Developer, Film } from '../catalogue';
 import type { Combination } from '../combination';
 import { formatFilmName } from '../filmName';
+import { findProduct } from '../products';
 import type { FilterName, FilterOption, Filters } from '../search/filters';
 import { searchCombinations } from '../search/search';
 import type { SearchIndex } from '../search/searchIndex';
@@ -45,13 +47,20 @@ export function buildCommunityQuery(
   };
 }
 
-function matchesName(name: string, filter: string | undefined): boolean {
-  return filter === undefined || compactText(name) === compactText(filter);
+function matchesProduct(
+  products: (Film | Developer)[],
+  name: string,
+  filter: string | undefined,
+): boolean {
+  const resolveName = (text: string) =>
+    findProduct(products, text) ?? compactText(text);
+  return filter === undefined || resolveName(name) === resolveName(filter);
 }
 
 /** Answers `query` from `combinations`, without the server. */
 export function applyCommunityQuery(
   index: SearchIndex,
+  { films, developers }: CatalogueReference,
   combinations: Combination[],
   { sort, q = '', film, developer, ei }: CommunityQuery,
 ): Combination[] {
@@ -60,18 +69,28 @@ export function applyCommunityQuery(
     .map(({ combination }) => combination)
     .filter(
       record =>
-        matchesName(record.film, film) &&
-        matchesName(record.developer, developer) &&
+        matchesProduct(films, record.film, film) &&
+        matchesProduct(developers, record.developer, developer) &&
         (ei === undefined || record.ei === ei),
     )
     .sort((a, b) => readSortKey(b) - readSortKey(a));
 }
 
-function buildOption(record: Combination, name: FilterName): FilterOption {
+function buildOption(
+  { films, developers }: CatalogueReference,
+  record: Combination,
+  name: FilterName,
+): FilterOption {
   if (name === 'film') {
-    return { value: record.film, label: formatFilmName(record) };
+    const known = findProduct(films, record.film);
+    const film = known?.name ?? record.film;
+    const manufacturer = record.manufacturer || (known?.manufacturer ?? '');
+    return { value: film, label: formatFilmName({ manufacturer, film }) };
   }
-  const value = name === 'developer' ? record.developer : String(record.ei);
+  const value =
+    name === 'developer'
+      ? (findProduct(developers, record.developer)?.name ?? record.developer)
+      : String(record.ei);
   return { value, label: value };
 }
 
@@ -80,10 +99,13 @@ function buildOption(record: Combination, name: FilterName): FilterOption {
  * a film's name without its manufacturer, so that name is the option's value.
  */
 export function listCommunityFilterOptions(
+  reference: CatalogueReference,
   combinations: Combination[],
   name: FilterName,
 ): FilterOption[] {
-  const options = combinations.map(record => buildOption(record, name));
+  const options = combinations.map(record =>
+    buildOption(reference, record, name),
+  );
   const optionsByLabel = new Map(options.map(item => [item.label, item]));
   const optionsByKey = new Map<string, FilterOption>();
   for (const option of optionsByLabel.values()) {

@@ -1,7 +1,11 @@
 import { selectUser } from '../slices/accountSlice';
 import { hasComeOnline, selectIsOnline } from '../sync/onlineState';
 import type { Feature } from '../types';
-import { renewSession, restoreSession, revokeOrphanedToken } from './sessionThunks';
+import {
+  renewSession,
+  restoreSession,
+  revokeOrphanedToken,
+} from './sessionThunks';
 
 export const accountFeature: Feature = {
   restore: restoreSession,

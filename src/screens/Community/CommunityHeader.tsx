@@ -16,6 +16,7 @@ import {
 import { type FilterName, hasActiveFilter } from '../../domain/search/filters';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectSortedCatalogue } from '../../redux/catalogue/selectors';
+import { selectCatalogueReference } from '../../redux/slices/catalogueSlice';
 import { selectSharedCombinations } from '../../redux/slices/communitySlice';
 import { useTheme } from '../../theme/theme';
 import { useStyles } from './CommunityScreen.styles';
@@ -26,6 +27,7 @@ const MIN_HEIGHT_FOR_SUBTITLE = 640;
 
 function CommunityFilters({ controls }: { controls: QueryControls }) {
   const catalogue = useAppSelector(selectSortedCatalogue);
+  const reference = useAppSelector(selectCatalogueReference);
   const shared = useAppSelector(selectSharedCombinations);
   return (
     <FilterBar
@@ -33,7 +35,7 @@ function CommunityFilters({ controls }: { controls: QueryControls }) {
       filters={controls.filters}
       onChange={controls.setFilters}
       listOptions={name =>
-        listCommunityFilterOptions([...shared, ...catalogue], name)
+        listCommunityFilterOptions(reference, [...shared, ...catalogue], name)
       }
     />
   );

@@ -6,6 +6,7 @@ import {
 } from '../../domain/community/communityQuery';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectSearchIndex } from '../../redux/catalogue/selectors';
+import { selectCatalogueReference } from '../../redux/slices/catalogueSlice';
 import {
   selectCommunityEntries,
   selectSharedCombinations,
@@ -20,11 +21,12 @@ export function useListedCombinations(
   const entriesById = useAppSelector(selectCommunityEntries);
   const cached = useAppSelector(selectSharedCombinations);
   const index = useAppSelector(selectSearchIndex);
+  const reference = useAppSelector(selectCatalogueReference);
   return useMemo(
     () =>
       error === undefined
         ? (pages?.ids ?? []).flatMap(id => entriesById[id]?.combination ?? [])
-        : applyCommunityQuery(index, cached, query),
-    [error, pages, entriesById, index, cached, query],
+        : applyCommunityQuery(index, reference, cached, query),
+    [error, pages, entriesById, index, reference, cached, query],
   );
 }

@@ -26,10 +26,8 @@ export function CommunityTimesSection({
   const pushDetail = usePushDetail();
   const { films } = useAppSelector(selectCatalogueReference);
   const { film, developer, dilution, ei } = combination;
-  // The server's film filter takes a whole name, but members write HP5 for
-  // HP5 Plus. A search for the first word finds both.
   const query = useMemo<CommunityQuery>(
-    () => ({ sort: 'rating', q: film.split(' ')[0], developer, ei }),
+    () => ({ sort: 'rating', film, developer, ei }),
     [film, developer, ei],
   );
   const list = useCommunityList(query);
