@@ -103,6 +103,15 @@ test('a new record is published with its citation', async () => {
   });
 });
 
+test('a caution is published with the record', async () => {
+  await enterNewTime();
+  await enterText('Caution', ' Test first ');
+
+  await press('Publish');
+
+  expect(getServerRecord()?.publication?.caution).toBe('Test first');
+});
+
 test('a citation past the limit blocks publishing', async () => {
   await enterNewTime();
 
@@ -162,6 +171,29 @@ test('a record is retired only after a confirmation', async () => {
 
   expect(getServerRecord()?.deleted).toBe(true);
   expect(screen.getByText('No matches')).toBeOnTheScreen();
+});
+
+test('Undo restores a retired record without the unpublished edit', async () => {
+  await enterNewTime();
+  await press('Retire this record');
+  await press('Retire');
+
+  await press('Undo');
+
+  expect(getServerRecord()).toMatchObject({ deleted: false, baseSeconds: 780 });
+  expect(screen.getByRole('button', { name: ROW_NAME })).toBeOnTheScreen();
+});
+
+test('a failed Undo of a retirement can be retried', async () => {
+  await enterNewTime();
+  await press('Retire this record');
+  await press('Retire');
+  server.setFaults([{ request: 'PUT /catalogue', lose: 'request', count: 1 }]);
+  await press('Undo');
+
+  await press('Try again');
+
+  expect(getServerRecord()?.deleted).toBe(false);
 });
 
 test("a curator's Edit on Detail edits the catalogue record", async () => {

@@ -73,6 +73,28 @@ test('a citation replaces the document of the changed time only', () => {
   expect(record.variations[0]?.published).toEqual(PUBLISHED);
 });
 
+function editCaution(stored: Combination, caution: string) {
+  const attribution = { citation: '', byManufacturer: true };
+  const edited = buildCombination({ variations: [VARIATION] });
+  return buildCatalogueRecord({ stored, edited, attribution, caution, defaultSteps });
+}
+
+test('an emptied caution leaves the record and the variations that repeat it', () => {
+  const record = editCaution(STORED, '');
+
+  expect(record.publication?.caution).toBeUndefined();
+  expect(record.variations[0]?.published?.caution).toBeUndefined();
+});
+
+test('a variation keeps a caution of its own', () => {
+  const variations = [{ ...VARIATION, published: { caution: 'Softens the emulsion' } }];
+
+  const record = editCaution({ ...STORED, variations }, 'Test first');
+
+  expect(record.publication?.caution).toBe('Test first');
+  expect(record.variations).toEqual(variations);
+});
+
 test('a changed format ends the list of applicable formats', () => {
   expect(editRecord({ format: 'sheet' }).applicableFormats).toBeUndefined();
 });

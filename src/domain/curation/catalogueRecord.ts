@@ -14,6 +14,8 @@ interface CatalogueEdit {
   /** The server's version. Absent for a new record. */
   stored?: Combination;
   attribution: Attribution;
+  /** Absent when the curator did not change it; empty to remove it. */
+  caution?: string;
   /** The steps that the editor shows for a record without any. */
   defaultSteps: DefaultStepTimes;
 }
@@ -52,7 +54,7 @@ function pickSteps({ edited, stored, defaultSteps }: CatalogueEdit): Step[] {
 
 /**
  * A changed time loses its published range. With a citation it also loses its
- * document; without one it counts as a corrected copy. Cautions always stay.
+ * document; without one it counts as a corrected copy.
  */
 function updatePublishedTime(
   published: PublishedTime,
@@ -95,6 +97,16 @@ function buildPublication({
   };
 }
 
+/** A variation that repeats the record's caution follows an edit of it. */
+function updateCaution<Time extends PublishedTime>(
+  time: Time,
+  { stored, caution }: CatalogueEdit,
+): Time {
+  return caution !== undefined && time.caution === stored?.publication?.caution
+    ? { ...time, caution: caution || undefined }
+    : time;
+}
+
 /** Adds to a curator's edit the published facts that still hold. */
 export function buildCatalogueRecord(edit: CatalogueEdit): Combination {
   const { edited, stored, attribution } = edit;
@@ -110,12 +122,12 @@ export function buildCatalogueRecord(edit: CatalogueEdit): Combination {
         published:
           previous?.published &&
           updatePublishedTime(
-            previous.published,
+            updateCaution(previous.published, edit),
             [previous, variation],
             attribution,
           ),
       };
     }),
-    publication: buildPublication(edit),
+    publication: updateCaution(buildPublication(edit), edit),
   };
 }

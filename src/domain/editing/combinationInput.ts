@@ -45,8 +45,9 @@ export const combinationInputSchema = z
     temperatureCompensated: z.boolean(),
     agitationSchemeId: z.string(),
     notes: createTextRule('notes'),
-    /** Only a curator's form has it. */
+    /** Only a curator's form has these two. */
     attribution: attributionSchema.optional(),
+    caution: createTextRule('caution').optional(),
     variations: z
       .array(variationInputSchema)
       .max(INPUT_LIMITS.variations.max, 'variations'),

@@ -80,8 +80,8 @@ export function buildNewRecordMetadata(id: string): RecordMetadata {
 /** Returns `record` with `input`, and with everything that follows the base. */
 export function applyCombinationInput(
   record: RecordMetadata,
-  // `buildCatalogueRecord` turns the attribution into a publication.
-  { attribution: _attribution, ...input }: CombinationInput,
+  // `buildCatalogueRecord` turns these two into a publication.
+  { attribution: _attribution, caution: _caution, ...input }: CombinationInput,
 ): Combination {
   return {
     ...record,

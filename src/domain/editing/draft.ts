@@ -35,6 +35,7 @@ export const draftSchema: z.ZodType<CombinationDraft> = z.object({
         citation: z.string(),
         byManufacturer: z.boolean(),
       }),
+      caution: z.string(),
       variations: z.array(
         variationSchema.extend({
           tempC: optionalNumber,

@@ -31,6 +31,7 @@ const API_SCHEMAS: Record<LimitName, ApiSchema | undefined> = {
   tempC: schemas.TempC,
   notes: schemas.RecipeInput?.properties?.notes,
   citation: schemas.Publication?.allOf?.[1]?.properties?.citation,
+  caution: schemas.PublishedTime?.properties?.caution,
   variations: schemas.RecipeInput?.properties?.variations,
   variationSeconds: schemas.VariationInput?.properties?.seconds,
   steps: schemas.RecipeInput?.properties?.steps,

@@ -16,6 +16,7 @@ export const INPUT_LIMITS = {
   tempC: { min: 0, max: 100, unit: 'celsius' },
   notes: { min: 0, max: 500, unit: 'characters' },
   citation: { min: 0, max: 200, unit: 'characters' },
+  caution: { min: 0, max: 500, unit: 'characters' },
   variations: { min: 0, max: 50, unit: 'items' },
   variationSeconds: { min: 5, max: 7200, unit: 'duration' },
   steps: { min: 0, max: 15, unit: 'items' },

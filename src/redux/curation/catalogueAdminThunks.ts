@@ -49,6 +49,7 @@ function applyEdit(
       ? mergeEdit(state, stored, edit)
       : applyCombinationInput(buildNewRecordMetadata(id), edit.input),
     attribution: editedAttribution ?? extractAttribution(stored),
+    caution: 'caution' in edit.changes ? edit.input.caution : undefined,
     defaultSteps: state.preferences.defaultSteps,
   });
 }
@@ -86,9 +87,23 @@ export function duplicateCatalogueEdit(
   };
 }
 
-export function retireCatalogueRecord(id: string): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { api }) => {
+/** Resolves to the record's last known version, if a refresh has not removed it. */
+export function retireCatalogueRecord(
+  id: string,
+): AppThunk<Promise<Combination | undefined>> {
+  return async (dispatch, getState, { api }) => {
+    const record = getState().catalogue.recordsById[id];
     await deleteCatalogueRecord(api, id);
     dispatch(replaceRecord(id, undefined));
+    return record;
+  };
+}
+
+export function restoreCatalogueRecord(
+  record: Combination,
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { api }) => {
+    const restored = await putCatalogueRecord(api, record.id, record);
+    dispatch(replaceRecord(record.id, restored));
   };
 }

@@ -16,6 +16,7 @@ const FIELD_NAMES = [
   'steps',
   'notes',
   'attribution',
+  'caution',
 ] as const;
 
 /** Names the wrong fields or, when there are none, the empty ones. */

@@ -18,6 +18,7 @@ export function AttributionFields({ form, sourceId }: AttributionFieldsProps) {
   const { t } = useTranslation();
   const citation = useField(form.control, 'attribution.citation');
   const byManufacturer = useField(form.control, 'attribution.byManufacturer');
+  const caution = useField(form.control, 'caution');
   const source = useAppSelector(selectCatalogueReference).sources.find(
     ({ id }) => id === sourceId,
   );
@@ -43,6 +44,13 @@ export function AttributionFields({ form, sourceId }: AttributionFieldsProps) {
           onChange={byManufacturer.onChange}
         />
       </RowCard>
+      <TextField
+        multiline
+        label={t('editor.fields.caution')}
+        placeholder={t('editor.optional')}
+        hint={t('curation.editor.cautionHint')}
+        {...toTextProps(caution)}
+      />
     </Section>
   );
 }

@@ -34,6 +34,7 @@ export function CatalogueEditor({
   const [initialRecord] = useState(stored);
   const initialValues = useInitialValues(route.params, stored, {
     attribution: extractAttribution(stored),
+    caution: stored?.publication?.caution ?? '',
   });
   // Once the catalogue refuses the edit, Save becomes "Duplicate to mine".
   const [isRefused, setIsRefused] = useState(false);

@@ -9,7 +9,8 @@ import type { Combination } from '../../domain/combination';
 import { formatCombinationTitle } from '../../domain/combinationLabels';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useRequest } from '../../hooks/useRequest';
-import { retireCatalogueRecord } from '../../redux/curation/catalogueAdminThunks';
+import { restoreCatalogueRecord, retireCatalogueRecord } from '../../redux/curation/catalogueAdminThunks';
+import { describeError } from '../../services/api/describeError';
 
 interface RetireButtonProps {
   record: Combination;
@@ -20,10 +21,24 @@ export function RetireButton({ record, onRetired }: RetireButtonProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
+
+  async function restoreRecord(retired: Combination): Promise<void> {
+    try {
+      await dispatch(restoreCatalogueRecord(retired));
+      showToast({ message: t('curation.retire.restored') });
+    } catch (error) {
+      showToast({
+        isError: true,
+        message: describeError(error, t),
+        action: { label: t('common.retry'), onPress: () => restoreRecord(retired) },
+      });
+    }
+  }
+
   const { sendRequest, isBusy, errorMessage } = useRequest(async () => {
-    await dispatch(retireCatalogueRecord(record.id));
+    const retired = await dispatch(retireCatalogueRecord(record.id));
     setIsConfirming(false);
-    showToast({ message: t('curation.retire.done') });
+    showToast({ message: t('curation.retire.done'), action: retired && { label: t('common.undo'), onPress: () => restoreRecord(retired) } });
     onRetired();
   });
   return (
