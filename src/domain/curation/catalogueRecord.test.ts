@@ -76,7 +76,13 @@ test('a citation replaces the document of the changed time only', () => {
 function editCaution(stored: Combination, caution: string) {
   const attribution = { citation: '', byManufacturer: true };
   const edited = buildCombination({ variations: [VARIATION] });
-  return buildCatalogueRecord({ stored, edited, attribution, caution, defaultSteps });
+  return buildCatalogueRecord({
+    stored,
+    edited,
+    attribution,
+    caution,
+    defaultSteps,
+  });
 }
 
 test('an emptied caution leaves the record and the variations that repeat it', () => {
@@ -87,7 +93,9 @@ test('an emptied caution leaves the record and the variations that repeat it', (
 });
 
 test('a variation keeps a caution of its own', () => {
-  const variations = [{ ...VARIATION, published: { caution: 'Softens the emulsion' } }];
+  const variations = [
+    { ...VARIATION, published: { caution: 'Softens the emulsion' } },
+  ];
 
   const record = editCaution({ ...STORED, variations }, 'Test first');
 

@@ -9,7 +9,10 @@ import type { Combination } from '../../domain/combination';
 import { formatCombinationTitle } from '../../domain/combinationLabels';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useRequest } from '../../hooks/useRequest';
-import { restoreCatalogueRecord, retireCatalogueRecord } from '../../redux/curation/catalogueAdminThunks';
+import {
+  restoreCatalogueRecord,
+  retireCatalogueRecord,
+} from '../../redux/curation/catalogueAdminThunks';
 import { describeError } from '../../services/api/describeError';
 
 interface RetireButtonProps {
@@ -30,7 +33,10 @@ export function RetireButton({ record, onRetired }: RetireButtonProps) {
       showToast({
         isError: true,
         message: describeError(error, t),
-        action: { label: t('common.retry'), onPress: () => restoreRecord(retired) },
+        action: {
+          label: t('common.retry'),
+          onPress: () => restoreRecord(retired),
+        },
       });
     }
   }
@@ -38,7 +44,13 @@ export function RetireButton({ record, onRetired }: RetireButtonProps) {
   const { sendRequest, isBusy, errorMessage } = useRequest(async () => {
     const retired = await dispatch(retireCatalogueRecord(record.id));
     setIsConfirming(false);
-    showToast({ message: t('curation.retire.done'), action: retired && { label: t('common.undo'), onPress: () => restoreRecord(retired) } });
+    showToast({
+      message: t('curation.retire.done'),
+      action: retired && {
+        label: t('common.undo'),
+        onPress: () => restoreRecord(retired),
+      },
+    });
     onRetired();
   });
   return (
