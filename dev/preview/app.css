@@ -44,7 +44,7 @@ textarea {
 /* FlashList mounts every row when a covered screen has no height. */
 #root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }
 
 /* The row under the picker shows its value. */

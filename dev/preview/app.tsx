@@ -1,7 +1,11 @@
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import { version } from '../../package.json';
 import { App } from '../../src/App';
 import { createPreviewServices } from './services';
+
+// As on a phone, an inactive tab is not drawn beneath the active one.
+enableScreens();
 
 const parameters = new URLSearchParams(location.search);
 const config = {
