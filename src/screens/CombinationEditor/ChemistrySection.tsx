@@ -1,3 +1,5 @@
+import { memo } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/fields/TextField';
 import { PickerRow } from '../../components/rows/PickerRow';
@@ -8,14 +10,18 @@ import { selectEditingContext } from '../../redux/editor/selectors';
 import { selectCatalogueReference } from '../../redux/slices/catalogueSlice';
 import { FieldSection } from './FieldSection';
 import { ProductField } from './ProductField';
-import type { CombinationFormState } from './useCombinationForm';
+import type { FormHandles } from './useCombinationForm';
 import { toTextProps, useField } from './useField';
 
 const EXAMPLE_DEVELOPERS = { bw: 'ID-11', c41: 'Flexicolor', e6: 'Colortec' };
 
-export function ChemistrySection({ form }: { form: CombinationFormState }) {
+export const ChemistrySection = memo(function ChemistrySectionContent({
+  control,
+  getValues,
+  applyChanges,
+}: FormHandles) {
   const { t } = useTranslation();
-  const { control, values, applyChanges } = form;
+  const process = useWatch({ control, name: 'process' });
   const context = useAppSelector(selectEditingContext);
   const { developers } = useAppSelector(selectCatalogueReference);
 
@@ -29,9 +35,9 @@ export function ChemistrySection({ form }: { form: CombinationFormState }) {
             value,
             label: t(`common.processes.${value}`),
           }))}
-          value={values.process}
-          onChange={process =>
-            applyChanges(chooseProcess(values, process, context))
+          value={process}
+          onChange={choice =>
+            applyChanges(chooseProcess(getValues(), choice, context))
           }
         />
       }
@@ -39,14 +45,14 @@ export function ChemistrySection({ form }: { form: CombinationFormState }) {
       <ProductField
         label={t('editor.fields.developer')}
         placeholder={t('editor.example', {
-          value: EXAMPLE_DEVELOPERS[values.process],
+          value: EXAMPLE_DEVELOPERS[process],
         })}
         products={developers}
         formatProduct={developer => developer.name}
         onChoose={developer =>
           applyChanges({
             developer: developer.name,
-            ...chooseProcess(values, developer.process, context),
+            ...chooseProcess(getValues(), developer.process, context),
           })
         }
         {...useField(control, 'developer')}
@@ -60,4 +66,4 @@ export function ChemistrySection({ form }: { form: CombinationFormState }) {
       />
     </FieldSection>
   );
-}
+});

@@ -55,8 +55,10 @@ export function CombinationForm<SaveResult>({
 }: CombinationFormProps<SaveResult>) {
   const { t } = useTranslation();
   const form = useCombinationForm(initialValues, subject);
+  const { control, getValues, applyChanges } = form;
+  const handles = { control, getValues, applyChanges };
   const showUndoToast = useUndoToast();
-  const notes = useField(form.control, 'notes');
+  const notes = useField(control, 'notes');
   const hasChanges = Object.keys(form.changes).length > 0;
   const { discardDialog, allowLeaving } = useDiscardGuard(
     hasChanges,
@@ -85,11 +87,9 @@ export function CombinationForm<SaveResult>({
 
   function discardDraft(): void {
     const draftValues = { ...form.values };
-    form.applyChanges(initialValues);
+    applyChanges(initialValues);
     setIsDraftShown(false);
-    showUndoToast(t('editor.draft.discarded'), () =>
-      form.applyChanges(draftValues),
-    );
+    showUndoToast(t('editor.draft.discarded'), () => applyChanges(draftValues));
   }
 
   return (
@@ -108,14 +108,14 @@ export function CombinationForm<SaveResult>({
           action={{ label: t('editor.discard.confirm'), onPress: discardDraft }}
         />
       )}
-      <FilmSection form={form} />
-      <ChemistrySection form={form} />
-      <KitOffer form={form} />
+      <FilmSection {...handles} />
+      <ChemistrySection {...handles} />
+      <KitOffer {...handles} />
       <BelowFold>
-        <TimeSection control={form.control} />
-        <VariationList control={form.control} />
-        <AgitationSection control={form.control} target={subject.target} />
-        <StepList control={form.control} target={subject.target} />
+        <TimeSection control={control} />
+        <VariationList control={control} />
+        <AgitationSection control={control} target={subject.target} />
+        <StepList control={control} target={subject.target} />
         <TextField
           multiline
           label={t('editor.fields.notes')}

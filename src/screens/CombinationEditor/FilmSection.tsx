@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NumberField } from '../../components/fields/NumberField';
 import { TextField } from '../../components/fields/TextField';
@@ -13,20 +13,24 @@ import { selectCatalogueReference } from '../../redux/slices/catalogueSlice';
 import { FieldPair } from './FieldPair';
 import { FieldSection } from './FieldSection';
 import { ProductField } from './ProductField';
-import type { CombinationFormState } from './useCombinationForm';
+import type { FormHandles } from './useCombinationForm';
 import { toTextProps, useField } from './useField';
 
-export function FilmSection({ form }: { form: CombinationFormState }) {
+export const FilmSection = memo(function FilmSectionContent({
+  control,
+  getValues,
+  applyChanges,
+}: FormHandles) {
   const { t } = useTranslation();
-  const { control, values, applyChanges } = form;
   const context = useAppSelector(selectEditingContext);
   const reference = useAppSelector(selectCatalogueReference);
   const [previousBoxIso, setPreviousBoxIso] = useState<number>();
   const format = useField(control, 'format');
+  const ei = useField(control, 'ei');
 
   function applyFilm(film: Film): void {
     const options = { ...context, reference, previousBoxIso };
-    applyChanges(chooseFilm(values, film, options));
+    applyChanges(chooseFilm(getValues(), film, options));
     setPreviousBoxIso(film.boxIso);
   }
 
@@ -59,9 +63,9 @@ export function FilmSection({ form }: { form: CombinationFormState }) {
         <NumberField
           label={t('editor.fields.ei')}
           placeholder={t('editor.example', { value: 400 })}
-          hint={values.ei === null ? t('editor.eiHint') : undefined}
+          hint={ei.value === null ? t('editor.eiHint') : undefined}
           inputMode="numeric"
-          {...useField(control, 'ei')}
+          {...ei}
         />
         <TextField
           label={t('editor.fields.manufacturer')}
@@ -73,4 +77,4 @@ export function FilmSection({ form }: { form: CombinationFormState }) {
       </FieldPair>
     </FieldSection>
   );
-}
+});

@@ -1,5 +1,6 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import { useState } from 'react';
+import { memo, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
@@ -15,22 +16,27 @@ import { sum } from '../../domain/numbers';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectEditingContext } from '../../redux/editor/selectors';
 import { selectCatalogueReference } from '../../redux/slices/catalogueSlice';
-import type { CombinationFormState } from './useCombinationForm';
+import type { FormHandles } from './useCombinationForm';
 
 /** Offers the published steps of the kits for the chosen colour process. */
-export function KitOffer({ form }: { form: CombinationFormState }) {
+export const KitOffer = memo(function KitOfferContent({
+  control,
+  getValues,
+  applyChanges,
+}: FormHandles) {
   const { t } = useTranslation();
   const context = useAppSelector(selectEditingContext);
   const reference = useAppSelector(selectCatalogueReference);
   const showUndoToast = useUndoToast();
   const [isOpen, setIsOpen] = useState(false);
-  const { values, applyChanges } = form;
-  const kits = reference.kits.filter(kit => kit.process === values.process);
+  const process = useWatch({ control, name: 'process' });
+  const kits = reference.kits.filter(kit => kit.process === process);
   if (kits.length === 0) {
     return null;
   }
 
   function applyKit(kit: ColourKit): void {
+    const values = getValues();
     const changes = chooseKit(values, kit, { ...context, reference });
     const undoChanges = pickChangedValues({ ...values, ...changes }, values);
     setIsOpen(false);
@@ -45,7 +51,7 @@ export function KitOffer({ form }: { form: CombinationFormState }) {
       <Banner
         icon={FlaskConical}
         message={t('editor.kit.offer', {
-          process: t(`common.processes.${values.process}`),
+          process: t(`common.processes.${process}`),
         })}
         action={{
           label: t('editor.kit.choose'),
@@ -74,4 +80,4 @@ export function KitOffer({ form }: { form: CombinationFormState }) {
       )}
     </>
   );
-}
+});

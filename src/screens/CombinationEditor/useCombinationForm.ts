@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useStore } from 'react-redux';
 import {
@@ -18,6 +18,12 @@ import {
 import type { RootState } from '../../redux/types';
 
 export type CombinationFormState = ReturnType<typeof useCombinationForm>;
+
+/** The part that keeps its identity between renders, for memoized sections. */
+export type FormHandles = Pick<
+  CombinationFormState,
+  'control' | 'getValues' | 'applyChanges'
+>;
 
 /** Holds the form's values, starting from a stored draft and updating it. */
 export function useCombinationForm(
@@ -73,18 +79,22 @@ export function useCombinationForm(
     [subscribe, dispatch, initialValues, combinationId, target],
   );
 
-  function applyChanges(changes: Partial<CombinationValues>): void {
-    reset(
-      { ...getValues(), ...changes },
-      { keepDefaultValues: true, keepTouched: true },
-    );
-    trigger();
-  }
+  const applyChanges = useCallback(
+    (changes: Partial<CombinationValues>) => {
+      reset(
+        { ...getValues(), ...changes },
+        { keepDefaultValues: true, keepTouched: true },
+      );
+      trigger();
+    },
+    [reset, getValues, trigger],
+  );
 
   // `watch` would render every field again on each keystroke.
   const values = useWatch({ control, compute: allValues => allValues });
   return {
     control,
+    getValues,
     handleSubmit,
     isSubmitting: formState.isSubmitting,
     values,
