@@ -8,7 +8,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type TabParamList = {
   Library: undefined;
   Community: undefined;
-  Timer: { combinationId: string; tempC?: number } | undefined;
+  Timer: undefined;
   Settings: undefined;
 };
 

@@ -11,6 +11,7 @@ import {
   selectCombinationById,
   selectIsSaved,
 } from '../../redux/library/selectors';
+import { chooseCombination } from '../../redux/setup/setupThunks';
 import { selectShareUrl } from '../../redux/slices/communitySlice';
 import { CombinationActions } from '../CombinationEditor/CombinationActions';
 import { DeleteCombinationButton } from '../CombinationEditor/DeleteCombinationButton';
@@ -60,10 +61,8 @@ export function DetailScreen({
         error => showErrorToast(error, t),
       );
     }
-    navigation.popTo('Tabs', {
-      screen: 'Timer',
-      params: { combinationId, tempC },
-    });
+    dispatch(chooseCombination(combinationId, tempC));
+    navigation.popTo('Tabs', { screen: 'Timer' });
   }
 
   if (!combination) {

@@ -1,6 +1,6 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Play from 'lucide-react-native/icons/play';
-import { useCallback, useLayoutEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { TabHeader } from '../../components/Headers';
@@ -8,10 +8,9 @@ import { IconButton } from '../../components/IconButton';
 import { ScrollScreen } from '../../components/Screen';
 import { formatDuration } from '../../domain/duration';
 import { computePlanSeconds } from '../../domain/timer/runPlan';
-import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useAppSelector } from '../../hooks/useAppStore';
 import type { TabScreenProps } from '../../navigation/routes';
 import { selectPreparedRun } from '../../redux/setup/setupSelectors';
-import { chooseCombination } from '../../redux/setup/setupThunks';
 import { selectCatalogueStatus } from '../../redux/slices/catalogueSlice';
 import { useTheme } from '../../theme/theme';
 import { useRunStarter } from '../Run/useRunStarter';
@@ -19,10 +18,9 @@ import { CombinationPicker } from './CombinationPicker';
 import { NoCombination } from './NoCombination';
 import { SetupSections } from './SetupSections';
 
-export function SetupScreen({ route, navigation }: TabScreenProps<'Timer'>) {
+export function SetupScreen({ navigation }: TabScreenProps<'Timer'>) {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
-  const dispatch = useAppDispatch();
   const preparedRun = useAppSelector(selectPreparedRun);
   // Even a personal record may take its agitation or its push from the catalogue.
   const isLoading = useAppSelector(selectCatalogueStatus) === 'loading';
@@ -31,15 +29,6 @@ export function SetupScreen({ route, navigation }: TabScreenProps<'Timer'>) {
   const { requestStart, dialogs } = useRunStarter();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const openPicker = useCallback(() => setIsPickerOpen(true), []);
-
-  const { combinationId, tempC } = route.params ?? {};
-  useLayoutEffect(() => {
-    if (combinationId !== undefined) {
-      dispatch(chooseCombination(combinationId, tempC));
-      // Cleared, so that opening the same combination again is a change too.
-      navigation.setParams({ combinationId: undefined, tempC: undefined });
-    }
-  }, [combinationId, tempC, dispatch, navigation]);
 
   return (
     <ScrollScreen
