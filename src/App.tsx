@@ -3,6 +3,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
+import { FormattersProvider } from './components/FormattersProvider';
 import { AppThemeProvider } from './components/ThemeProviders';
 import { type Environment, EnvironmentContext } from './hooks/useEnvironment';
 import { i18n } from './i18n';
@@ -32,7 +33,9 @@ export function App({ services, config }: Environment) {
               <AppThemeProvider>
                 <StartupGate onRetry={runtime.start}>
                   <ErrorBoundary>
-                    <AppNavigation />
+                    <FormattersProvider>
+                      <AppNavigation />
+                    </FormattersProvider>
                   </ErrorBoundary>
                 </StartupGate>
               </AppThemeProvider>

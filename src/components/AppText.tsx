@@ -1,6 +1,6 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { Palette } from '../theme/palettes';
-import { createStylesHook, useTheme } from '../theme/theme';
+import { createStylesHook } from '../theme/theme';
 import { buildTextStyles, type TextVariant } from '../theme/typography';
 
 interface AppTextProps extends TextProps {
@@ -14,19 +14,23 @@ export function AppText({
   style,
   ...props
 }: AppTextProps) {
-  const { colors } = useTheme();
-  const styles = useStyles();
+  const { variants, colors } = useStyles();
   return (
     <Text
       // The theme's font scale already includes the system's.
       allowFontScaling={false}
       android_hyphenationFrequency="normal"
-      style={[styles[variant], { color: colors[color] }, style]}
+      style={[variants[variant], colors[color], style]}
       {...props}
     />
   );
 }
 
-const useStyles = createStylesHook(({ fontScale }) =>
-  StyleSheet.create(buildTextStyles(fontScale)),
-);
+const useStyles = createStylesHook(({ colors, fontScale }) => ({
+  variants: StyleSheet.create(buildTextStyles(fontScale)),
+  colors: StyleSheet.create(
+    Object.fromEntries(
+      Object.entries(colors).map(([name, color]) => [name, { color }]),
+    ),
+  ),
+}));
