@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII } from '../theme/metrics';
 import { createStylesHook } from '../theme/theme';
 import { AppText } from './AppText';
 
-export function Tag({ label }: { label: string }) {
+export const Tag = memo(function TagContent({ label }: { label: string }) {
   return (
     <View style={useStyles().tag}>
       <AppText variant="tag" color="accentText">
@@ -11,13 +12,14 @@ export function Tag({ label }: { label: string }) {
       </AppText>
     </View>
   );
-}
+});
 
 export function TagList({ labels }: { labels: string[] }) {
   return (
     <View style={useStyles().list}>
-      {labels.map(label => (
-        <Tag key={label} label={label} />
+      {labels.map((label, index) => (
+        // By index, so that a recycled list row reuses its views.
+        <Tag key={index} label={label} />
       ))}
     </View>
   );

@@ -30,7 +30,7 @@ const Perforations = memo(function PerforationsContent() {
 });
 
 /** A frame of film in the manufacturer's colour, showing the EI. */
-export function FilmTile({
+export const FilmTile = memo(function FilmTileContent({
   manufacturer,
   ei,
 }: Pick<Combination, 'manufacturer' | 'ei'>) {
@@ -44,7 +44,7 @@ export function FilmTile({
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

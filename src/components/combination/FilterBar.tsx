@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { FilmFormat, Process, Source } from '../../domain/combination';
@@ -22,6 +22,10 @@ interface FilterBarProps {
   listOptions: (name: FilterName) => ListedOption[];
 }
 
+interface FilterChipsProps extends Omit<FilterBarProps, 'listOptions'> {
+  onOpen: (name: FilterName) => void;
+}
+
 function translateLabel(t: TFunction, name: FilterName, label: string): string {
   switch (name) {
     case 'source':
@@ -37,59 +41,68 @@ function translateLabel(t: TFunction, name: FilterName, label: string): string {
   }
 }
 
-/** One chip per filter; each opens the sheet of its options. */
-export function FilterBar({
+/** Memoized, so that a keystroke in the search field does not render it. */
+const FilterChips = memo(function FilterChipsContent({
   names,
   hasManufacturerOnly = false,
   filters,
   onChange,
-  listOptions,
-}: FilterBarProps) {
+  onOpen,
+}: FilterChipsProps) {
+  const { t } = useTranslation();
+  return (
+    <ChipRow>
+      {hasActiveFilter(filters) && (
+        <Chip
+          label={t('catalogue.filters.clear')}
+          aria-label={t('catalogue.filters.clearAll')}
+          icon={X}
+          onPress={() => onChange({})}
+        />
+      )}
+      {names.map(name => {
+        const title = t(`catalogue.filters.${name}`);
+        const option = filters[name];
+        return (
+          <Chip
+            key={name}
+            label={option?.label ?? title}
+            aria-label={option ? `${title}: ${option.label}` : title}
+            icon={ChevronDown}
+            isSelected={option !== undefined}
+            onPress={() => {
+              Keyboard.dismiss();
+              onOpen(name);
+            }}
+          />
+        );
+      })}
+      {hasManufacturerOnly && (
+        <Chip
+          role="checkbox"
+          label={t('catalogue.filters.manufacturerOnly')}
+          icon={filters.manufacturerOnly ? Check : undefined}
+          isSelected={filters.manufacturerOnly}
+          onPress={() =>
+            onChange({
+              ...filters,
+              manufacturerOnly: !filters.manufacturerOnly,
+            })
+          }
+        />
+      )}
+    </ChipRow>
+  );
+});
+
+/** One chip per filter; each opens the sheet of its options. */
+export function FilterBar({ listOptions, ...props }: FilterBarProps) {
+  const { filters, onChange } = props;
   const { t } = useTranslation();
   const [openName, setOpenName] = useState<FilterName | null>(null);
   return (
     <>
-      <ChipRow>
-        {hasActiveFilter(filters) && (
-          <Chip
-            label={t('catalogue.filters.clear')}
-            aria-label={t('catalogue.filters.clearAll')}
-            icon={X}
-            onPress={() => onChange({})}
-          />
-        )}
-        {names.map(name => {
-          const title = t(`catalogue.filters.${name}`);
-          const option = filters[name];
-          return (
-            <Chip
-              key={name}
-              label={option?.label ?? title}
-              aria-label={option ? `${title}: ${option.label}` : title}
-              icon={ChevronDown}
-              isSelected={option !== undefined}
-              onPress={() => {
-                Keyboard.dismiss();
-                setOpenName(name);
-              }}
-            />
-          );
-        })}
-        {hasManufacturerOnly && (
-          <Chip
-            role="checkbox"
-            label={t('catalogue.filters.manufacturerOnly')}
-            icon={filters.manufacturerOnly ? Check : undefined}
-            isSelected={filters.manufacturerOnly}
-            onPress={() =>
-              onChange({
-                ...filters,
-                manufacturerOnly: !filters.manufacturerOnly,
-              })
-            }
-          />
-        )}
-      </ChipRow>
+      <FilterChips {...props} onOpen={setOpenName} />
       {openName && (
         <FilterSheet
           title={t(`catalogue.filters.${openName}`)}

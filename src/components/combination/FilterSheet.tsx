@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,6 +9,7 @@ import { Divider, RowCard } from '../Card';
 import { SearchField } from '../fields/SearchField';
 import { Sheet } from '../overlays/Sheet';
 import { OptionRow } from '../rows/OptionRow';
+import { VirtualList } from '../VirtualList';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 7;
 
@@ -70,12 +70,10 @@ export function FilterSheet({
         value={query}
         onChangeText={setQuery}
       />
-      <FlashList
+      <VirtualList
         data={matches}
         keyExtractor={option => option.value}
         renderItem={({ item }) => renderOption(item)}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={

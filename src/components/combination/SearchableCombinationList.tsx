@@ -1,18 +1,19 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useEffect, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Combination } from '../../domain/combination';
 import { type FilterName, hasActiveFilter } from '../../domain/search/filters';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useSearchResults } from '../../hooks/useSearchResults';
 import { GUTTER } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { SearchField } from '../fields/SearchField';
 import { Section } from '../Section';
+import { VirtualList } from '../VirtualList';
 import { CatalogueGate } from './CatalogueGate';
 import { CombinationRow } from './CombinationRow';
 import { FilterBar } from './FilterBar';
@@ -53,9 +54,12 @@ export function SearchableCombinationList({
 }: SearchableCombinationListProps) {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
-  const listRef = useRef<FlashListRef<ListItem>>(null);
   const search = useCombinationSearch(scope, initialQuery);
   const { appliedQuery, filters } = search;
+  const { fieldProps, listProps } = useSearchResults<ListItem>(
+    appliedQuery,
+    filters,
+  );
   const isCatalogue = scope === 'catalogue';
   const isFiltered = hasActiveFilter(filters);
   const { isLargeText } = useTheme();
@@ -63,10 +67,6 @@ export function SearchableCombinationList({
   const isHeaderFixed =
     height >= MIN_FIXED_HEADER_WINDOW_HEIGHT && !isLargeText;
   const isHeaderShown = appliedQuery === '' && !isFiltered;
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [appliedQuery, filters]);
 
   function renderItem({ item }: { item: ListItem }) {
     if (item.type === 'record') {
@@ -128,6 +128,7 @@ export function SearchableCombinationList({
           placeholder={t('catalogue.searchPlaceholder')}
           value={search.query}
           onChangeText={search.setQuery}
+          {...fieldProps}
         />
         <FilterBar
           names={FILTER_NAMES[scope]}
@@ -137,16 +138,12 @@ export function SearchableCombinationList({
           listOptions={search.listOptions}
         />
       </View>
-      <FlashList
-        ref={listRef}
+      <VirtualList
+        {...listProps}
         data={search.items}
         keyExtractor={item => item.key}
         getItemType={item => item.type}
         renderItem={renderItem}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        // Otherwise a new first row would be inserted above the viewport.
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{
           paddingHorizontal: GUTTER,
           paddingBottom: GUTTER + (isInSheet ? 0 : bottomInset),

@@ -6,11 +6,11 @@ import { SHADOWS } from '../../theme/metrics';
 import { createStylesHook, useTheme } from '../../theme/theme';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
-import { Input } from './Input';
+import { Input, type InputProps } from './Input';
 
 const MAX_QUERY_LENGTH = 100;
 
-interface SearchFieldProps {
+interface SearchFieldProps extends Pick<InputProps, 'onFocus' | 'onBlur'> {
   /** Also the accessible name. Large text shows a shorter placeholder. */
   placeholder: string;
   value: string;
@@ -21,6 +21,7 @@ export function SearchField({
   placeholder,
   value,
   onChangeText,
+  ...focusHandlers
 }: SearchFieldProps) {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
@@ -47,6 +48,7 @@ export function SearchField({
           />
         )
       }
+      {...focusHandlers}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { Card } from '../../components/Card';
 import { ConfirmFooter } from '../../components/overlays/ConfirmFooter';
 import { Sheet } from '../../components/overlays/Sheet';
 import { showToast } from '../../components/overlays/toast';
+import { VirtualList } from '../../components/VirtualList';
 import {
   type ImportPlan,
   listNewCombinations,
@@ -85,7 +85,7 @@ export function ImportSheet({ plan, onClose }: ImportSheetProps) {
         />
       }
     >
-      <FlashList
+      <VirtualList
         data={groups.flatMap(({ rows }) => rows)}
         keyExtractor={row => String(row.rowNumber)}
         getItemType={row => row.status}

@@ -1,5 +1,5 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -47,7 +47,7 @@ interface CommunityHeaderProps {
   isBusy: boolean;
 }
 
-export function CommunityHeader({
+export const CommunityHeader = memo(function CommunityHeaderContent({
   controls,
   isOffline,
   isBusy,
@@ -114,4 +114,4 @@ export function CommunityHeader({
       </View>
     </>
   );
-}
+});

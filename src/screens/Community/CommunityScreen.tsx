@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,7 @@ import { ActivityIndicator, RefreshControl, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
+import { VirtualList } from '../../components/VirtualList';
 import type { Combination } from '../../domain/combination';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -81,7 +82,7 @@ export function CommunityScreen() {
         />
       }
     >
-      <FlashList
+      <VirtualList
         ref={listRef}
         testID="community-list"
         data={combinations}
@@ -91,9 +92,6 @@ export function CommunityScreen() {
             <CommunityRow combination={item} onPress={openDetail} />
           </View>
         )}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{
           paddingHorizontal: GUTTER,
           paddingBottom: GUTTER + bottomInset,

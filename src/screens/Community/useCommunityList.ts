@@ -60,7 +60,11 @@ export function useCommunityList(query: CommunityQuery) {
   function reload(activity: Activity = 'loading'): void {
     reloadCount.current += 1;
     setCheckedRevision(revision);
-    setList(({ pages, error }) => ({ pages, error, activity }));
+    setList(current =>
+      current.activity === activity
+        ? current
+        : { pages: current.pages, error: current.error, activity },
+    );
     requestPage(
       undefined,
       (_current, pages) => ({ pages }),

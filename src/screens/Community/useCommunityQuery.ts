@@ -32,19 +32,20 @@ export function useCommunityQuery() {
     [sort, appliedText, filters],
   );
 
-  function clearSearchAndFilters(): void {
-    setSearchText('');
-    setAppliedText('');
-    setFilters({});
-  }
-
-  return {
-    query,
-    filters,
-    searchText,
-    setSort,
-    setFilters,
-    setSearchText,
-    clearSearchAndFilters,
-  };
+  return useMemo(
+    () => ({
+      query,
+      filters,
+      searchText,
+      setSort,
+      setFilters,
+      setSearchText,
+      clearSearchAndFilters() {
+        setSearchText('');
+        setAppliedText('');
+        setFilters({});
+      },
+    }),
+    [query, filters, searchText],
+  );
 }

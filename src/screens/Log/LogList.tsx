@@ -1,6 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -8,6 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/fields/SearchField';
 import { Section } from '../../components/Section';
 import { StorageNotices } from '../../components/StorageNotices';
+import { VirtualList } from '../../components/VirtualList';
 import type { LogEntry } from '../../domain/log/logEntry';
 import {
   groupByMonth,
@@ -16,6 +16,7 @@ import {
 } from '../../domain/log/logList';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useSearchResults } from '../../hooks/useSearchResults';
 import { GUTTER } from '../../theme/metrics';
 import { LogRow } from './LogRow';
 import { styles } from './LogScreen.styles';
@@ -26,17 +27,14 @@ export function LogList({ entries }: { entries: LogEntry[] }) {
   const { t } = useTranslation();
   const { formatMonth } = useFormatters();
   const bottomInset = useBottomInset();
-  const listRef = useRef<FlashListRef<LogListItem>>(null);
   const [query, setQuery] = useState('');
+  const { fieldProps, listProps } = useSearchResults<LogListItem>(query);
   const items = useMemo(
     () => groupByMonth(searchLog(entries, query)),
     [entries, query],
   );
 
   useSearchIndexing(entries);
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
 
   function renderItem({ item }: { item: LogListItem }) {
     return (
@@ -68,19 +66,17 @@ export function LogList({ entries }: { entries: LogEntry[] }) {
           placeholder={t('log.searchPlaceholder')}
           value={query}
           onChangeText={setQuery}
+          {...fieldProps}
         />
       </View>
-      <FlashList
-        ref={listRef}
+      <VirtualList
+        {...listProps}
         data={items}
         keyExtractor={item =>
           item.type === 'entry' ? item.entry.id : item.date
         }
         getItemType={item => item.type}
         renderItem={renderItem}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{
           paddingHorizontal: GUTTER,
           paddingBottom: GUTTER + bottomInset,
