@@ -6,6 +6,12 @@ async function openSettings(phone: Phone): Promise<void> {
   await phone.openTab('Settings');
 }
 
+async function openDefaultSteps(phone: Phone): Promise<void> {
+  await openSettings(phone);
+  await phone.pressRow(phone.t('settings.developing.defaultSteps'));
+  await phone.page.getByText(phone.t('editor.steps.add')).waitFor();
+}
+
 export const settingsScenes: Scene[] = [
   { name: 'settings', open: openSettings },
   {
@@ -18,15 +24,14 @@ export const settingsScenes: Scene[] = [
         .scrollIntoViewIfNeeded();
     },
   },
+  { name: 'settings-default-steps', open: openDefaultSteps },
   {
-    name: 'settings-default-steps',
+    name: 'settings-default-steps-invalid',
     async open(phone) {
-      await openSettings(phone);
-      await phone.pressRow(phone.t('settings.developing.defaultSteps'));
+      await openDefaultSteps(phone);
+      await phone.pressRow(`2. ${phone.t('common.stepNames.Stop')}`);
       await phone.enterText(
-        phone.t('common.secondsOf', {
-          label: phone.t('common.stepNames.Stop'),
-        }),
+        phone.t('common.secondsOf', { label: phone.t('editor.steps.time') }),
         '2',
       );
     },

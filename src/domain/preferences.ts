@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { INPUT_LIMITS } from './editing/limits';
 import { tankSchema } from './setup/runSettings';
+import { defaultStepsSchema, INITIAL_DEFAULT_STEPS } from './steps';
 
 export const RUN_COLORS = ['red', 'amber', 'dimWhite'] as const;
 export const ALERT_SOUNDS = ['chime', 'beep', 'bell'] as const;
@@ -31,14 +31,6 @@ function createRangeSchema({ min, max }: { min: number; max: number }) {
   return z.number().min(min).max(max);
 }
 
-const stepSecondsSchema = createRangeSchema(INPUT_LIMITS.stepSeconds).int();
-
-export const defaultStepTimesSchema = z.object({
-  stopSeconds: stepSecondsSchema,
-  fixSeconds: stepSecondsSchema,
-  washSeconds: stepSecondsSchema,
-});
-
 /** A field that is absent from stored data takes its default. */
 export const preferencesSchema = z.object({
   color: z.enum(RUN_COLORS).default('red'),
@@ -61,12 +53,7 @@ export const preferencesSchema = z.object({
   themeMode: z.enum(THEME_MODES).default('system'),
   accent: z.enum(ACCENTS).default('orange'),
 
-  /** The steps that follow the developer on a B&W record without steps. */
-  defaultSteps: defaultStepTimesSchema.default({
-    stopSeconds: 30,
-    fixSeconds: 300,
-    washSeconds: 600,
-  }),
+  defaultSteps: defaultStepsSchema.default(INITIAL_DEFAULT_STEPS),
 
   betweenSteps: z.enum(BETWEEN_STEPS_MODES).default('continue'),
   pourSeconds: createRangeSchema(PREFERENCE_RANGES.pourSeconds)

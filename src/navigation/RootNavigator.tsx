@@ -15,6 +15,7 @@ import { LogEntryScreen } from '../screens/Log/LogEntryScreen';
 import { RunScreen } from '../screens/Run/RunScreen';
 import { SchemeEditorScreen } from '../screens/Schemes/SchemeEditorScreen';
 import { SchemesScreen } from '../screens/Schemes/SchemesScreen';
+import { DefaultStepsScreen } from '../screens/Settings/DefaultStepsScreen';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -41,6 +42,10 @@ export function RootNavigator() {
       <Stack.Screen
         name="CombinationEditor"
         getComponent={() => CombinationEditorScreen}
+      />
+      <Stack.Screen
+        name="DefaultSteps"
+        getComponent={() => DefaultStepsScreen}
       />
       <Stack.Screen name="Schemes" getComponent={() => SchemesScreen} />
       <Stack.Screen

@@ -21,6 +21,7 @@ export type RootStackParamList = {
   CombinationEditor:
     | { combinationId?: string; query?: string; target?: 'catalogue' }
     | undefined;
+  DefaultSteps: undefined;
   Schemes: undefined;
   SchemeEditor: { schemeId?: string; previewSeconds?: number } | undefined;
   Run: undefined;

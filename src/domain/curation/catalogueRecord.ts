@@ -3,7 +3,7 @@ import type { Combination, Step } from '../combination';
 import type { Attribution } from '../editing/combinationInput';
 import {
   buildDefaultSteps,
-  type DefaultStepTimes,
+  type DefaultSteps,
   type StepContent,
 } from '../steps';
 import type { KnownTime } from '../temperature';
@@ -17,7 +17,7 @@ interface CatalogueEdit {
   /** Absent when the curator did not change it; empty to remove it. */
   caution?: string;
   /** The steps that the editor shows for a record without any. */
-  defaultSteps: DefaultStepTimes;
+  defaultSteps: DefaultSteps;
 }
 
 export function extractAttribution(record?: Combination): Attribution {

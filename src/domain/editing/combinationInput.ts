@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { FILM_FORMATS, PROCESSES, STEP_KINDS } from '../combination';
+import { FILM_FORMATS, PROCESSES } from '../combination';
 import { INPUT_LIMITS } from './limits';
 import { createIntegerRule, createTextRule, temperatureRule } from './rules';
+import { stepInputSchema } from './stepInput';
 import { findVariationErrors, recomputeVariations } from './variations';
 
 const variationInputSchema = z.object({
@@ -9,18 +10,6 @@ const variationInputSchema = z.object({
   tempC: temperatureRule,
   seconds: createIntegerRule('variationSeconds'),
   computed: z.boolean(),
-});
-
-export const stepInputSchema = z.object({
-  id: z.string(),
-  name: createTextRule('stepName'),
-  kind: z.enum(STEP_KINDS),
-  seconds: createIntegerRule('stepSeconds'),
-  useAgitation: z.boolean(),
-  agitationSchemeId: z.string().optional(),
-  tempC: temperatureRule.optional(),
-  tempCMax: temperatureRule.optional(),
-  note: createTextRule('stepNote').optional(),
 });
 
 const attributionSchema = z.object({

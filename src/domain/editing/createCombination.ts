@@ -1,5 +1,5 @@
 import type { Combination, Process } from '../combination';
-import { buildDefaultSteps, type DefaultStepTimes } from '../steps';
+import { buildDefaultSteps, type DefaultSteps } from '../steps';
 import {
   type CombinationInput,
   combinationInputSchema,
@@ -20,7 +20,7 @@ export const DEFAULT_TEMP_C: Record<Process, number> = {
 
 export interface EditingContext {
   createId: () => string;
-  defaultSteps: DefaultStepTimes;
+  defaultSteps: DefaultSteps;
 }
 
 /** Colour gets only a develop step, because its other baths depend on the kit. */

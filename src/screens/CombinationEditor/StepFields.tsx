@@ -9,11 +9,9 @@ import { PickerRow } from '../../components/rows/PickerRow';
 import { SwitchRow } from '../../components/rows/SwitchRow';
 import { STEP_KINDS } from '../../domain/combination';
 import { chooseStepKind } from '../../domain/editing/choices';
-import {
-  stepInputSchema,
-  type StepValues,
-} from '../../domain/editing/combinationInput';
+import type { StepValues } from '../../domain/editing/combinationInput';
 import { isWithinLimit } from '../../domain/editing/limits';
+import { stepInputSchema } from '../../domain/editing/stepInput';
 import { useInputError } from '../../hooks/useInputError';
 import { translateStepName } from '../../i18n/labels';
 import { SchemePicker } from '../Schemes/SchemePicker';

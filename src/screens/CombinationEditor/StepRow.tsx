@@ -4,7 +4,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { formatDuration } from '../../domain/duration';
-import { stepInputSchema } from '../../domain/editing/combinationInput';
+import { stepInputSchema } from '../../domain/editing/stepInput';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useInputError } from '../../hooks/useInputError';

@@ -56,8 +56,8 @@ function StepRow({ step, combinationId }: StepRowProps) {
 export function StepsSection({ combination }: { combination: Combination }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [defaultTimes] = usePreference('defaultSteps');
-  const steps = resolveSteps(combination, defaultTimes);
+  const [defaultSteps] = usePreference('defaultSteps');
+  const steps = resolveSteps(combination, defaultSteps);
   return (
     <Section
       title={t('detail.steps.title')}

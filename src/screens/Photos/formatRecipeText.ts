@@ -6,7 +6,7 @@ import { formatDuration } from '../../domain/duration';
 import { formatFilmName } from '../../domain/filmName';
 import { listTimesByTemperature } from '../../domain/listedTimes';
 import {
-  type DefaultStepTimes,
+  type DefaultSteps,
   resolveSteps,
   type StepContent,
 } from '../../domain/steps';
@@ -17,7 +17,7 @@ interface RecipeTextContext {
   t: TFunction;
   formatters: Formatters;
   schemesById: Record<string, AgitationScheme>;
-  defaultSteps: DefaultStepTimes;
+  defaultSteps: DefaultSteps;
 }
 
 function joinParts(parts: (string | false | undefined)[]): string {

@@ -4,7 +4,6 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Thermometer from 'lucide-react-native/icons/thermometer';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowCard } from '../../components/Card';
 import { SegmentedControl } from '../../components/fields/SegmentedControl';
@@ -13,7 +12,7 @@ import { Section } from '../../components/Section';
 import { formatDuration } from '../../domain/duration';
 import { TEMPERATURE_UNITS } from '../../domain/preferences';
 import { usePreference } from '../../hooks/usePreference';
-import { DEFAULT_STEP_FIELDS, DefaultStepsSheet } from './DefaultStepsSheet';
+import { translateStepName } from '../../i18n/labels';
 
 export function DevelopingSection() {
   const { t } = useTranslation();
@@ -21,12 +20,13 @@ export function DevelopingSection() {
   const [unit, setUnit] = usePreference('unit');
   const [volumeUnit, setVolumeUnit] = usePreference('volumeUnit');
   const [defaultSteps] = usePreference('defaultSteps');
-  const [isEditingSteps, setIsEditingSteps] = useState(false);
 
-  const stepSummary = DEFAULT_STEP_FIELDS.map(
-    ({ key, name }) =>
-      `${t(`common.stepNames.${name}`)}\u00a0${formatDuration(defaultSteps[key])}`,
-  ).join(' · ');
+  const stepSummary = [...defaultSteps.before, ...defaultSteps.after]
+    .map(
+      ({ name, seconds }) =>
+        `${translateStepName(t, name)}\u00a0${formatDuration(seconds)}`,
+    )
+    .join(' · ');
 
   return (
     <Section title={t('settings.developing.title')}>
@@ -64,8 +64,8 @@ export function DevelopingSection() {
         <LinkRow
           icon={ListOrdered}
           label={t('settings.developing.defaultSteps')}
-          description={stepSummary}
-          onPress={() => setIsEditingSteps(true)}
+          description={stepSummary || undefined}
+          onPress={() => navigation.navigate('DefaultSteps')}
         />
         <LinkRow
           icon={RefreshCw}
@@ -78,9 +78,6 @@ export function DevelopingSection() {
           onPress={() => navigation.navigate('Batches')}
         />
       </RowCard>
-      {isEditingSteps && (
-        <DefaultStepsSheet onClose={() => setIsEditingSteps(false)} />
-      )}
     </Section>
   );
 }

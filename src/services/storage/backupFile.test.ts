@@ -46,7 +46,7 @@ test.each([
 });
 
 test('a later format version is refused as such', () => {
-  expect(() => parseBackup('{"format":"wetside-backup","version":2}')).toThrow(
+  expect(() => parseBackup('{"format":"wetside-backup","version":3}')).toThrow(
     'newerVersion',
   );
 });

@@ -7,11 +7,12 @@ import { type Preferences, preferencesSchema } from '../../domain/preferences';
 import { batchRecord } from './batchRecord';
 import { logEntryRecord } from './logRecords';
 import { combinationRecord, schemeRecord } from './personalRecords';
+import { migrateVersion1Preferences } from './preferencesRecord';
 import type { RecordType } from './recordType';
 import { savedCombinationRecord } from './savedCombinationRecord';
 
 const FORMAT_NAME = 'wetside-backup';
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 export interface Backup extends BackupRecords {
   /** ISO 8601 in UTC. */
@@ -40,7 +41,7 @@ const bodySchema = z.object({
   saved: z.array(z.unknown()),
   logEntries: z.array(z.unknown()),
   batches: z.array(z.unknown()),
-  preferences: preferencesSchema.nullable().catch(null),
+  preferences: z.unknown().optional(),
   unreadable: z.record(z.string(), z.string()).catch({}),
 });
 
@@ -125,5 +126,10 @@ export function parseBackup(text: string): ParsedBackup {
     logEntries: parseRecords(logEntryRecord, body.logEntries, hasVersion),
     batches: parseRecords(batchRecord, body.batches, hasVersion),
   };
-  return { ...body, ...records, damagedCount };
+  const { data: preferences = null } = preferencesSchema.safeParse(
+    header.version === 1
+      ? migrateVersion1Preferences(body.preferences)
+      : body.preferences,
+  );
+  return { ...body, ...records, preferences, damagedCount };
 }
