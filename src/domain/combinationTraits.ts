@@ -29,6 +29,6 @@ export function findDilutionLetter({
 /** Returns, for example, `ID-11 1+1` or `HC-110 B (1+31)`. */
 export function formatDeveloperWithLetter(combination: Combination): string {
   const { developer, dilution } = combination;
-  const letter = /^\d/.test(dilution) && findDilutionLetter(combination);
+  const letter = /^\d[^(]*$/.test(dilution) && findDilutionLetter(combination);
   return `${developer} ${letter ? `${letter} (${dilution})` : dilution}`.trim();
 }

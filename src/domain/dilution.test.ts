@@ -2,15 +2,22 @@ import fc from 'fast-check';
 import { computeMixVolumes, isSameDilution, parseDilution } from './dilution';
 import { sum } from './numbers';
 
-test.each(['B', '1+31', '1:31', 'b', 'Dil. B', ' 1 + 31 '])(
-  'mixes 500 ml of HC-110 "%s" from 15.6 ml and 484.4 ml',
-  dilution => {
-    expect(computeMixVolumes('HC-110', dilution, 500)).toEqual({
-      concentrateMl: [15.6],
-      waterMl: 484.4,
-    });
-  },
-);
+test.each([
+  'B',
+  '1+31',
+  '1:31',
+  'b',
+  'Dil. B',
+  ' 1 + 31 ',
+  'B (1+31)',
+  '1:31 (b)',
+  '1+31 (one-shot)',
+])('mixes 500 ml of HC-110 "%s" from 15.6 ml and 484.4 ml', dilution => {
+  expect(computeMixVolumes('HC-110', dilution, 500)).toEqual({
+    concentrateMl: [15.6],
+    waterMl: 484.4,
+  });
+});
 
 test('mixes 500 ml of 1+1+100 from 4.9, 4.9 and 490.2 ml', () => {
   expect(computeMixVolumes('Pyrocat-HD', '1+1+100', 500)).toEqual({
@@ -26,12 +33,15 @@ test('reads a part with a decimal comma', () => {
   });
 });
 
-test.each(['stock', 'Stock', '1+0'])('adds no water to "%s"', dilution => {
-  expect(computeMixVolumes('D-76', dilution, 300)).toEqual({
-    concentrateMl: [300],
-    waterMl: 0,
-  });
-});
+test.each(['stock', 'Stock', '1+0', 'Stammlösung', 'pur', 'Puro'])(
+  'adds no water to "%s"',
+  dilution => {
+    expect(computeMixVolumes('D-76', dilution, 300)).toEqual({
+      concentrateMl: [300],
+      waterMl: 0,
+    });
+  },
+);
 
 test.each(['xyz', '', '50', '1+', '+50', '0+50', '1+-5', '1+2+3+4', '1/50'])(
   'gives no amounts for "%s"',
@@ -39,6 +49,10 @@ test.each(['xyz', '', '50', '1+', '+50', '0+50', '1+-5', '1+2+3+4', '1/50'])(
     expect(computeMixVolumes('Rodinal', dilution, 500)).toBeNull();
   },
 );
+
+test.each(['B (1+63)', '1/50 (stock)'])('does not guess at "%s"', dilution => {
+  expect(parseDilution('HC-110', dilution)).toBeNull();
+});
 
 test('gives a letter no meaning for another developer', () => {
   expect(computeMixVolumes('Ilfotec HC', 'B', 500)).toBeNull();

@@ -1,5 +1,6 @@
 import { isDeveloperNamed } from './chemistry/developerName';
 import { parseDecimal, roundToTenth, sum } from './numbers';
+import { foldText } from './search/text';
 
 /** A developer at a dilution, both as typed. */
 export interface Solution {
@@ -31,7 +32,13 @@ const HC_110_WATER_PARTS: Partial<Record<string, number>> = {
 };
 
 const LETTER_PATTERN = /^(?:dil(?:ution|\.)?\s*)?([a-h])$/;
-const STOCK_NAMES = ['stock', 'undiluted'];
+/** As in `B (1+31)` or `1+100 (stand)`. */
+const PARENTHESIS_PATTERN = /^([^()]+)\(([^()]+)\)$/;
+/** In the app's four languages, as `foldText` returns them. */
+const STOCK_NAMES = [
+  ...['stock', 'undiluted', 'stammlosung', 'unverdunnt'],
+  ...['pur', 'non dilue', 'puro', 'sin diluir'],
+];
 const MAX_TEXT_LENGTH = 40;
 
 function parseRatio(text: string): Dilution | null {
@@ -48,15 +55,7 @@ function parseRatio(text: string): Dilution | null {
   return isValid ? { concentrateParts, waterParts } : null;
 }
 
-/** Returns null for text that is no dilution. Such text never means stock. */
-export function parseDilution(
-  developer: string,
-  dilution: string,
-): Dilution | null {
-  const text = dilution.trim().toLowerCase();
-  if (text.length > MAX_TEXT_LENGTH) {
-    return null;
-  }
+function parseNotation(developer: string, text: string): Dilution | null {
   if (STOCK_NAMES.includes(text)) {
     return { concentrateParts: [1], waterParts: 0 };
   }
@@ -68,10 +67,34 @@ export function parseDilution(
   return parseRatio(text);
 }
 
+/**
+ * Returns null for text that is no dilution, or whose parenthesis contradicts
+ * the rest. Such text never means stock.
+ */
+export function parseDilution(
+  developer: string,
+  dilution: string,
+): Dilution | null {
+  const text = foldText(dilution.trim());
+  if (text.length > MAX_TEXT_LENGTH) {
+    return null;
+  }
+  const [, main = text, remark = ''] = PARENTHESIS_PATTERN.exec(text) ?? [];
+  const parsed = parseNotation(developer, main.trim());
+  const restated = parseNotation(developer, remark.trim());
+  return parsed && restated && buildKey(parsed) !== buildKey(restated)
+    ? null
+    : parsed;
+}
+
 /** Returns the share of each concentrate in the mixed solution, from 0 to 1. */
 export function computeConcentrateFractions(dilution: Dilution): number[] {
   const totalParts = sum(dilution.concentrateParts) + dilution.waterParts;
   return dilution.concentrateParts.map(parts => parts / totalParts);
+}
+
+function buildKey(dilution: Dilution): string {
+  return computeConcentrateFractions(dilution).join();
 }
 
 /** Treats `B`, `1:31` and `1+31` of HC-110 as one dilution. */
@@ -82,9 +105,7 @@ export function isSameDilution(
 ): boolean {
   const [firstKey, secondKey] = [first, second].map(text => {
     const dilution = parseDilution(developer, text);
-    return dilution
-      ? computeConcentrateFractions(dilution).join()
-      : text.trim().toLowerCase();
+    return dilution ? buildKey(dilution) : text.trim().toLowerCase();
   });
   return firstKey === secondKey;
 }
