@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import { StyleSheet, View } from 'react-native';
 import { RADII } from '../theme/metrics';
-import { createStylesHook } from '../theme/theme';
+import { createStylesHook, useTheme } from '../theme/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconComponent } from './Icon';
@@ -23,6 +23,7 @@ export function Banner({
   action,
 }: BannerProps) {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const isError = tone === 'error';
   const color = isError ? 'error' : 'accentText';
   return (
@@ -30,12 +31,14 @@ export function Banner({
       role={isError ? 'alert' : undefined}
       style={[styles.banner, isError && styles.error]}
     >
-      <View style={styles.content}>
-        <Icon
-          icon={icon ?? (isError ? CircleAlert : Info)}
-          size={19}
-          color={color}
-        />
+      <View style={[styles.content, title !== undefined && styles.fullWidth]}>
+        {!isLargeText && (
+          <Icon
+            icon={icon ?? (isError ? CircleAlert : Info)}
+            size={19}
+            color={color}
+          />
+        )}
         <View style={styles.texts}>
           {title !== undefined && (
             <AppText variant="control" color={color}>
@@ -77,6 +80,7 @@ const useStyles = createStylesHook(({ colors }) =>
       flexDirection: 'row',
       gap: 10,
     },
+    fullWidth: { flexBasis: '100%' },
     texts: { flex: 1, gap: 2, justifyContent: 'center' },
     action: { flexShrink: 1, marginVertical: -6, marginRight: -10 },
   }),

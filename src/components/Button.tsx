@@ -42,7 +42,7 @@ export function Button({
   style,
   ...props
 }: ButtonProps) {
-  const { colors, isDarkroom } = useTheme();
+  const { colors, isDarkroom, isLargeText } = useTheme();
   const enabledColors: ButtonColors = VARIANT_COLORS[variant];
   const { fill, content }: ButtonColors = disabled
     ? { fill: enabledColors.fill && 'track', content: 'secondaryText' }
@@ -66,7 +66,7 @@ export function Button({
       {...props}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
-      {icon && !isBusy && (
+      {icon && !isBusy && !isLargeText && (
         <Icon
           icon={icon}
           size={isCompact ? 18 : 20}

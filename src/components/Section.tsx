@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    columnGap: 12,
     paddingLeft: 4,
   },
   title: { flexShrink: 1 },

@@ -9,6 +9,7 @@ import { useEnvironment } from '../../hooks/useEnvironment';
 import { useFormatters } from '../../hooks/useFormatters';
 import { MIN_TOUCH_SIZE, RADII } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
+import { buildTextStyle } from '../../theme/typography';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Touchable } from '../Touchable';
@@ -17,6 +18,9 @@ const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
 
 /** Every month gets six weeks, so that the arrows stay where they are. */
 const WEEK_INDEXES = [0, 1, 2, 3, 4, 5];
+
+/** Larger two-digit numbers would touch in columns of 44. */
+const MAX_DAY_FONT_SCALE = 1.35;
 
 interface CalendarProps {
   /** A local calendar date, `YYYY-MM-DD`. */
@@ -56,7 +60,11 @@ export function Calendar({ value, onChange }: CalendarProps) {
           isFuture && styles.future,
         ]}
       >
-        <AppText variant="label" color={isSelected ? 'onAccent' : 'text'}>
+        <AppText
+          variant="label"
+          color={isSelected ? 'onAccent' : 'text'}
+          style={styles.dayNumber}
+        >
           {day.date()}
         </AppText>
       </Touchable>
@@ -104,7 +112,7 @@ export function Calendar({ value, onChange }: CalendarProps) {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) =>
+const useStyles = createStylesHook(({ colors, fontScale }) =>
   StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center' },
     title: { flex: 1, textAlign: 'center' },
@@ -117,6 +125,7 @@ const useStyles = createStylesHook(({ colors }) =>
       justifyContent: 'center',
       borderRadius: RADII.field,
     },
+    dayNumber: buildTextStyle('label', Math.min(fontScale, MAX_DAY_FONT_SCALE)),
     today: { backgroundColor: colors.accentTint },
     selected: { backgroundColor: colors.accent },
     future: { opacity: 0.35 },

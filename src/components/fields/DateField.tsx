@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { RADII } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
+import { FONTS } from '../../theme/typography';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Sheet } from '../overlays/Sheet';
@@ -29,7 +30,9 @@ export function DateField({ value, onChange, ...fieldProps }: DateFieldProps) {
         style={styles.frame}
         onPress={() => setIsOpen(true)}
       >
-        <AppText style={styles.text}>{text}</AppText>
+        <AppText variant="label" style={styles.text}>
+          {text}
+        </AppText>
         <Icon icon={CalendarDays} size={19} color="secondaryText" />
       </Touchable>
       {isOpen && (
@@ -61,6 +64,6 @@ const useStyles = createStylesHook(({ colors }) =>
       borderColor: colors.border,
       backgroundColor: colors.surface,
     },
-    text: { flex: 1 },
+    text: { flex: 1, fontFamily: FONTS.regular },
   }),
 );

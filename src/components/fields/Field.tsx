@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../theme/theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
@@ -12,9 +13,10 @@ export interface FieldProps {
 }
 
 export function FieldError({ message }: { message: string }) {
+  const { isLargeText } = useTheme();
   return (
     <View role="alert" style={styles.error}>
-      <Icon icon={CircleAlert} size={16} color="error" />
+      {!isLargeText && <Icon icon={CircleAlert} size={16} color="error" />}
       <AppText variant="caption" color="error" style={styles.errorText}>
         {message}
       </AppText>

@@ -96,6 +96,10 @@ const useStyles = createStylesHook(({ colors, fontScale }) =>
       fontSize: buildTextStyle('label', fontScale).fontSize,
       color: colors.text,
     },
-    multiline: { minHeight: 96, paddingTop: 12, textAlignVertical: 'top' },
+    multiline: {
+      minHeight: 96 * fontScale,
+      paddingTop: 12,
+      textAlignVertical: 'top',
+    },
   }),
 );

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII } from '../../theme/metrics';
-import { createStylesHook } from '../../theme/theme';
+import { createStylesHook, useTheme } from '../../theme/theme';
 import { AppText } from '../AppText';
 import type { Option } from '../rows/OptionRow';
 import { Touchable } from '../Touchable';
@@ -20,8 +20,13 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const isStacked = useTheme().isLargeText && options.length > 2;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, !isStacked && styles.row]}
+    >
       {options.map(option => (
         <Touchable
           key={option.value}
@@ -30,7 +35,11 @@ export function SegmentedControl<Value extends string | number>({
           onPress={() => onChange(option.value)}
           style={[styles.segment, option.value === value && styles.selected]}
         >
-          <AppText variant="control" style={styles.label}>
+          <AppText
+            variant="control"
+            color={option.value === value ? 'accentText' : 'text'}
+            style={styles.label}
+          >
             {option.label}
           </AppText>
         </Touchable>
@@ -39,15 +48,14 @@ export function SegmentedControl<Value extends string | number>({
   );
 }
 
-const useStyles = createStylesHook(({ colors }) =>
+const useStyles = createStylesHook(({ colors, scheme }) =>
   StyleSheet.create({
     track: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
       padding: 3,
       borderRadius: RADII.field,
       backgroundColor: colors.track,
     },
+    row: { flexDirection: 'row', flexWrap: 'wrap' },
     segment: {
       flexGrow: 1,
       minWidth: 56,
@@ -61,7 +69,10 @@ const useStyles = createStylesHook(({ colors }) =>
       borderRadius: RADII.field - 3,
     },
     // The border marks the selection in dark mode, where the track is lighter.
-    selected: { borderColor: colors.accent, backgroundColor: colors.surface },
+    selected: {
+      borderColor: scheme === 'dark' ? colors.accent : colors.surface,
+      backgroundColor: colors.surface,
+    },
     label: { textAlign: 'center' },
   }),
 );

@@ -65,6 +65,11 @@ const useStyles = createStylesHook(({ colors }) =>
     overlay: { justifyContent: 'flex-end' },
     sheet: {
       maxHeight: '100%',
+      // The border marks the top edge in dark mode; its sides are off screen.
+      marginHorizontal: -1,
+      borderWidth: 1,
+      borderBottomWidth: 0,
+      borderColor: colors.border,
       borderTopLeftRadius: RADII.hero,
       borderTopRightRadius: RADII.hero,
       backgroundColor: colors.background,
@@ -82,13 +87,13 @@ const useStyles = createStylesHook(({ colors }) =>
       gap: 12,
       paddingHorizontal: GUTTER,
       paddingTop: 4,
-      paddingBottom: GUTTER,
+      paddingBottom: 14,
     },
     list: { flex: 1, gap: 12, paddingHorizontal: GUTTER, paddingTop: 4 },
     footer: {
       gap: 8,
       paddingHorizontal: GUTTER,
-      paddingTop: 4,
+      paddingTop: 10,
       paddingBottom: 12,
     },
   }),

@@ -81,7 +81,7 @@ export function ToastHost() {
   return <Toast config={TOAST_CONFIG} topOffset={top + 8} />;
 }
 
-const useStyles = createStylesHook(({ colors }) =>
+const useStyles = createStylesHook(({ colors, fontScale, scheme }) =>
   StyleSheet.create({
     toast: {
       width: '92%',
@@ -97,10 +97,11 @@ const useStyles = createStylesHook(({ colors }) =>
       alignContent: 'center',
       borderRadius: RADII.card,
       borderWidth: 1,
-      borderColor: colors.border,
+      // A shadow does not separate it from the cards in dark mode.
+      borderColor: scheme === 'dark' ? colors.accent : colors.border,
       backgroundColor: colors.surface,
       boxShadow: SHADOWS.floating,
     },
-    message: { flexGrow: 1, flexBasis: 130 },
+    message: { flexGrow: 1, flexShrink: 1, flexBasis: 100 * fontScale },
   }),
 );

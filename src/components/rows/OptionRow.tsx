@@ -1,5 +1,6 @@
-import Check from 'lucide-react-native/icons/check';
-import { Icon } from '../Icon';
+import { StyleSheet, View } from 'react-native';
+import { RADII } from '../../theme/metrics';
+import { createStylesHook } from '../../theme/theme';
 import { Touchable } from '../Touchable';
 import { Row, type RowProps } from './Row';
 
@@ -19,12 +20,28 @@ export function OptionRow({
   onPress,
   ...rowProps
 }: OptionRowProps) {
+  const styles = useStyles();
   return (
     <Touchable role="radio" aria-checked={isSelected} onPress={onPress}>
       <Row
         {...rowProps}
-        trailing={isSelected && <Icon icon={Check} color="accentText" />}
+        trailing={
+          <View style={[styles.radio, isSelected && styles.selected]} />
+        }
       />
     </Touchable>
   );
 }
+
+const useStyles = createStylesHook(({ colors }) =>
+  StyleSheet.create({
+    radio: {
+      width: 22,
+      height: 22,
+      borderRadius: RADII.pill,
+      borderWidth: 1.5,
+      borderColor: colors.secondaryText,
+    },
+    selected: { borderWidth: 7, borderColor: colors.accent },
+  }),
+);

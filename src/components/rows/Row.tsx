@@ -31,6 +31,35 @@ export function Row({
 }: RowProps) {
   const styles = useStyles();
   const { isLargeText } = useTheme();
+  // Keeps `trailing` level with `value`, and leaves large text the full width.
+  const isTrailingBesideLabel =
+    Boolean(trailing) &&
+    description !== undefined &&
+    (value !== undefined || isLargeText);
+  const labelLine = (
+    <View
+      style={[
+        styles.labelLine,
+        control !== undefined && styles.controlLine,
+        isTrailingBesideLabel && styles.fill,
+      ]}
+    >
+      <AppText
+        variant="label"
+        color={isDestructive ? 'error' : 'text'}
+        style={styles.shrinking}
+      >
+        {label}
+      </AppText>
+      {value !== undefined && (
+        <AppText color="secondaryText" style={styles.shrinking}>
+          {value}
+        </AppText>
+      )}
+      {control}
+    </View>
+  );
+
   return (
     <View style={styles.row}>
       {icon && !isLargeText && (
@@ -45,28 +74,21 @@ export function Row({
         </View>
       )}
       <View style={styles.texts}>
-        <View style={styles.labelLine}>
-          <AppText
-            variant="label"
-            color={isDestructive ? 'error' : 'text'}
-            style={styles.shrinking}
-          >
-            {label}
-          </AppText>
-          {value !== undefined && (
-            <AppText color="secondaryText" style={styles.shrinking}>
-              {value}
-            </AppText>
-          )}
-          {control}
-        </View>
+        {isTrailingBesideLabel ? (
+          <View style={styles.labelAndTrailing}>
+            {labelLine}
+            {trailing}
+          </View>
+        ) : (
+          labelLine
+        )}
         {description !== undefined && (
           <AppText variant="caption" color="secondaryText">
             {description}
           </AppText>
         )}
       </View>
-      {trailing}
+      {!isTrailingBesideLabel && trailing}
     </View>
   );
 }
@@ -104,6 +126,7 @@ const useStyles = createStylesHook(({ colors }) =>
     },
     destructiveTile: { backgroundColor: colors.errorTint },
     texts: { flex: 1, gap: 2 },
+    labelAndTrailing: { flexDirection: 'row', alignItems: 'center', gap: 12 },
     labelLine: {
       flexDirection: 'row',
       flexWrap: 'wrap',
@@ -112,6 +135,8 @@ const useStyles = createStylesHook(({ colors }) =>
       columnGap: 12,
       rowGap: 2,
     },
+    controlLine: { rowGap: 8 },
+    fill: { flex: 1 },
     shrinking: { flexShrink: 1 },
   }),
 );

@@ -67,11 +67,17 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     gap: 8,
-    paddingVertical: 8,
+    paddingVertical: 10,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 130, gap: 2 },
-  stepper: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  // The texts take the spare width, so the stepper grows only on its own line.
+  texts: { flexGrow: 1000, flexShrink: 1, flexBasis: 130, gap: 2 },
+  stepper: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 4,
+  },
   value: { minWidth: 56, textAlign: 'center' },
 });
