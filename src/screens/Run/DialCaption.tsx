@@ -23,6 +23,11 @@ interface Paragraph {
   weight: 'regular' | 'bold';
 }
 
+/** Keeps a short second-to-last word on one line with the last word. */
+function preventOrphan(text: string): string {
+  return text.replace(/( \S{1,4}) (\S{1,9})$/, '$1\u00a0$2');
+}
+
 function countLines(text: string, lettersPerLine: number): number {
   let lineCount = 0;
   let lineLength = Infinity;
@@ -76,10 +81,12 @@ export function DialCaption({
   }
 
   const buildDetail = (text?: string): Paragraph[] =>
-    text === undefined ? [] : [{ text, size: DETAIL_SIZE, weight: 'regular' }];
+    text === undefined
+      ? []
+      : [{ text: preventOrphan(text), size: DETAIL_SIZE, weight: 'regular' }];
   const paragraphs: Paragraph[] = [
     ...buildDetail(before),
-    { text: headline, size: HEADLINE_SIZE, weight: 'bold' },
+    { text: preventOrphan(headline), size: HEADLINE_SIZE, weight: 'bold' },
     ...buildDetail(after),
   ];
   const wordLength = Math.min(

@@ -21,7 +21,7 @@ function SummaryRow({ label, value, detail, isTotal }: SummaryRowProps) {
         <AppText variant={isTotal ? 'label' : 'body'}>{label}</AppText>
         {detail !== undefined && <AppText variant="caption">{detail}</AppText>}
       </View>
-      <AppText variant="label">{value}</AppText>
+      <AppText variant={isTotal ? 'heading' : 'label'}>{value}</AppText>
     </View>
   );
 }

@@ -26,7 +26,7 @@ export function RunButton({
   const isStep = variant === 'step';
   const height = isCompact || isStep ? MIN_CONTROL_HEIGHT : 80;
   const textSize = isStep
-    ? Math.min(scaleText(12.5), contentWidth / 22.5)
+    ? Math.min(scaleText(12.5), contentWidth / 24)
     : Math.min(scaleText(contentWidth / 17), contentWidth / 15.5);
   return (
     <Touchable

@@ -45,6 +45,7 @@ export function RunHeader({ session, touchLock, onEnd }: RunHeaderProps) {
     <View style={styles.header}>
       <IconButton
         variant="plain"
+        style={styles.button}
         icon={ChevronDown}
         label={t('run.minimise')}
         disabled={isLocked}
@@ -77,6 +78,7 @@ export function RunHeader({ session, touchLock, onEnd }: RunHeaderProps) {
         <IconButton
           key="unlock"
           variant="plain"
+          style={styles.button}
           icon={Lock}
           label={t('run.lock.unlock')}
           {...touchLock.unlockProps}
@@ -84,6 +86,7 @@ export function RunHeader({ session, touchLock, onEnd }: RunHeaderProps) {
       ) : (
         <IconButton
           variant="plain"
+          style={styles.button}
           icon={LockOpen}
           label={t('run.lock.lock')}
           onPress={touchLock.lock}
@@ -91,6 +94,7 @@ export function RunHeader({ session, touchLock, onEnd }: RunHeaderProps) {
       )}
       <IconButton
         variant="plain"
+        style={styles.button}
         icon={X}
         label={t('run.end.action')}
         disabled={isLocked}
@@ -108,6 +112,7 @@ const useStyles = createStylesHook(({ colors }) =>
       alignItems: 'center',
       marginHorizontal: -10,
     },
+    button: { height: MIN_CONTROL_HEIGHT },
     title: { flex: 1, paddingLeft: 4 },
     subtitle: { flexDirection: 'row' },
     shrink: { flexShrink: 1 },

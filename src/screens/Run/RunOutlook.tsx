@@ -44,7 +44,7 @@ export function RunOutlook({ session }: { session: ActiveSession }) {
               {translateStepName(t, nextStep.name)}
             </RunText>
             <RunText size={size} weight="bold" style={styles.fixed}>
-              {formatDuration(nextStep.seconds)}
+              {`· ${formatDuration(nextStep.seconds)}`}
             </RunText>
           </>
         )}
@@ -56,7 +56,7 @@ export function RunOutlook({ session }: { session: ActiveSession }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 10 },
-  next: { flex: 1, flexDirection: 'row', gap: 5 },
+  next: { flex: 1, flexDirection: 'row', gap: 4 },
   name: { flexShrink: 1 },
   fixed: { flexShrink: 0 },
 });

@@ -12,7 +12,8 @@ import { createStylesHook } from '../../theme/theme';
 import { useTickingTime } from './useTickingTime';
 
 const HEIGHT = 18;
-const MARKER_SIZE = 16;
+/** Includes a black border that is wide enough to cover a mark beneath. */
+const MARKER_SIZE = 22;
 
 const StaticStrip = memo(AgitationStrip);
 
@@ -60,7 +61,7 @@ const useStyles = createStylesHook(({ colors }) =>
       height: MARKER_SIZE,
       marginLeft: -MARKER_SIZE / 2,
       borderRadius: MARKER_SIZE / 2,
-      borderWidth: 2.5,
+      borderWidth: 4.5,
       borderColor: colors.background,
       backgroundColor: colors.text,
     },
