@@ -57,6 +57,8 @@ async function applyDisplay(
 for (const scene of SCENES) {
   for (const variant of VARIANTS) {
     test(`${scene.name} (${variant.name})`, async ({ page }) => {
+      // A toast keeps the safe-area inset that it was shown with.
+      await applyDisplay(page, 'regular');
       await scene.open(new Phone(page, variant.preferences));
       for (const [display, colorScheme] of variant.captures) {
         await applyDisplay(page, display);
