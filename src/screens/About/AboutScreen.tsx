@@ -12,10 +12,13 @@ import { ScrollScreen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import type { StackScreenProps } from '../../navigation/routes';
+import { RADII } from '../../theme/metrics';
+import { createStylesHook } from '../../theme/theme';
 import { DataCredits } from './DataCredits';
 
 export function AboutScreen({ navigation }: StackScreenProps<'About'>) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { config, services } = useEnvironment();
   const openPage = (path: string) =>
     services.links.openUrl(config.apiUrl + path);
@@ -70,8 +73,17 @@ export function AboutScreen({ navigation }: StackScreenProps<'About'>) {
   );
 }
 
-const styles = StyleSheet.create({
-  identity: { alignItems: 'center', gap: 2, paddingVertical: 12 },
-  logo: { width: 88, height: 88, marginBottom: 10, borderRadius: 20 },
-  centered: { textAlign: 'center' },
-});
+const useStyles = createStylesHook(({ colors }) =>
+  StyleSheet.create({
+    identity: { alignItems: 'center', gap: 2, paddingVertical: 12 },
+    logo: {
+      width: 88,
+      height: 88,
+      marginBottom: 10,
+      borderRadius: RADII.card,
+      borderWidth: 1,
+      borderColor: colors.border,
+    },
+    centered: { textAlign: 'center' },
+  }),
+);

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { RowCard } from '../../components/Card';
 import { Row } from '../../components/rows/Row';
 import { Section } from '../../components/Section';
-import type { SourceDocument } from '../../domain/catalogue';
+import { Tag } from '../../components/Tag';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectCatalogueReference } from '../../redux/slices/catalogueSlice';
 
@@ -17,52 +17,73 @@ const FIGURE_TRANSCRIBERS = [
 /** The values of `sources.csv` for a column that does not apply. */
 const PLACEHOLDERS = ['various', 'none stated'];
 
-function listDistinct(values: string[]): string[] {
+function listDistinct(values: (string | undefined)[]): string[] {
   return [...new Set(values)]
+    .flatMap(value => value || [])
     .filter(value => !PLACEHOLDERS.includes(value))
     .sort();
 }
 
-function describeTranscriber({
-  transcribedBy,
-  transcriptionLicence,
-}: SourceDocument): string[] {
-  if (!transcribedBy) {
-    return [];
-  }
-  const hasLicence =
-    transcriptionLicence && !PLACEHOLDERS.includes(transcriptionLicence);
-  return [
-    hasLicence ? `${transcribedBy} (${transcriptionLicence})` : transcribedBy,
-  ];
+function ProjectRow({
+  address,
+  licence,
+}: {
+  address: string;
+  licence?: string;
+}) {
+  return (
+    <Row
+      label={address.slice(address.lastIndexOf('/') + 1)}
+      description={address}
+      control={licence ? <Tag label={licence} /> : undefined}
+    />
+  );
 }
 
 export function DataCredits() {
   const { t } = useTranslation();
   const { sources } = useAppSelector(selectCatalogueReference);
+  const listLicences = (address: string) =>
+    listDistinct(
+      sources
+        .filter(source => source.transcribedBy === address)
+        .map(source => source.transcriptionLicence),
+    );
   return (
-    <Section
-      title={t('settings.about.dataTitle')}
-      footnote={t('settings.about.data')}
-    >
-      <RowCard>
-        <Row
-          label={t('settings.about.publishers')}
-          description={listDistinct(
-            sources.map(source => source.publisher),
-          ).join(', ')}
-        />
-        <Row
-          label={t('settings.about.transcribers')}
-          description={listDistinct(sources.flatMap(describeTranscriber)).join(
-            '\n',
+    <>
+      <Section
+        title={t('settings.about.dataTitle')}
+        footnote={t('settings.about.data')}
+      >
+        <RowCard>
+          <Row
+            label={t('settings.about.publishers')}
+            description={listDistinct(
+              sources.map(source => source.publisher),
+            ).join(', ')}
+          />
+        </RowCard>
+      </Section>
+      <Section title={t('settings.about.transcribers')}>
+        <RowCard>
+          {listDistinct(sources.map(source => source.transcribedBy)).map(
+            address => (
+              <ProjectRow
+                key={address}
+                address={address}
+                licence={listLicences(address).join(', ')}
+              />
+            ),
           )}
-        />
-        <Row
-          label={t('settings.about.figures')}
-          description={FIGURE_TRANSCRIBERS.join('\n')}
-        />
-      </RowCard>
-    </Section>
+        </RowCard>
+      </Section>
+      <Section title={t('settings.about.figures')}>
+        <RowCard>
+          {FIGURE_TRANSCRIBERS.map(address => (
+            <ProjectRow key={address} address={address} />
+          ))}
+        </RowCard>
+      </Section>
+    </>
   );
 }

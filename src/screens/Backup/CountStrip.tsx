@@ -37,7 +37,7 @@ export function CountStrip({ counts }: { counts: Count[] }) {
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', gap: 8 },
-  column: { flexGrow: 1, flexShrink: 1, minWidth: 56, alignItems: 'center' },
+  column: { flexGrow: 1, flexShrink: 1, minWidth: '28%', alignItems: 'center' },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -65,7 +65,7 @@ export function ImportRowCard({ row }: { row: ImportRow }) {
     return (
       <Card style={styles.card}>
         <AppText variant="label">{rowLabel}</AppText>
-        <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+        <AppText variant="caption" color="secondaryText" numberOfLines={2}>
           {row.cells.filter(Boolean).join(' · ')}
         </AppText>
         {row.errors.map((error, index) => (

@@ -1,9 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { Row } from '../../components/rows/Row';
 import { TagList } from '../../components/Tag';
 import { Touchable } from '../../components/Touchable';
 import { type Batch, hasCapacityFor } from '../../domain/chemistry/batch';
@@ -30,36 +32,22 @@ export function BatchCard({ batch, onPress }: BatchCardProps) {
   const solution = formatDeveloper(batch);
   // No-break spaces keep the date on one line.
   const date = formatDate(batch.mixedOn).replace(/ /g, '\u00a0');
+  const mixedOn = t('chemistry.mixedOnDate', { date });
   const extensionLabels = describeExtensions(t, batch, formatNumber);
 
   return (
     <Touchable onPress={onPress}>
       <Card style={styles.card}>
-        <View style={styles.texts}>
-          <View style={styles.titleRow}>
-            <AppText variant="subheading" style={styles.title}>
-              {batch.name}
-            </AppText>
+        <Row
+          icon={FlaskConical}
+          label={batch.name}
+          description={
+            solution === batch.name ? mixedOn : `${solution}\n${mixedOn}`
+          }
+          trailing={
             <Icon icon={ChevronRight} size={18} color="secondaryText" />
-          </View>
-          {solution !== batch.name && (
-            <AppText variant="caption" color="secondaryText">
-              {solution}
-            </AppText>
-          )}
-          <View style={styles.wrappingRow}>
-            <AppText
-              variant="caption"
-              color="secondaryText"
-              style={styles.shrinking}
-            >
-              {t('chemistry.mixedOnDate', { date })}
-            </AppText>
-            <AppText variant="caption" color="secondaryText">
-              {formatVolume(batch.volumeMl)}
-            </AppText>
-          </View>
-        </View>
+          }
+        />
         {capacity !== null && (
           <View style={styles.track}>
             <View
@@ -75,9 +63,13 @@ export function BatchCard({ batch, onPress }: BatchCardProps) {
           <AppText variant="control" style={styles.shrinking}>
             {describeUsage(t, batch)}
           </AppText>
-          {isUsedUp && (
+          {isUsedUp ? (
             <AppText variant="control" color="error">
               {t('chemistry.usedUp')}
+            </AppText>
+          ) : (
+            <AppText variant="caption" color="secondaryText">
+              {formatVolume(batch.volumeMl)}
             </AppText>
           )}
         </View>
@@ -91,10 +83,7 @@ export function BatchCard({ batch, onPress }: BatchCardProps) {
 
 const useStyles = createStylesHook(({ colors }) =>
   StyleSheet.create({
-    card: { gap: 10 },
-    titleRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-    title: { flex: 1 },
-    texts: { gap: 2 },
+    card: { gap: 8, paddingTop: 4 },
     track: {
       height: 8,
       flexDirection: 'row',
@@ -106,6 +95,7 @@ const useStyles = createStylesHook(({ colors }) =>
     wrappingRow: {
       flexDirection: 'row',
       flexWrap: 'wrap',
+      alignItems: 'baseline',
       justifyContent: 'space-between',
       columnGap: 12,
     },

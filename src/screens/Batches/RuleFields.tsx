@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
 import { NumberField } from '../../components/fields/NumberField';
 import { VolumeField } from '../../components/fields/VolumeField';
 import {
@@ -34,28 +35,30 @@ export function RuleFields({ rule, onChange }: RuleFieldsProps) {
 
   return (
     <>
-      <VolumeField
-        label={t('chemistry.rule.volume')}
-        hint={t('chemistry.rule.volumeHint')}
-        value={rule.volumeMl}
-        isInvalid={isInvalid('volumeMl')}
-        onChange={volumeMl => onChange({ ...rule, volumeMl })}
-      />
-      <NumberField
-        inputMode="numeric"
-        label={t('chemistry.rule.capacityField')}
-        hint={t('chemistry.rule.capacityHint')}
-        error={isInvalid('capacityRolls') ? rollCountError : undefined}
-        value={rule.capacityRolls}
-        onChange={capacityRolls => onChange({ ...rule, capacityRolls })}
-      />
-      <NumberField
-        inputMode="numeric"
-        label={t('chemistry.rule.rollsPerStage')}
-        error={isInvalid('rollsPerStage') ? rollCountError : undefined}
-        value={rule.rollsPerStage}
-        onChange={rollsPerStage => onChange({ ...rule, rollsPerStage })}
-      />
+      <Card>
+        <VolumeField
+          label={t('chemistry.rule.volume')}
+          hint={t('chemistry.rule.volumeHint')}
+          value={rule.volumeMl}
+          isInvalid={isInvalid('volumeMl')}
+          onChange={volumeMl => onChange({ ...rule, volumeMl })}
+        />
+        <NumberField
+          inputMode="numeric"
+          label={t('chemistry.rule.capacityField')}
+          hint={t('chemistry.rule.capacityHint')}
+          error={isInvalid('capacityRolls') ? rollCountError : undefined}
+          value={rule.capacityRolls}
+          onChange={capacityRolls => onChange({ ...rule, capacityRolls })}
+        />
+        <NumberField
+          inputMode="numeric"
+          label={t('chemistry.rule.rollsPerStage')}
+          error={isInvalid('rollsPerStage') ? rollCountError : undefined}
+          value={rule.rollsPerStage}
+          onChange={rollsPerStage => onChange({ ...rule, rollsPerStage })}
+        />
+      </Card>
       {BATHS.map(bath => (
         <ExtensionCard
           key={bath}

@@ -9,7 +9,6 @@ import {
   type Stage,
 } from '../../domain/chemistry/reuseRule';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useTheme } from '../../theme/theme';
 import { describeExtensions } from './batchLabels';
 
 const VISIBLE_STAGE_COUNT = 4;
@@ -18,14 +17,13 @@ const VISIBLE_STAGE_COUNT = 4;
 export function RuleTable({ usage }: { usage: RuleUsage }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const { isLargeText } = useTheme();
   const capacity = computeCapacity(usage);
   const nextRoll = usage.developedRollCount + 1;
 
   function describeStage({ firstRoll }: Stage): string {
     const stageUsage = { ...usage, developedRollCount: firstRoll - 1 };
     return (
-      describeExtensions(t, stageUsage, formatNumber).join(' · ') ||
+      describeExtensions(t, stageUsage, formatNumber).join('\n') ||
       t('chemistry.rule.unchanged')
     );
   }
@@ -33,7 +31,6 @@ export function RuleTable({ usage }: { usage: RuleUsage }) {
   function renderStage(stage: Stage) {
     const { firstRoll, lastRoll } = stage;
     const isNext = nextRoll >= firstRoll && nextRoll <= lastRoll;
-    const nextLabel = t('chemistry.rule.next');
     return (
       <Row
         key={firstRoll}
@@ -44,8 +41,7 @@ export function RuleTable({ usage }: { usage: RuleUsage }) {
           { firstRoll, lastRoll },
         )}
         description={describeStage(stage)}
-        value={isNext && isLargeText ? nextLabel : undefined}
-        trailing={isNext && !isLargeText && <Tag label={nextLabel} />}
+        control={isNext ? <Tag label={t('chemistry.rule.next')} /> : undefined}
       />
     );
   }

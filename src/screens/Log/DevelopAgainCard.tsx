@@ -5,12 +5,16 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { formatCombinationTitle } from '../../domain/combinationLabels';
+import {
+  formatCombinationTitle,
+  formatDeveloper,
+} from '../../domain/combinationLabels';
 import { getDevelopTimes } from '../../domain/log/logEntry';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectLatestRepeatableEntry } from '../../redux/log/logSelectors';
 import { BUTTON_HEIGHT, RADII } from '../../theme/metrics';
 import { createStylesHook, useTheme } from '../../theme/theme';
+import { FONTS } from '../../theme/typography';
 import { useDevelopAgain } from '../Setup/useDevelopAgain';
 import { useLogLabels } from './useLogLabels';
 
@@ -31,10 +35,10 @@ export function DevelopAgainCard() {
     getDevelopTimes(entry).plannedSeconds,
     entry.settings.tempC,
   );
-  const subtitle = `${time} · ${describeDay(entry.date)}`;
+  const day = describeDay(entry.date);
   return (
     <Touchable
-      aria-label={`${t('log.developAgain')}: ${title}, ${subtitle}`}
+      aria-label={`${t('log.developAgain')}: ${title}, ${time} · ${day}`}
       onPress={() => developAgain(entry.combinationId, entry.settings)}
     >
       <Card isTinted style={styles.card}>
@@ -42,11 +46,20 @@ export function DevelopAgainCard() {
           <AppText variant="overline" color="accentText">
             {t('log.developAgain')}
           </AppText>
-          <AppText variant="heading" numberOfLines={2}>
-            {title}
-          </AppText>
+          <View style={styles.names}>
+            <AppText variant="heading" numberOfLines={2} style={styles.name}>
+              {entry.film}
+            </AppText>
+            <AppText
+              variant="heading"
+              numberOfLines={1}
+              style={[styles.name, styles.developer]}
+            >
+              {formatDeveloper(entry)}
+            </AppText>
+          </View>
           <AppText variant="caption" color="secondaryText">
-            {subtitle}
+            {`${time} · ${day.replace(/ /g, '\u00a0')}`}
           </AppText>
         </View>
         {!isLargeText && (
@@ -68,6 +81,9 @@ const useStyles = createStylesHook(({ colors }) =>
       paddingHorizontal: 20,
     },
     texts: { flex: 1, gap: 2 },
+    names: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
+    name: { flexShrink: 1 },
+    developer: { fontFamily: FONTS.regular },
     play: {
       width: BUTTON_HEIGHT,
       height: BUTTON_HEIGHT,

@@ -31,7 +31,7 @@ export function RunDetails({ entry }: { entry: LogEntry }) {
                       duration: formatDuration(plannedSeconds),
                     })
               }
-              control={
+              trailing={
                 <AppText variant="label">
                   {actualSeconds === 0
                     ? t('run.done.skipped')

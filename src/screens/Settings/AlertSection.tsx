@@ -119,6 +119,8 @@ export function AlertSection() {
           isOn={preferences.inversionTicks}
           onChange={inversionTicks => change({ inversionTicks })}
         />
+      </RowCard>
+      <RowCard>
         <StepperRow
           label={t('settings.alerts.leadIn')}
           description={t('settings.alerts.leadInDescription')}

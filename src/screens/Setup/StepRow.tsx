@@ -8,7 +8,7 @@ import type { PreparedStep } from '../../domain/setup/prepareRun';
 import { useFormatters } from '../../hooks/useFormatters';
 import { translateStepName } from '../../i18n/labels';
 import { RADII } from '../../theme/metrics';
-import { createStylesHook } from '../../theme/theme';
+import { createStylesHook, useTheme } from '../../theme/theme';
 import { StepSheet } from './StepSheet';
 
 interface StepRowProps {
@@ -22,6 +22,7 @@ interface StepRowProps {
 export function StepRow({ step, index, isCountable, isCounted }: StepRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const { formatTemperatureRange } = useFormatters();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const name = translateStepName(t, step.name);
@@ -38,6 +39,11 @@ export function StepRow({ step, index, isCountable, isCounted }: StepRowProps) {
       t('setup.steps.was', { time: formatDuration(originalSeconds) }),
     isCounted && t('setup.wash.counted'),
   ].filter(Boolean);
+  const caption = details.length > 0 && (
+    <AppText variant="caption" color="secondaryText" style={styles.caption}>
+      {details.join(' · ')}
+    </AppText>
+  );
 
   return (
     <>
@@ -48,17 +54,14 @@ export function StepRow({ step, index, isCountable, isCounted }: StepRowProps) {
       >
         <View style={styles.texts}>
           <AppText variant="label">{name}</AppText>
-          {details.length > 0 && (
-            <AppText variant="caption" color="secondaryText">
-              {details.join(' · ')}
-            </AppText>
-          )}
+          {!isLargeText && caption}
         </View>
         <View style={[styles.time, isChanged && styles.changedTime]}>
           <AppText variant="label" color={isChanged ? 'accentText' : 'text'}>
             {time}
           </AppText>
         </View>
+        {isLargeText && caption}
       </Touchable>
       {isSheetOpen && (
         <StepSheet
@@ -75,16 +78,17 @@ export function StepRow({ step, index, isCountable, isCounted }: StepRowProps) {
 const useStyles = createStylesHook(({ colors, fontScale }) =>
   StyleSheet.create({
     row: {
-      minHeight: 48,
+      minHeight: 46,
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',
       alignContent: 'center',
       justifyContent: 'flex-end',
       columnGap: 12,
-      paddingVertical: 7,
+      paddingVertical: 6,
     },
     texts: { flexGrow: 1, flexShrink: 1, flexBasis: 60 * fontScale },
+    caption: { width: '100%' },
     time: {
       minWidth: 70,
       alignItems: 'flex-end',

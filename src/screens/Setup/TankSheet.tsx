@@ -71,7 +71,7 @@ export function TankSheet({ onClose }: { onClose: () => void }) {
             <OptionRow
               key={preset.id}
               label={t(`chemistry.tanks.${preset.id}`)}
-              value={formatVolume(preset.volumeMl)}
+              description={formatVolume(preset.volumeMl)}
               isSelected={typedMl === undefined && preset.id === tank?.presetId}
               onPress={() => choosePreset(preset)}
             />
