@@ -50,3 +50,22 @@ test('fast typing through results and no results ends on the right list', async 
   }
   await expect(page.getByRole('heading', { name: 'Pan 400' })).toBeInViewport();
 });
+
+test('the search field keeps every key that is typed after scrolling', async ({
+  phone,
+  page,
+}) => {
+  await phone.launch();
+  await phone.press('Catalogue');
+  const firstRow = page.getByRole('button', { name: 'HP5 Plus, D-76 stock' });
+  await firstRow.hover();
+  await page.mouse.wheel(0, 6000);
+  await expect(firstRow).not.toBeInViewport();
+  const searchField = page.getByRole('searchbox').last();
+
+  await searchField.click();
+  await expect(firstRow).toBeInViewport();
+  await page.keyboard.type('trix');
+
+  await expect(searchField).toHaveValue('trix');
+});
