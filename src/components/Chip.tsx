@@ -46,16 +46,19 @@ export function Chip({
   );
 }
 
-/** A row of chips that scrolls sideways, from one screen edge to the other. */
-export function ChipRow({ children }: PropsWithChildren) {
+/** A row of chips that scrolls sideways, through its parent's padding `inset`. */
+export function ChipRow({
+  inset = GUTTER,
+  children,
+}: PropsWithChildren<{ inset?: number }>) {
   const styles = useStyles();
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.row}
-      contentContainerStyle={styles.rowContent}
+      style={[styles.row, { marginHorizontal: -inset }]}
+      contentContainerStyle={[styles.rowContent, { paddingHorizontal: inset }]}
     >
       {children}
     </ScrollView>
@@ -90,8 +93,8 @@ const useStyles = createStylesHook(({ colors }) =>
     },
     selected: { borderColor: colors.accent, backgroundColor: colors.accent },
     label: { flexShrink: 1 },
-    row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER },
-    rowContent: { gap: 8, paddingHorizontal: GUTTER },
-    group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+    row: { flexGrow: 0, flexShrink: 0 },
+    rowContent: { gap: 6 },
+    group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   }),
 );

@@ -1,7 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { RADII } from '../theme/metrics';
-import { createStylesHook } from '../theme/theme';
+import { createStylesHook, useTheme } from '../theme/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon, type IconComponent } from './Icon';
@@ -20,10 +21,12 @@ export function EmptyState({
   children,
 }: PropsWithChildren<EmptyStateProps>) {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
+  const isCompact = useIsNarrowWindow() || isLargeText;
   return (
-    <Card style={styles.card}>
-      <View style={styles.symbol}>
-        <Icon icon={icon} size={36} color="accentText" />
+    <Card style={[styles.card, isCompact && styles.compactCard]}>
+      <View style={[styles.symbol, isCompact && styles.compactSymbol]}>
+        <Icon icon={icon} size={isCompact ? 26 : 36} color="accentText" />
       </View>
       <AppText role="heading" variant="heading" style={styles.centered}>
         {title}
@@ -39,6 +42,7 @@ export function EmptyState({
 const useStyles = createStylesHook(({ colors }) =>
   StyleSheet.create({
     card: { gap: 8, paddingHorizontal: 24, paddingVertical: 32 },
+    compactCard: { paddingHorizontal: 14, paddingVertical: 20 },
     symbol: {
       width: 80,
       height: 80,
@@ -49,6 +53,7 @@ const useStyles = createStylesHook(({ colors }) =>
       borderRadius: RADII.pill,
       backgroundColor: colors.accentTint,
     },
+    compactSymbol: { width: 56, height: 56, marginBottom: 2 },
     centered: { textAlign: 'center' },
     actions: { gap: 10, marginTop: 14 },
   }),

@@ -2,21 +2,13 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  StatusBar,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ViewProps,
-} from 'react-native';
+import { StatusBar, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { GUTTER, MIN_TOUCH_SIZE, RADII } from '../theme/metrics';
 import { createStylesHook, useTheme } from '../theme/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-
-/** Below this width, a full-size title leaves no room for three buttons. */
-const NARROW_SCREEN_WIDTH = 350;
 
 function HeaderFrame({ style, ...props }: ViewProps) {
   const { top } = useSafeAreaInsets();
@@ -50,7 +42,7 @@ interface HeaderProps {
 export function TabHeader({ title, actions }: HeaderProps) {
   const styles = useStyles();
   const { isLargeText } = useTheme();
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   return (
     <HeaderFrame style={[styles.row, styles.wrapping]}>
       <AppText
@@ -77,12 +69,13 @@ export function StackHeader({
   leading = <BackButton />,
 }: StackHeaderProps) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   return (
     <HeaderFrame style={styles.row}>
       {leading}
       <AppText
         role="heading"
-        variant="heading"
+        variant={isNarrow ? 'subheading' : 'heading'}
         numberOfLines={2}
         style={styles.stackTitle}
       >

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
+  type ScrollViewProps,
   StyleSheet,
   View,
 } from 'react-native';
@@ -14,12 +15,15 @@ interface ScreenProps {
   header?: ReactNode;
   /** Stays below the content and above the keyboard: the main action. */
   footer?: ReactNode;
+  /** For a footer whose text could be read as part of the content. */
+  hasFooterDivider?: boolean;
 }
 
 /** A screen whose content scrolls by itself, such as a list. */
 export function Screen({
   header,
   footer,
+  hasFooterDivider = false,
   children,
 }: PropsWithChildren<ScreenProps>) {
   const styles = useStyles();
@@ -29,7 +33,13 @@ export function Screen({
       {header}
       <View style={styles.body}>{children}</View>
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottomInset + 12 }]}>
+        <View
+          style={[
+            styles.footer,
+            hasFooterDivider && styles.divided,
+            { paddingBottom: bottomInset + 12 },
+          ]}
+        >
           {footer}
         </View>
       ) : null}
@@ -40,24 +50,27 @@ export function Screen({
 interface ScrollScreenProps extends ScreenProps {
   /** Scrolls with the content, from one screen edge to the other. */
   scrollingHeader?: ReactNode;
+  onScroll?: ScrollViewProps['onScroll'];
 }
 
 /** A screen of stacked content with the standard gutter. */
 export function ScrollScreen({
-  header,
   scrollingHeader,
-  footer,
+  onScroll,
   children,
+  ...screenProps
 }: PropsWithChildren<ScrollScreenProps>) {
   const styles = useStyles();
   const bottomInset = useBottomInset();
   return (
-    <Screen header={header} footer={footer}>
+    <Screen {...screenProps}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={32}
+        onScroll={onScroll}
         contentContainerStyle={[
           styles.scrollContent,
-          { paddingBottom: GUTTER + (footer ? 0 : bottomInset) },
+          { paddingBottom: GUTTER + (screenProps.footer ? 0 : bottomInset) },
         ]}
       >
         {scrollingHeader}
@@ -74,5 +87,6 @@ const useStyles = createStylesHook(({ colors }) =>
     scrollContent: { flexGrow: 1 },
     content: { flexGrow: 1, gap: 12, paddingHorizontal: GUTTER, paddingTop: 4 },
     footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 10 },
+    divided: { borderTopWidth: 1, borderTopColor: colors.border },
   }),
 );

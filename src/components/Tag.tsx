@@ -4,22 +4,34 @@ import { RADII } from '../theme/metrics';
 import { createStylesHook } from '../theme/theme';
 import { AppText } from './AppText';
 
-export const Tag = memo(function TagContent({ label }: { label: string }) {
+interface TagProps {
+  label: string;
+  isWarning?: boolean;
+}
+
+export const Tag = memo(function TagContent({ label, isWarning }: TagProps) {
+  const styles = useStyles();
   return (
-    <View style={useStyles().tag}>
-      <AppText variant="tag" color="accentText">
+    <View style={[styles.tag, isWarning && styles.warning]}>
+      <AppText variant="tag" color={isWarning ? 'onError' : 'accentText'}>
         {label}
       </AppText>
     </View>
   );
 });
 
-export function TagList({ labels }: { labels: string[] }) {
+interface TagListProps {
+  labels: string[];
+  /** The one of `labels` that is shown as a warning. */
+  warningLabel?: string;
+}
+
+export function TagList({ labels, warningLabel }: TagListProps) {
   return (
     <View style={useStyles().list}>
       {labels.map((label, index) => (
         // By index, so that a recycled list row reuses its views.
-        <Tag key={index} label={label} />
+        <Tag key={index} label={label} isWarning={label === warningLabel} />
       ))}
     </View>
   );
@@ -34,6 +46,7 @@ const useStyles = createStylesHook(({ colors }) =>
       borderRadius: RADII.chip,
       backgroundColor: colors.accentTint,
     },
+    warning: { backgroundColor: colors.error },
     list: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
   }),
 );

@@ -63,6 +63,7 @@ export const CombinationRow = memo(function CombinationRowContent({
           time={time}
           temperature={temperature}
           tags={tags}
+          warningTag={t('detail.caution')}
         />
         {footer ? (
           <>

@@ -11,6 +11,8 @@ interface FilmSummaryProps extends Pick<Combination, 'manufacturer' | 'ei'> {
   time: string;
   temperature: string;
   tags: string[];
+  /** The one of `tags` that is shown as a warning. */
+  warningTag?: string;
 }
 
 /** The main line of a list card: a film tile, two names, a time and tags. */
@@ -22,6 +24,7 @@ export function FilmSummary({
   time,
   temperature,
   tags,
+  warningTag,
 }: FilmSummaryProps) {
   const { isLargeText } = useTheme();
   const tile = <FilmTile manufacturer={manufacturer} ei={ei} />;
@@ -44,7 +47,9 @@ export function FilmSummary({
     </View>
   );
 
-  const tagList = tags.length > 0 && <TagList labels={tags} />;
+  const tagList = tags.length > 0 && (
+    <TagList labels={tags} warningLabel={warningTag} />
+  );
 
   return isLargeText ? (
     <>
@@ -72,8 +77,9 @@ export function FilmSummary({
 const styles = StyleSheet.create({
   main: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   texts: { flex: 1, gap: 4 },
-  namesAndTime: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  names: { flexGrow: 1, flexShrink: 1 },
+  namesAndTime: { flexDirection: 'row', gap: 8 },
+  // The padding levels the baselines of the title and the larger time.
+  names: { flexGrow: 1, flexShrink: 1, paddingTop: 4 },
   timeColumn: { alignItems: 'flex-end' },
   timeLine: {
     flex: 1,

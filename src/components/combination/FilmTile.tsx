@@ -39,7 +39,10 @@ export const FilmTile = memo(function FilmTileContent({
       style={[styles.tile, { backgroundColor: getFilmTileColor(manufacturer) }]}
     >
       <Perforations />
-      <Text allowFontScaling={false} style={styles.ei}>
+      <Text
+        allowFontScaling={false}
+        style={[styles.ei, ei >= 10_000 && styles.fiveDigits]}
+      >
         {ei}
       </Text>
     </View>
@@ -60,4 +63,5 @@ const styles = StyleSheet.create({
     textAlign: 'center',
     color: FILM_TILE_TEXT_COLOR,
   },
+  fiveDigits: { fontSize: 11.5 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { CountedOption, FilterOption } from '../../domain/search/filters';
 import { compactText, splitWords } from '../../domain/search/text';
 import { GUTTER } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
 import { AppText } from '../AppText';
 import { Divider, RowCard } from '../Card';
 import { SearchField } from '../fields/SearchField';
@@ -34,14 +35,18 @@ export function FilterSheet({
   onClose,
 }: FilterSheetProps) {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const [query, setQuery] = useState('');
 
   function renderOption(option?: ListedOption) {
+    const label = option?.label ?? t('catalogue.filters.all');
+    const count = option?.recordCount?.toString();
     return (
       <OptionRow
         key={option?.value ?? ''}
-        label={option?.label ?? t('catalogue.filters.all')}
-        value={option?.recordCount?.toString()}
+        // Large text leaves no room for a column of counts.
+        label={isLargeText && count ? `${label} (${count})` : label}
+        value={isLargeText ? undefined : count}
         isSelected={option?.value === selected?.value}
         onPress={() => {
           onClose();

@@ -1,5 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SHADOWS } from '../../theme/metrics';
@@ -15,12 +16,15 @@ interface SearchFieldProps extends Pick<InputProps, 'onFocus' | 'onBlur'> {
   placeholder: string;
   value: string;
   onChangeText: (query: string) => void;
+  /** An icon button at the end of the field. */
+  action?: ReactNode;
 }
 
 export function SearchField({
   placeholder,
   value,
   onChangeText,
+  action,
   ...focusHandlers
 }: SearchFieldProps) {
   const { t } = useTranslation();
@@ -39,14 +43,17 @@ export function SearchField({
       frameStyle={useStyles().frame}
       leading={<Icon icon={Search} size={20} color="secondaryText" />}
       trailing={
-        value !== '' && (
-          <IconButton
-            icon={X}
-            variant="plain"
-            label={t('common.clearSearch')}
-            onPress={() => onChangeText('')}
-          />
-        )
+        <>
+          {value !== '' && (
+            <IconButton
+              icon={X}
+              variant="plain"
+              label={t('common.clearSearch')}
+              onPress={() => onChangeText('')}
+            />
+          )}
+          {action}
+        </>
       }
       {...focusHandlers}
     />
