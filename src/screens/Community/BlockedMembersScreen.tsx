@@ -1,4 +1,5 @@
 import UserCheck from 'lucide-react-native/icons/user-check';
+import UserX from 'lucide-react-native/icons/user-x';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
@@ -37,6 +38,7 @@ function MemberRow({ member, onUnblocked }: MemberRowProps) {
   });
   return (
     <Row
+      icon={UserX}
       label={name}
       description={errorMessage}
       control={

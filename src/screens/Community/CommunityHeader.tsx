@@ -19,7 +19,7 @@ import { selectSortedCatalogue } from '../../redux/catalogue/selectors';
 import { selectCatalogueReference } from '../../redux/slices/catalogueSlice';
 import { selectSharedCombinations } from '../../redux/slices/communitySlice';
 import { useTheme } from '../../theme/theme';
-import { useStyles } from './CommunityScreen.styles';
+import { styles } from './CommunityScreen.styles';
 import type { QueryControls } from './useCommunityQuery';
 
 const FILTER_NAMES: FilterName[] = ['film', 'developer', 'ei'];
@@ -53,7 +53,6 @@ export const CommunityHeader = memo(function CommunityHeaderContent({
   isBusy,
 }: CommunityHeaderProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { colors, isLargeText } = useTheme();
   const { height } = useWindowDimensions();
   const [areFiltersShown, setAreFiltersShown] = useState(false);
@@ -78,25 +77,21 @@ export const CommunityHeader = memo(function CommunityHeaderContent({
         )}
       </HeroHeader>
       <View style={styles.controls}>
-        <View style={styles.searchRow}>
-          <View style={styles.search}>
-            <SearchField
-              placeholder={t('community.searchPlaceholder')}
-              value={controls.searchText}
-              onChangeText={controls.setSearchText}
-            />
-          </View>
-          <View style={styles.filterButtonFrame}>
+        <SearchField
+          placeholder={t('community.searchPlaceholder')}
+          value={controls.searchText}
+          onChangeText={controls.setSearchText}
+          action={
             <IconButton
               icon={SlidersHorizontal}
-              variant={hasActiveFilter(controls.filters) ? 'accent' : 'surface'}
+              variant={hasActiveFilter(controls.filters) ? 'accent' : 'inset'}
               label={t('community.filters')}
               aria-expanded={areFiltersShown}
               style={styles.filterButton}
               onPress={() => setAreFiltersShown(!areFiltersShown)}
             />
-          </View>
-        </View>
+          }
+        />
         <View>
           <ChipRow>
             {COMMUNITY_SORTS.map(sort => (

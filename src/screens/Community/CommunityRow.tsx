@@ -14,6 +14,7 @@ import {
   selectIsWithdrawn,
   selectPhotos,
 } from '../../redux/slices/communitySlice';
+import { useTheme } from '../../theme/theme';
 import { PhotoThumbnails } from '../Photos/PhotoThumbnails';
 
 interface CommunityRowProps {
@@ -27,6 +28,7 @@ export const CommunityRow = memo(function CommunityRowContent({
 }: CommunityRowProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  const { isLargeText } = useTheme();
   const { id, ownerId, authorName, ratingAvg, ratingCount, useCount } =
     combination;
   const isWithdrawn = useAppSelector(state => selectIsWithdrawn(state, id));
@@ -42,7 +44,7 @@ export const CommunityRow = memo(function CommunityRowContent({
   ].filter(Boolean);
   const status = isWithdrawn
     ? t('community.withdrawn.title')
-    : counts.join(' · ');
+    : counts.join(isLargeText ? '\n' : ' · ');
   const author = isOwn
     ? t('community.byYou')
     : authorName && t('community.byAuthor', { name: authorName });
@@ -65,7 +67,7 @@ export const CommunityRow = memo(function CommunityRowContent({
             <View style={styles.statistics}>
               <Icon
                 icon={isWithdrawn ? EyeOff : Star}
-                size={15}
+                size={isLargeText ? 22 : 15}
                 color={average ? 'accent' : 'secondaryText'}
                 isFilled={Boolean(average)}
               />
@@ -100,6 +102,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: 12,
+    rowGap: 4,
   },
   statistics: {
     flexShrink: 1,

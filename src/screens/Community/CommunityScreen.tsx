@@ -19,7 +19,7 @@ import { GUTTER } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { CommunityHeader } from './CommunityHeader';
 import { CommunityRow } from './CommunityRow';
-import { useStyles } from './CommunityScreen.styles';
+import { styles } from './CommunityScreen.styles';
 import { EmptyCommunity } from './EmptyCommunity';
 import { SignInBanner } from './SignInBanner';
 import { useCommunityList } from './useCommunityList';
@@ -28,7 +28,6 @@ import { useListedCombinations } from './useListedCombinations';
 
 export function CommunityScreen() {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { colors } = useTheme();
   const bottomInset = useBottomInset();
   const openDetail = useOpenDetail();
