@@ -6,11 +6,14 @@ export const useStyles = createStylesHook(({ colors, isLargeText }) =>
   StyleSheet.create({
     toolbar: {
       flexDirection: 'row',
+      alignItems: 'center',
       justifyContent: 'space-between',
+      gap: 10,
       paddingBottom: 10,
       borderBottomLeftRadius: 0,
       borderBottomRightRadius: 0,
     },
+    toolbarTitle: { flex: 1 },
     actions: { flexDirection: 'row', gap: 8 },
     hero: {
       marginBottom: 10,
@@ -38,6 +41,15 @@ export const useStyles = createStylesHook(({ colors, isLargeText }) =>
       paddingVertical: 10,
       borderRadius: RADII.field,
       backgroundColor: colors.heroPanel,
+    },
+    // Four statistics that exceed one line wrap as two and two.
+    statisticPair: {
+      flexGrow: 1,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      maxWidth: '100%',
+      minWidth: isLargeText ? '100%' : 0,
+      gap: 8,
     },
     statistic: {
       flexGrow: 1,

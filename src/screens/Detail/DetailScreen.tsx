@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { BelowFold } from '../../components/BelowFold';
 import { Button } from '../../components/Button';
 import { showToast } from '../../components/overlays/toast';
-import { ScrollScreen } from '../../components/Screen';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import type { StackScreenProps } from '../../navigation/routes';
 import { saveToLibrary } from '../../redux/library/libraryThunks';
@@ -21,7 +20,7 @@ import { SendButton } from '../Photos/SendButton';
 import { AgitationSection } from './AgitationSection';
 import { AuthorSection } from './AuthorSection';
 import { CommunityTimesSection } from './CommunityTimesSection';
-import { DetailHero, DetailToolbar } from './DetailHero';
+import { DetailFrame } from './DetailFrame';
 import { DetailNotices } from './DetailNotices';
 import { DetailPhotos } from './DetailPhotos';
 import { DetailTags } from './DetailTags';
@@ -69,14 +68,14 @@ export function DetailScreen({
     return <MissingDetail request={request} />;
   }
   return (
-    <ScrollScreen
-      header={
-        <DetailToolbar>
+    <DetailFrame
+      combination={combination}
+      actions={
+        <>
           <SaveButton combination={combination} />
           <CombinationActions combination={combination} />
-        </DetailToolbar>
+        </>
       }
-      scrollingHeader={<DetailHero combination={combination} />}
       footer={
         <Button
           icon={Play}
@@ -103,11 +102,11 @@ export function DetailScreen({
         {combination.source === 'catalogue' && (
           <CommunityTimesSection combination={combination} />
         )}
-        <SendButton combination={combination} shareUrl={shareUrl} />
         <SourceSection combination={combination} />
         <AuthorSection combination={combination} />
+        <SendButton combination={combination} shareUrl={shareUrl} />
         <DeleteCombinationButton combinationId={combinationId} />
       </BelowFold>
-    </ScrollScreen>
+    </DetailFrame>
   );
 }

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
@@ -22,24 +23,16 @@ function SourceRow({
 }) {
   const { t } = useTranslation();
   const { links } = useEnvironment().services;
-  const { publisher, edition, transcribedBy, transcriptionLicence, url } =
-    source;
+  const { publisher, edition, url } = source;
   const citation = [
     publisher,
     edition,
     pages.length > 0 && t('detail.source.page', { pages: pages.join(', ') }),
   ];
-  const credit = [
-    transcribedBy && t('detail.source.transcribedBy', { name: transcribedBy }),
-    transcriptionLicence,
-  ];
   const rowProps = {
     icon: FileText,
     label: source.title,
-    description: [citation, credit]
-      .map(parts => parts.filter(Boolean).join(' · '))
-      .join('\n')
-      .trim(),
+    description: citation.filter(Boolean).join(' · '),
   };
 
   if (!url) {
@@ -61,32 +54,50 @@ function SourceRow({
   );
 }
 
+function listCredits(
+  t: TFunction,
+  { transcribedBy: name, transcriptionLicence: licence }: SourceDocument,
+): string[] {
+  if (!name) {
+    return [];
+  }
+  return [
+    licence
+      ? t('detail.source.transcribedWithLicence', { name, licence })
+      : t('detail.source.transcribedBy', { name }),
+  ];
+}
+
 /** Names the documents that a catalogue record's times come from. */
 export function SourceSection({ combination }: { combination: Combination }) {
   const { t } = useTranslation();
   const { sources } = useAppSelector(selectCatalogueReference);
   const { publication } = combination;
-  const sourceRows = [...listCitedPages(combination)].flatMap(([id, pages]) => {
+  const citations = [...listCitedPages(combination)].flatMap(([id, pages]) => {
     const source = sources.find(candidate => candidate.id === id);
-    return source
-      ? [<SourceRow key={id} source={source} pages={[...pages]} />]
-      : [];
+    return source ? [{ source, pages: [...pages] }] : [];
   });
 
-  if (!publication || (sourceRows.length === 0 && !publication.citation)) {
+  if (!publication || (citations.length === 0 && !publication.citation)) {
     return null;
   }
+  const footnotes = new Set([
+    t(
+      publication.byManufacturer
+        ? 'detail.source.byManufacturer'
+        : 'detail.source.byOthers',
+    ),
+    ...citations.flatMap(({ source }) => listCredits(t, source)),
+  ]);
   return (
     <Section
       title={t('detail.source.title')}
-      footnote={t(
-        publication.byManufacturer
-          ? 'detail.source.byManufacturer'
-          : 'detail.source.byOthers',
-      )}
+      footnote={[...footnotes].join(' ')}
     >
       <RowCard>
-        {sourceRows}
+        {citations.map(citation => (
+          <SourceRow key={citation.source.id} {...citation} />
+        ))}
         {publication.citation ? (
           <Row icon={FileText} label={publication.citation} />
         ) : null}

@@ -41,14 +41,18 @@ function StepRow({ step, combinationId }: StepRowProps) {
         style={[styles.dot, step.kind === 'develop' && styles.developDot]}
       />
       <View style={styles.texts}>
-        <AppText variant="label">{translateStepName(t, step.name)}</AppText>
+        <View style={styles.row}>
+          <AppText variant="label" style={styles.texts}>
+            {translateStepName(t, step.name)}
+          </AppText>
+          <AppText variant="label">{formatDuration(step.seconds)}</AppText>
+        </View>
         {details.length > 0 && (
           <AppText variant="caption" color="secondaryText">
             {details.join(' · ')}
           </AppText>
         )}
       </View>
-      <AppText variant="label">{formatDuration(step.seconds)}</AppText>
     </View>
   );
 }

@@ -11,6 +11,7 @@ import {
   computeRangeFraction,
 } from '../../domain/temperatureChart';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { usePreference } from '../../hooks/usePreference';
 import { createStylesHook, useTheme } from '../../theme/theme';
 
@@ -50,11 +51,14 @@ export function TemperatureChart({
   const { colors, isLargeText } = useTheme();
   const { formatTemperature } = useFormatters();
   const [unit] = usePreference('unit');
+  const isNarrow = useIsNarrowWindow();
   const [width, setWidth] = useState(0);
 
   const { ticks, points } = buildTemperatureChart(combination, unit);
+  const hasHourLabels = ticks.some(tick => tick.seconds >= 3600);
+  const areLabelsWide = isLargeText || (isNarrow && hasHourLabels);
   const labelledTicks = ticks.filter(
-    (_, index) => !isLargeText || index % 2 === 1,
+    (_, index) => !areLabelsWide || index % 2 === 1,
   );
   const knownLabel = t(
     combination.source === 'catalogue'
@@ -148,7 +152,7 @@ export function TemperatureChart({
 
 const useStyles = createStylesHook(({ colors, fontScale }) =>
   StyleSheet.create({
-    chart: { paddingVertical: 10 },
+    chart: { gap: 2, paddingVertical: 10 },
     legend: {
       flexDirection: 'row',
       flexWrap: 'wrap',
