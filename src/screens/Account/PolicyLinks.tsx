@@ -29,6 +29,10 @@ export function PolicyLinks() {
 }
 
 const styles = StyleSheet.create({
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
-  link: { maxWidth: '100%', paddingHorizontal: 10 },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+  },
+  link: { maxWidth: '100%', paddingHorizontal: 6 },
 });

@@ -43,19 +43,13 @@ export function ProfileRow({ user }: { user: User }) {
           </View>
         )}
         <View style={styles.texts}>
-          <View style={styles.nameLine}>
-            <AppText variant="subheading" style={styles.name}>
-              {user.displayName}
-            </AppText>
-            <View>
-              <Icon icon={Pencil} size={16} color="secondaryText" />
-            </View>
-          </View>
+          <AppText variant="subheading">{user.displayName}</AppText>
           <AppText variant="caption" color="secondaryText">
             {user.email}
           </AppText>
           {user.isCurator && <TagList labels={[t('account.curator')]} />}
         </View>
+        <Icon icon={Pencil} size={18} color="secondaryText" />
       </Touchable>
       {isEditing && (
         <Sheet
@@ -79,7 +73,7 @@ const useStyles = createStylesHook(({ colors }) =>
     row: {
       flexDirection: 'row',
       alignItems: 'center',
-      gap: 14,
+      gap: 12,
       paddingVertical: 14,
     },
     avatar: {
@@ -91,7 +85,5 @@ const useStyles = createStylesHook(({ colors }) =>
       backgroundColor: colors.accent,
     },
     texts: { flex: 1, gap: 2 },
-    nameLine: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-    name: { flexShrink: 1 },
   }),
 );

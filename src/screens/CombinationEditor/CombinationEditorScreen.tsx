@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CatalogueGate } from '../../components/combination/CatalogueGate';
-import { StackHeader } from '../../components/Headers';
 import { ScrollScreen } from '../../components/Screen';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -11,6 +10,7 @@ import { selectCatalogueStatus } from '../../redux/slices/catalogueSlice';
 import { createId } from '../../services/ids';
 import { CatalogueEditor } from '../Curation/CatalogueEditor';
 import { CombinationForm } from './CombinationForm';
+import { EditorHeader } from './EditorHeader';
 import { MissingRecord } from './MissingRecord';
 import { useInitialValues } from './useInitialValues';
 
@@ -54,7 +54,7 @@ export function CombinationEditorScreen(props: Props) {
   if (isWaitingForCatalogue) {
     const title = t(combinationId ? 'editor.editTitle' : 'editor.newTitle');
     return (
-      <ScrollScreen header={<StackHeader title={title} />}>
+      <ScrollScreen header={<EditorHeader title={title} />}>
         <CatalogueGate />
       </ScrollScreen>
     );

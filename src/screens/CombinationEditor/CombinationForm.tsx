@@ -1,6 +1,7 @@
 import FileClock from 'lucide-react-native/icons/file-clock';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { BelowFold } from '../../components/BelowFold';
 import { TextField } from '../../components/fields/TextField';
@@ -116,15 +117,19 @@ export function CombinationForm<SaveResult>({
         <VariationList control={control} />
         <AgitationSection control={control} target={subject.target} />
         <StepList control={control} target={subject.target} />
-        <TextField
-          multiline
-          label={t('editor.fields.notes')}
-          placeholder={t('editor.notesPlaceholder')}
-          {...toTextProps(notes)}
-        />
+        <View style={styles.notes}>
+          <TextField
+            multiline
+            label={t('editor.fields.notes')}
+            placeholder={t('editor.notesPlaceholder')}
+            {...toTextProps(notes)}
+          />
+        </View>
         {renderExtraFields?.(form, releaseForm)}
       </BelowFold>
       {discardDialog}
     </EditorFrame>
   );
 }
+
+const styles = StyleSheet.create({ notes: { marginTop: 8 } });

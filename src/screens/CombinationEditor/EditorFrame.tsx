@@ -49,6 +49,7 @@ export function EditorFrame({
           )}
         </>
       }
+      hasFooterDivider
       footer={
         <>
           {saveError !== undefined && (

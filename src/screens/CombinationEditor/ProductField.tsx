@@ -8,7 +8,7 @@ import {
 } from '../../components/fields/TextField';
 import type { Developer, Film } from '../../domain/catalogue';
 import { createSuggester } from '../../domain/editing/suggestions';
-import { CARD_PADDING, GUTTER } from '../../theme/metrics';
+import { CARD_PADDING } from '../../theme/metrics';
 
 interface ProductFieldProps<Product> extends Omit<TextFieldProps, 'onChange'> {
   value: string;
@@ -42,23 +42,21 @@ export function ProductField<Product extends Film | Developer>({
         {...fieldProps}
       />
       {suggestions.length > 0 && (
-        <View style={styles.suggestions}>
-          <ChipRow>
-            {suggestions.map(product => (
-              <Chip
-                key={`${product.manufacturer}/${product.name}`}
-                label={formatProduct(product)}
-                aria-label={t('editor.useSuggestion', {
-                  name: formatProduct(product),
-                })}
-                onPress={() => {
-                  setIsSuggesting(false);
-                  onChoose(product);
-                }}
-              />
-            ))}
-          </ChipRow>
-        </View>
+        <ChipRow inset={CARD_PADDING}>
+          {suggestions.map(product => (
+            <Chip
+              key={`${product.manufacturer}/${product.name}`}
+              label={formatProduct(product)}
+              aria-label={t('editor.useSuggestion', {
+                name: formatProduct(product),
+              })}
+              onPress={() => {
+                setIsSuggesting(false);
+                onChoose(product);
+              }}
+            />
+          ))}
+        </ChipRow>
       )}
     </View>
   );
@@ -66,6 +64,4 @@ export function ProductField<Product extends Film | Developer>({
 
 const styles = StyleSheet.create({
   field: { gap: 4 },
-  // `ChipRow` extends by the screen's gutter, and must end at the card's edges.
-  suggestions: { marginHorizontal: GUTTER - CARD_PADDING },
 });

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { RowCard } from '../../components/Card';
 import { TextField } from '../../components/fields/TextField';
 import { SwitchRow } from '../../components/rows/SwitchRow';
-import { Section } from '../../components/Section';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectCatalogueReference } from '../../redux/slices/catalogueSlice';
+import { FieldSection } from '../CombinationEditor/FieldSection';
 import type { CombinationFormState } from '../CombinationEditor/useCombinationForm';
 import { toTextProps, useField } from '../CombinationEditor/useField';
 
@@ -23,7 +22,17 @@ export function AttributionFields({ form, sourceId }: AttributionFieldsProps) {
     ({ id }) => id === sourceId,
   );
   return (
-    <Section title={t('detail.source.title')}>
+    <FieldSection
+      title={t('detail.source.title')}
+      row={
+        <SwitchRow
+          label={t('curation.editor.byManufacturer')}
+          description={t('curation.editor.byManufacturerHint')}
+          isOn={byManufacturer.value ?? false}
+          onChange={byManufacturer.onChange}
+        />
+      }
+    >
       <TextField
         label={t('editor.fields.attribution')}
         placeholder={t('curation.editor.citationPlaceholder')}
@@ -36,14 +45,6 @@ export function AttributionFields({ form, sourceId }: AttributionFieldsProps) {
         }
         {...toTextProps(citation)}
       />
-      <RowCard>
-        <SwitchRow
-          label={t('curation.editor.byManufacturer')}
-          description={t('curation.editor.byManufacturerHint')}
-          isOn={byManufacturer.value ?? false}
-          onChange={byManufacturer.onChange}
-        />
-      </RowCard>
       <TextField
         multiline
         label={t('editor.fields.caution')}
@@ -51,6 +52,6 @@ export function AttributionFields({ form, sourceId }: AttributionFieldsProps) {
         hint={t('curation.editor.cautionHint')}
         {...toTextProps(caution)}
       />
-    </Section>
+    </FieldSection>
   );
 }

@@ -97,7 +97,10 @@ export function IntroScreen({ navigation }: StackScreenProps<'Intro'>) {
             <AppText role="heading" variant="title" style={styles.centered}>
               {t(`intro.${key}.title`)}
             </AppText>
-            <AppText color="secondaryText" style={styles.centered}>
+            <AppText
+              color="secondaryText"
+              style={[styles.centered, styles.message]}
+            >
               {t(`intro.${key}.message`)}
             </AppText>
           </ScrollView>

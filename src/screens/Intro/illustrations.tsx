@@ -7,6 +7,10 @@ const PERFORATION_OFFSETS = Array.from(
   (_, index) => 22 + index * 19,
 );
 
+/** Semicircles of growing radius: film on its reel. */
+const REEL_SPIRAL_PATH =
+  'M118 142a4 4 0 0 1 8 0a8 8 0 0 1-16 0a12 12 0 0 1 24 0a16 16 0 0 1-32 0a20 20 0 0 1 40 0a24 24 0 0 1-48 0';
+
 function Canvas({ children }: PropsWithChildren) {
   const { colors } = useTheme();
   return (
@@ -130,32 +134,48 @@ export function TankIllustration() {
   return (
     <Canvas>
       <Path
-        d="M44 150a82 82 0 0 1 22-92M66 58l-19 1M66 58l-1 19M196 90a82 82 0 0 1-22 92M174 182l19-1M174 182l1-19"
+        d="M40 150a82 82 0 0 1 22-92M62 58l-19 1M62 58l-1 19M200 90a82 82 0 0 1-22 92M178 182l19-1M178 182l1-19"
         fill="none"
         stroke={colors.accent}
         strokeWidth={8}
         strokeLinecap="round"
       />
       <G transform="rotate(18 120 120)">
-        <Rect x={101} y={52} width={38} height={20} rx={5} fill={colors.text} />
-        <Path
-          d="M82 86h76l-5 90a10 10 0 0 1-10 9H97a10 10 0 0 1-10-9z"
-          fill={colors.text}
-        />
         <Rect
-          x={75}
-          y={68}
-          width={90}
-          height={26}
-          rx={8}
+          x={79}
+          y={76}
+          width={82}
+          height={108}
+          rx={14}
+          fill={colors.surface}
+        />
+        <Path
+          d="M79 106c14-7 27-7 41 0s27 7 41 0v64a14 14 0 0 1-14 14H93a14 14 0 0 1-14-14z"
           fill={colors.accent}
         />
         <Path
-          d="M101 110l2 56"
-          stroke={colors.accentTint}
-          strokeWidth={6}
+          d={REEL_SPIRAL_PATH}
+          fill="none"
+          stroke={colors.onAccent}
+          strokeWidth={4}
           strokeLinecap="round"
-          opacity={0.5}
+        />
+        <Rect
+          x={79}
+          y={76}
+          width={82}
+          height={108}
+          rx={14}
+          fill="none"
+          stroke={colors.text}
+          strokeWidth={7}
+        />
+        <Rect x={73} y={60} width={94} height={28} rx={9} fill={colors.text} />
+        <Path
+          d="M90 69v10M105 69v10M120 69v10M135 69v10M150 69v10"
+          stroke={colors.accentTint}
+          strokeWidth={3}
+          strokeLinecap="round"
         />
       </G>
     </Canvas>

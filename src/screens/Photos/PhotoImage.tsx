@@ -93,7 +93,7 @@ const useStyles = createStylesHook(({ colors }) =>
     frame: {
       alignItems: 'center',
       justifyContent: 'center',
-      gap: 8,
+      gap: 14,
       overflow: 'hidden',
     },
     filled: { gap: 4, backgroundColor: colors.track },

@@ -94,8 +94,8 @@ const useStyles = createStylesHook(({ colors }) =>
     upload: { gap: 10, paddingVertical: 12 },
     line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
     preview: {
-      width: 48,
-      height: 48,
+      width: 36,
+      height: 36,
       borderRadius: RADII.chip,
       backgroundColor: colors.track,
     },

@@ -10,6 +10,7 @@ import { useParsedText } from '../../components/fields/useParsedText';
 import { IconButton } from '../../components/IconButton';
 import { parseDecimal } from '../../domain/numbers';
 import { createStylesHook } from '../../theme/theme';
+import { FONTS } from '../../theme/typography';
 
 interface NumberStepperRowProps {
   label: string;
@@ -84,22 +85,28 @@ export function NumberStepperRow({
 
 const useStyles = createStylesHook(({ fontScale }) =>
   StyleSheet.create({
-    row: { gap: 6, paddingVertical: 8 },
+    row: { gap: 8, paddingVertical: 10 },
     line: {
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',
-      justifyContent: 'flex-end',
       gap: 6,
     },
-    label: { flexGrow: 1, flexShrink: 1, flexBasis: 100 * fontScale },
-    stepper: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+    // The label takes the spare width, so the stepper grows only on its own line.
+    label: { flexGrow: 1000, flexShrink: 1, flexBasis: 100 * fontScale },
+    stepper: {
+      flexGrow: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 6,
+    },
     frame: {
+      flexGrow: 1,
       width: 36 + 44 * fontScale,
       gap: 4,
       paddingLeft: 4,
       paddingRight: 10,
     },
-    input: { minHeight: 44, textAlign: 'right' },
+    input: { minHeight: 44, fontFamily: FONTS.semiBold, textAlign: 'right' },
   }),
 );
