@@ -59,10 +59,10 @@ type Record struct {
 	WeightedRating int64      `gorm:"->"`
 
 	// SelectWithChildren reads these from other tables.
-	Variations []Variation `gorm:"->;serializer:json"`
-	Steps      []Step      `gorm:"->;serializer:json"`
-	Photos     []Photo     `gorm:"->;serializer:json"`
-	AuthorName *string     `gorm:"->"`
+	Variations Children[Variation] `gorm:"->;type:json"`
+	Steps      Children[Step]      `gorm:"->;type:json"`
+	Photos     Children[Photo]     `gorm:"->;type:json"`
+	AuthorName *string             `gorm:"->"`
 }
 
 // TableName implements GORM's Tabler.

@@ -22,14 +22,6 @@ const recordColumns = `
 	dilution, process, base_seconds, base_temp_c, temperature_compensated, agitation_scheme_id, notes, publication,
 	shared, first_shared_at, hidden, rating_sum, rating_count, use_count, weighted_rating`
 
-// childColumns replaces GORM's Preload, which costs a query for each kind of
-// child and more processor time than the rest of a request.
-const childColumns = `
-	(SELECT json_agg(variations ORDER BY position) FROM variations WHERE combination_id = combinations.id) AS variations,
-	(SELECT json_agg(steps ORDER BY position) FROM steps WHERE combination_id = combinations.id) AS steps,
-	(SELECT json_agg(photos ORDER BY created_at) FROM photos WHERE combination_id = combinations.id) AS photos,
-	(SELECT display_name FROM users WHERE users.id = owner_id) AS author_name`
-
 // SelectWithChildren makes a query for records include their variations, steps,
 // photos and authors' names.
 func SelectWithChildren(tx *gorm.DB) *gorm.DB {

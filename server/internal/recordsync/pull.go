@@ -52,12 +52,13 @@ func (h Handler) ListChanges(ctx context.Context, request api.ListChangesRequest
 
 // findPageEnd returns the last revision of a page that holds limit records and
 // schemes together. Rows with one revision stay on one page, even past limit.
+// The inner orders let PostgreSQL merge two index scans and stop at the page's end.
 func findPageEnd(tx *gorm.DB, userID uuid.UUID, since, current int64, limit int) (int64, error) {
 	var pageEnd []int64
 	err := tx.Raw(`
-		SELECT revision FROM combinations WHERE owner_id = @user AND revision > @since
+		(SELECT revision FROM combinations WHERE owner_id = @user AND revision > @since ORDER BY revision)
 		UNION ALL
-		SELECT revision FROM agitation_schemes WHERE owner_id = @user AND revision > @since
+		(SELECT revision FROM agitation_schemes WHERE owner_id = @user AND revision > @since ORDER BY revision)
 		ORDER BY revision OFFSET @offset LIMIT 1`,
 		sql.Named("user", userID), sql.Named("since", since), sql.Named("offset", limit-1)).Scan(&pageEnd).Error
 	if err != nil || len(pageEnd) == 0 {
