@@ -1,6 +1,7 @@
 package photo
 
 import (
+	"bufio"
 	"context"
 	"errors"
 	"fmt"
@@ -25,8 +26,9 @@ import (
 )
 
 const (
-	maxPhotoCount = 4
-	fileField     = "file"
+	maxPhotoCount  = 4
+	fileField      = "file"
+	copyBufferSize = 64 << 10
 )
 
 var (
@@ -70,7 +72,7 @@ func copyFilePart(file *os.File, form *multipart.Reader) error {
 		return apierror.NewInvalid(apierror.Fields{fileField: api.FieldErrorCodeRequired})
 	}
 	if err == nil {
-		_, err = io.Copy(file, part)
+		err = copyBuffered(file, part)
 	}
 	_, isTooLarge := errors.AsType[*http.MaxBytesError](err)
 	_, isFileError := errors.AsType[*fs.PathError](err)
@@ -78,6 +80,16 @@ func copyFilePart(file *os.File, form *multipart.Reader) error {
 		return err
 	}
 	return apierror.NewInvalid(apierror.Fields{fileField: api.FieldErrorCodeInvalid})
+}
+
+// copyBuffered joins the 4 KiB reads of a multipart body into larger writes.
+func copyBuffered(file *os.File, source io.Reader) error {
+	// The struct hides file.ReadFrom, to which the buffer would pass the whole copy.
+	buffer := bufio.NewWriterSize(struct{ io.Writer }{file}, copyBufferSize)
+	if _, err := buffer.ReadFrom(source); err != nil {
+		return err
+	}
+	return buffer.Flush()
 }
 
 func (s *Service) addPhoto(ctx context.Context, combinationID, photoID uuid.UUID, file *os.File) (combination.Photo, error) {
