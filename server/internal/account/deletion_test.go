@@ -90,17 +90,46 @@ func TestDeletionDoesNotDeadlockWithAWriteOfTheUser(t *testing.T) {
 	server := servertest.Start(t)
 	ann := server.SignIn("Ann")
 	ann.CreateRecord(nil)
-	write := server.DB.Begin()
-	_, err := revision.Next(write, ann.User.ID)
-	require.NoError(t, err)
+	write := server.LockScope(ann.User.ID)
 	deletion := make(chan servertest.Response)
 	go func() { deletion <- ann.Delete("/me") }()
-	require.Eventually(t, func() bool {
-		return server.DB.Exec(`SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`).RowsAffected > 0
-	}, servertest.Timeout, servertest.PollInterval)
+	server.WaitForBlockedQueries(1)
 
 	// A foreign key takes this lock.
 	assert.NoError(t, write.Exec(`SELECT FROM users FOR KEY SHARE NOWAIT`).Error)
+
+	write.Rollback()
+	(<-deletion).RequireSuccess()
+}
+
+func TestDeletionRemovesAVoteWhoseScopeWasLocked(t *testing.T) {
+	t.Parallel()
+	server := servertest.Start(t)
+	ann, id := server.SignIn("Ann"), server.CreateCatalogueRecord().ID
+	ann.Rate(id, 5).RequireSuccess()
+	write := server.LockScope(revision.CatalogueScope)
+	deletion := make(chan servertest.Response)
+	go func() { deletion <- ann.Delete("/me") }()
+	server.WaitForBlockedQueries(1)
+
+	write.Rollback()
+
+	(<-deletion).RequireSuccess()
+	assert.Zero(t, server.NewAnonymousClient().GetRecord(id).RatingCount)
+}
+
+func TestWaitingDeletionDoesNotBlockTheOwnerOfARatedRecord(t *testing.T) {
+	t.Parallel()
+	server := servertest.Start(t)
+	ann, bob := server.SignIn("Ann"), server.SignIn("Bob")
+	ann.Rate(bob.CreateSharedRecord(nil).ID, 5).RequireSuccess()
+	write := server.DB.Begin()
+	require.NoError(t, write.Exec(`SELECT FROM users WHERE id = ? FOR KEY SHARE`, ann.User.ID).Error)
+	deletion := make(chan servertest.Response)
+	go func() { deletion <- ann.Delete("/me") }()
+	server.WaitForBlockedQueries(1)
+
+	assert.NoError(t, write.Exec(`SELECT FROM revision_counters WHERE scope = ? FOR UPDATE NOWAIT`, bob.User.ID).Error)
 
 	write.Rollback()
 	(<-deletion).RequireSuccess()

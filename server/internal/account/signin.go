@@ -5,7 +5,6 @@ import (
 	"fmt"
 	"strings"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"wetside/server/api"
@@ -31,8 +30,6 @@ type Handler struct {
 	Jobs     *jobs.Queue
 	Events   *events.Bus
 	Limiters ratelimit.Limiters
-	// RemoveRatings locks a user, deletes the ratings and corrects the averages.
-	RemoveRatings func(tx *gorm.DB, userID uuid.UUID) error
 }
 
 // RequestCode answers alike whether or not the address has an account.

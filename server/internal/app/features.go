@@ -49,7 +49,7 @@ func (a *App) buildRouter() (http.Handler, error) {
 		Authenticate: a.Sessions.Authenticate,
 		Limiter:      a.Limiters.Requests,
 		Handlers: handlers{
-			accountHandler:    account.Handler{DB: a.DB, Sessions: a.Sessions, Jobs: a.Jobs, Events: a.Events, Limiters: a.Limiters, RemoveRatings: community.RemoveRatings},
+			accountHandler:    account.Handler{DB: a.DB, Sessions: a.Sessions, Jobs: a.Jobs, Events: a.Events, Limiters: a.Limiters},
 			communityHandler:  community.Handler{DB: a.DB, Events: a.Events, PublicURL: a.Config.PublicURL},
 			moderationHandler: moderation.Handler{DB: a.DB, Events: a.Events, Jobs: a.Jobs, ReportLimiter: a.Limiters.Reports},
 			syncHandler:       recordsync.Handler{DB: a.DB, Events: a.Events},

@@ -11,7 +11,6 @@ import (
 	"wetside/server/internal/combination"
 	"wetside/server/internal/database"
 	"wetside/server/internal/identity"
-	"wetside/server/internal/revision"
 )
 
 type rating struct {
@@ -51,33 +50,6 @@ func (h Handler) RateCombination(ctx context.Context, request api.RateCombinatio
 		h.Events.NotifyOwner(*record.OwnerID)
 	}
 	return api.RateCombination200JSONResponse(summary), nil
-}
-
-// RemoveRatings deletes every vote of userID and corrects the averages. Until tx
-// ends, it blocks the user's writes, so that no new vote follows.
-func RemoveRatings(tx *gorm.DB, userID uuid.UUID) error {
-	arguments := map[string]any{"user": userID, "catalogue": revision.CatalogueScope}
-	scopes := tx.Raw(`
-		SELECT coalesce(owner_id, @catalogue) FROM combinations JOIN ratings ON combination_id = id WHERE user_id = @user
-		UNION SELECT @user`, arguments)
-	// Every write locks its scope before its user, so the other order would deadlock.
-	if err := revision.AdvanceAll(tx, scopes); err != nil {
-		return err
-	}
-	if err := tx.Exec(`SELECT FROM users WHERE id = ? FOR UPDATE`, userID).Error; err != nil {
-		return err
-	}
-	// A vote that came just before that lock can belong to another scope.
-	if err := revision.AdvanceAll(tx, scopes); err != nil {
-		return err
-	}
-	return tx.Exec(`
-		WITH removed AS (DELETE FROM ratings WHERE user_id = @user RETURNING combination_id, stars)
-		UPDATE combinations SET
-			rating_sum = rating_sum - stars,
-			rating_count = rating_count - 1,
-			revision = (SELECT revision FROM revision_counters WHERE scope = coalesce(owner_id, @catalogue))
-		FROM removed WHERE id = combination_id`, arguments).Error
 }
 
 // saveVote stores vote and recomputes the totals of locked. It is one statement

@@ -13,6 +13,7 @@ import (
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
@@ -73,6 +74,12 @@ func Close(db *gorm.DB) error {
 // Now returns the time at the API's precision of one millisecond.
 func Now() time.Time {
 	return time.Now().UTC().Truncate(time.Millisecond)
+}
+
+// NewArray makes values one query parameter. GORM would expand a slice to one
+// parameter per value, and PostgreSQL would plan each length separately.
+func NewArray[Value any](values []Value) pgtype.Array[Value] {
+	return pgtype.Array[Value]{Elements: values, Dims: []pgtype.ArrayDimension{{Length: int32(len(values)), LowerBound: 1}}, Valid: true}
 }
 
 // Migrate applies the pending migrations. Concurrent calls wait for each other.

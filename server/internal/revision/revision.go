@@ -7,6 +7,7 @@
 package revision
 
 import (
+	"database/sql"
 	"strconv"
 
 	"github.com/google/uuid"
@@ -19,21 +20,40 @@ import (
 var CatalogueScope = uuid.Nil
 
 // Next locks scope until tx ends and returns its next revision.
+//
+// The advisory lock only serves concurrent writers in their order of arrival.
+// At the row lock they would all compete again after each commit.
 func Next(tx *gorm.DB, scope uuid.UUID) (int64, error) {
 	var next int64
 	err := tx.Raw(`
-		INSERT INTO revision_counters (scope, revision) VALUES (?, 1)
+		INSERT INTO revision_counters (scope, revision)
+		SELECT @scope, 1 FROM pg_advisory_xact_lock(uuid_hash_extended(@scope, 0))
 		ON CONFLICT (scope) DO UPDATE SET revision = revision_counters.revision + 1
-		RETURNING revision`, scope).Scan(&next).Error
+		RETURNING revision`, sql.Named("scope", scope)).Scan(&next).Error
 	return next, err
 }
 
 // AdvanceAll is like Next for each existing scope that the subquery scopes
-// selects. It locks them in order, so two calls cannot deadlock.
-func AdvanceAll(tx, scopes *gorm.DB) error {
-	return tx.Exec(`
+// selects, and returns those scopes. It locks them in order, so two calls cannot
+// deadlock.
+func AdvanceAll(tx, scopes *gorm.DB) ([]uuid.UUID, error) {
+	return advanceScopes(tx, scopes, "FOR UPDATE")
+}
+
+// AdvanceUnlocked is like AdvanceAll, but skips the scopes that another
+// transaction has locked.
+func AdvanceUnlocked(tx, scopes *gorm.DB) ([]uuid.UUID, error) {
+	return advanceScopes(tx, scopes, "FOR UPDATE SKIP LOCKED")
+}
+
+// advanceScopes compares with arrays, because IN would scan every counter.
+func advanceScopes(tx, scopes *gorm.DB, lockingClause string) ([]uuid.UUID, error) {
+	var advanced []uuid.UUID
+	err := tx.Raw(`
 		UPDATE revision_counters SET revision = revision + 1
-		WHERE scope = ANY(ARRAY(SELECT scope FROM revision_counters WHERE scope IN (?) ORDER BY scope FOR UPDATE))`, scopes).Error
+		WHERE scope = ANY(ARRAY(SELECT scope FROM revision_counters WHERE scope = ANY(ARRAY(?)) ORDER BY scope `+lockingClause+`))
+		RETURNING scope`, scopes).Scan(&advanced).Error
+	return advanced, err
 }
 
 // GetCurrent returns the latest committed revision of scope, or 0. Call it in
