@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
 import { useDiscardGuard } from '../../components/overlays/DiscardGuard';
+import { Section } from '../../components/Section';
 import { buildInitialSteps } from '../../domain/editing/createCombination';
 import { parseDefaultSteps } from '../../domain/steps';
 import { usePreference } from '../../hooks/usePreference';
@@ -39,11 +39,13 @@ export function DefaultStepsScreen({
       isSaving={false}
       onSave={saveSteps}
     >
-      <AppText color="secondaryText">
-        {t('settings.developing.defaultStepsDescription')}
-      </AppText>
-      {/* A personal scheme could be deleted, or belong to another account. */}
-      <StepCard isCatalogueOnly steps={steps} onChange={setSteps} />
+      <Section
+        title={t('editor.fields.steps')}
+        footnote={t('settings.developing.defaultStepsDescription')}
+      >
+        {/* A personal scheme could be deleted, or belong to another account. */}
+        <StepCard isCatalogueOnly steps={steps} onChange={setSteps} />
+      </Section>
       {discardDialog}
     </EditorFrame>
   );
