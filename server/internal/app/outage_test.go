@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/hibiken/asynq"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -107,4 +108,22 @@ func TestEventsResumeOnAnOpenConnectionAfterARedisOutage(t *testing.T) {
 	ann.CreateScheme()
 
 	assert.NotEmpty(t, stream.ReadUntil(api.EventTypeSync))
+}
+
+func TestWorkerFinishesAJobAfterAPostgreSQLOutage(t *testing.T) {
+	server, postgres, _ := startBehindProxies(t)
+	server.SignInCurator("Cleo")
+	path := servertest.BuildRecordPath(server.SignIn("Ann").CreateSharedRecord(nil).ID)
+	server.SignIn("Bob").Post(path+"/reports", servertest.Object{"reason": "spam"}).RequireSuccess()
+	postgres.cutConnections()
+	server.StartWorker()
+	inspector := asynq.NewInspectorFromRedisClient(server.Redis)
+	require.Eventually(t, func() bool {
+		queue, err := inspector.GetQueueInfo(server.Config.RedisNamespace)
+		return err == nil && queue.FailedTotal > 0
+	}, servertest.Timeout, servertest.PollInterval)
+
+	postgres.restoreConnections()
+
+	assert.Equal(t, "cleo@example.com", server.Inbox.WaitForMessage().To)
 }

@@ -32,7 +32,7 @@ import (
 
 // fixture is a server with its own bucket and one shared record of author.
 type fixture struct {
-	t           *testing.T
+	t           testing.TB
 	server      *servertest.Server
 	author      servertest.Client
 	visitor     servertest.Client
@@ -43,6 +43,12 @@ type fixture struct {
 func newFixture(t *testing.T) *fixture {
 	t.Helper()
 	t.Parallel()
+	return startFixture(t)
+}
+
+// startFixture also serves a fuzz target, which cannot run in parallel.
+func startFixture(t testing.TB) *fixture {
+	t.Helper()
 	f := &fixture{t: t}
 	storage := f.createBucket()
 	f.server = servertest.Start(t, func(settings *config.Config) { settings.Storage = storage })

@@ -132,6 +132,21 @@ func TestTwentyConcurrentPutsOfOneNewIDLeaveOneRecord(t *testing.T) {
 	assert.Len(t, records[0].Steps, 2)
 }
 
+func TestLatestOfConcurrentEditsOnTwoInstancesWins(t *testing.T) {
+	t.Parallel()
+	server := servertest.Start(t)
+	ann, path := server.SignIn("Ann"), servertest.BuildRecordPath(uuid.New())
+	phones := []servertest.Client{ann, ann.WithServer(server.StartPeer())}
+	var bodies []object
+	for index := range 10 {
+		bodies = append(bodies, ann.NewRecordBody(object{"ei": 100 + index, "updatedAt": getTimeAgo(1 + index)}))
+	}
+
+	servertest.RunConcurrently(len(bodies), func(index int) { phones[index%2].Put(path, bodies[index]) })
+
+	assert.Equal(t, 100, servertest.Decode[api.CombinationDetail](ann.Get(path)).Combination.Ei)
+}
+
 func TestLaterDeletionLeavesATombstoneWithoutChildren(t *testing.T) {
 	t.Parallel()
 	ann := servertest.Start(t).SignIn("Ann")

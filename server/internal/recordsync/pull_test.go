@@ -96,9 +96,11 @@ func TestRecordsThatChangeTogetherStayOnOnePage(t *testing.T) {
 	assert.ElementsMatch(t, ids, servertest.ListIDs(ann.Pull("limit=1&since="+cursor).Items))
 }
 
-func TestPullsDuringConcurrentWritesMissNothing(t *testing.T) {
+func TestPullsDuringWritesOnTwoInstancesMissNothing(t *testing.T) {
 	t.Parallel()
-	ann := servertest.Start(t).SignIn("Ann")
+	server := servertest.Start(t)
+	ann := server.SignIn("Ann")
+	phones := []servertest.Client{ann, ann.WithServer(server.StartPeer())}
 	body := ann.NewRecordBody(nil)
 	written := make([]uuid.UUID, 40)
 	finished := make(chan struct{})
@@ -107,7 +109,7 @@ func TestPullsDuringConcurrentWritesMissNothing(t *testing.T) {
 		servertest.RunConcurrently(4, func(writer int) {
 			for index := writer; index < len(written); index += 4 {
 				written[index] = uuid.New()
-				ann.Put(servertest.BuildRecordPath(written[index]), body)
+				phones[writer%2].Put(servertest.BuildRecordPath(written[index]), body)
 			}
 		})
 	}()

@@ -73,12 +73,10 @@ func TestAccessTableCoversEveryOperation(t *testing.T) {
 func TestEveryRouteAnswersEachRoleWithoutLeakingPrivateData(t *testing.T) {
 	t.Parallel()
 	server := servertest.Start(t)
-	scheme := api.CatalogueScheme{ID: uuid.New(), Slug: "ilford"}
-	_, err := catalogue.Import(t.Context(), server.DB, importer.Snapshot{Reference: api.CatalogueReference{Schemes: []api.CatalogueScheme{scheme}}})
-	require.NoError(t, err)
+	schemeID := importDefaultScheme(t, server)
 
 	for route, statuses := range expectedStatuses {
-		f := createAccessFixture(t, server, scheme.ID)
+		f := createAccessFixture(t, server, schemeID)
 		// The owner goes last, because its request can remove the record.
 		for _, roleIndex := range []int{0, 2, 3, 1} {
 			t.Run(route+" as "+roles[roleIndex], func(t *testing.T) {
@@ -94,6 +92,14 @@ func TestEveryRouteAnswersEachRoleWithoutLeakingPrivateData(t *testing.T) {
 			})
 		}
 	}
+}
+
+// importDefaultScheme imports a catalogue without records.
+func importDefaultScheme(t testing.TB, server *servertest.Server) uuid.UUID {
+	scheme := api.CatalogueScheme{ID: uuid.New(), Slug: "ilford"}
+	_, err := catalogue.Import(t.Context(), server.DB, importer.Snapshot{Reference: api.CatalogueReference{Schemes: []api.CatalogueScheme{scheme}}})
+	require.NoError(t, err)
+	return scheme.ID
 }
 
 type accessFixture struct {

@@ -139,3 +139,17 @@ func FuzzValidateReturnsAKnownCause(f *testing.F) {
 		assert.Contains(t, knownResults, picture.Validate(bytes.NewReader(file)))
 	})
 }
+
+func FuzzRenderFinishesWhatValidateAccepts(f *testing.F) {
+	f.Add(picturetest.AddEXIF(f, picturetest.NewJPEG(f, 8, 8), 6, binary.BigEndian))
+	f.Add(newTransparentPNG(f))
+	f.Fuzz(func(t *testing.T, file []byte) {
+		if picture.Validate(bytes.NewReader(file)) != nil {
+			return
+		}
+		// The worker would retry any other error without end.
+		if _, err := picture.Render(file); err != nil {
+			assert.ErrorIs(t, err, picture.ErrCorrupt)
+		}
+	})
+}
