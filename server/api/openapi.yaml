@@ -446,7 +446,7 @@ paths:
       operationId: listCommunity
       tags: [community]
       summary: List shared records
-      description: Text filters match the whole name, ignoring case, spacing and punctuation. An empty parameter is no filter.
+      description: Text filters match the whole name, ignoring case, spacing and punctuation. A catalogue film or developer also matches by its aliases. An empty parameter is no filter.
       security: [{}, { session: [] }]
       parameters:
         - {
