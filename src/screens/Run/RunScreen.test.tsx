@@ -48,7 +48,6 @@ function expectStep(name: string, remaining: string): void {
 
 afterEach(() => {
   jest.clearAllMocks();
-  jest.useRealTimers();
 });
 
 test('a relaunch opens Run on the right step and second', async () => {
@@ -291,8 +290,6 @@ describe('accessibility', () => {
 });
 
 test('a tick renders only the countdowns of Run and of its bar', async () => {
-  // Holds back the navigator's own timeouts, which render the tabs after launch.
-  jest.useFakeTimers({ doNotFake: ['setImmediate'] });
   const renderText = jest.spyOn(appText, 'AppText');
   const services = await renderRun();
   await advanceClock(services, 40_000);

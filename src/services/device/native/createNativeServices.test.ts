@@ -36,7 +36,6 @@ jest.mock('../network', () => ({ createNetwork: jest.fn() }));
 const SHARE_LINK = 'https://wetside.example/c/1';
 
 beforeEach(() => jest.clearAllMocks());
-afterEach(() => jest.useRealTimers());
 
 test.each([
   [
@@ -121,7 +120,6 @@ test('a link that opens the running app reaches the listener', () => {
 });
 
 test('a cancelled timeout does not run', () => {
-  jest.useFakeTimers();
   const { clock } = createNativeServices();
   const firedDelaysMs: number[] = [];
   clock.scheduleTimeout(() => firedDelaysMs.push(100), 100);
