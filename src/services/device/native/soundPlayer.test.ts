@@ -36,6 +36,9 @@ jest.mock('react-native-sound', () =>
   ),
 );
 
+// The mocked files load through timeouts.
+jest.useRealTimers();
+
 beforeEach(() => {
   jest.clearAllMocks();
   mockPlayers.clear();
