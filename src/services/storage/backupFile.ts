@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { BackupRecords } from '../../domain/backup/backupRecords';
 import { FileError } from '../../domain/backup/fileError';
+import type { Recipe } from '../../domain/community/recipeChanges';
 import { combinationInputSchema } from '../../domain/editing/combinationInput';
 import { schemeInputSchema } from '../../domain/editing/schemeInput';
 import { type Preferences, preferencesSchema } from '../../domain/preferences';
@@ -58,6 +59,13 @@ const combinationLimitsSchema = z.object({
 
 function isSatisfied(schema: z.ZodType, value: unknown): boolean {
   return schema.safeParse(value).success;
+}
+
+function isRecipeWithinLimits({ combination, schemes }: Recipe): boolean {
+  return (
+    isSatisfied(combinationLimitsSchema, combination) &&
+    schemes.every(scheme => isSatisfied(schemeInputSchema, scheme))
+  );
 }
 
 export function serializeBackup(backup: Backup): string {
@@ -121,7 +129,8 @@ export function parseBackup(text: string): ParsedBackup {
       body.saved,
       item =>
         hasVersion(item.combination) &&
-        item.schemes.every(scheme => isSatisfied(schemeInputSchema, scheme)),
+        isRecipeWithinLimits(item) &&
+        (!item.update || isRecipeWithinLimits(item.update)),
     ),
     logEntries: parseRecords(logEntryRecord, body.logEntries, hasVersion),
     batches: parseRecords(batchRecord, body.batches, hasVersion),
