@@ -1,4 +1,4 @@
-import { parseDecimal } from '../../domain/numbers';
+import { parseFieldNumber } from '../../domain/numbers';
 import { convertFromCelsius, convertToCelsius } from '../../domain/temperature';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePreference } from '../../hooks/usePreference';
@@ -38,7 +38,10 @@ export function NumberField({
         ? ''
         : formatNumber(conversion?.toDisplayed(number) ?? number),
     parse: typedText => {
-      const number = parseDecimal(typedText);
+      const number = parseFieldNumber(typedText, {
+        unit: fieldProps.suffix,
+        isInteger: fieldProps.inputMode === 'numeric',
+      });
       return number !== null && conversion
         ? conversion.fromDisplayed(number)
         : number;

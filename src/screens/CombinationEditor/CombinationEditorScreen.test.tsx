@@ -262,3 +262,12 @@ test('a failed write is shown, and a second Save stores the edit once', async ()
 
   expect(listStoredCombinations(services)).toMatchObject([{ film: 'HP5' }]);
 });
+
+test('an EI with a thousands separator is saved as thousands', async () => {
+  const services = await renderApp();
+  await enterRecipe({ ei: '1.000' });
+
+  await press('Save');
+
+  expect(listStoredCombinations(services)).toMatchObject([{ ei: 1000 }]);
+});
