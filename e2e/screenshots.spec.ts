@@ -42,26 +42,28 @@ const VARIANTS = [
   },
 ] as const;
 
-async function applyDisplay(
+async function applyInsets(
   page: Page,
   name: keyof typeof DISPLAYS,
 ): Promise<void> {
-  const { width, height, top, bottom } = DISPLAYS[name];
+  const { top, bottom } = DISPLAYS[name];
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', {
     insets: { top, bottom },
   });
-  await page.setViewportSize({ width, height });
 }
 
 for (const scene of SCENES) {
   for (const variant of VARIANTS) {
     test(`${scene.name} (${variant.name})`, async ({ page }) => {
       // A toast keeps the safe-area inset that it was shown with.
-      await applyDisplay(page, 'regular');
+      const [[firstDisplay]] = variant.captures;
+      await applyInsets(page, firstDisplay);
       await scene.open(new Phone(page, variant.preferences));
       for (const [display, colorScheme] of variant.captures) {
-        await applyDisplay(page, display);
+        const { width, height } = DISPLAYS[display];
+        await applyInsets(page, display);
+        await page.setViewportSize({ width, height });
         await page.emulateMedia({ colorScheme });
         await waitForAnimations(page);
         await page.screenshot({
