@@ -9,7 +9,7 @@ import (
 //go:embed catalogue/*.csv
 var files embed.FS
 
-// CatalogueTables returns the directory that holds the catalogue's CSV files.
-func CatalogueTables() (fs.FS, error) {
+// OpenCatalogueTables returns the directory that holds the catalogue's CSV files.
+func OpenCatalogueTables() (fs.FS, error) {
 	return fs.Sub(files, "catalogue")
 }

@@ -62,13 +62,13 @@ func (s Sessions) Authenticate(ctx context.Context, token string) (identity.Call
 		return identity.Caller{}, fmt.Errorf("find session: %w", err)
 	}
 	if !caller.IsSignedIn() {
-		return identity.Caller{}, s.explainRevocation(ctx, claims.Subject)
+		return identity.Caller{}, s.findRevocationError(ctx, claims.Subject)
 	}
 	return caller, nil
 }
 
-// explainRevocation returns the error for a valid token whose session is gone.
-func (s Sessions) explainRevocation(ctx context.Context, userID string) error {
+// findRevocationError returns the error for a valid token whose session is gone.
+func (s Sessions) findRevocationError(ctx context.Context, userID string) error {
 	var userCount int64
 	if err := s.DB.WithContext(ctx).Model(&User{}).Where("id = ?", userID).Count(&userCount).Error; err != nil {
 		return fmt.Errorf("find user: %w", err)

@@ -102,13 +102,3 @@ func (h Handler) Logout(ctx context.Context, _ api.LogoutRequestObject) (api.Log
 	h.Events.DisconnectSession(sessionID)
 	return api.Logout204Response{}, nil
 }
-
-// PurgeExpired deletes the codes and sessions that can no longer be used.
-func PurgeExpired(ctx context.Context, db *gorm.DB) error {
-	for _, model := range []any{&signInCode{}, &session{}} {
-		if err := db.WithContext(ctx).Where("expires_at < ?", database.Now()).Delete(model).Error; err != nil {
-			return err
-		}
-	}
-	return nil
-}

@@ -6,9 +6,6 @@ import (
 	"context"
 	"fmt"
 	"math/rand/v2"
-	"net/mail"
-	"regexp"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -16,7 +13,6 @@ import (
 	"gorm.io/gorm/clause"
 
 	"wetside/server/api"
-	"wetside/server/internal/apierror"
 )
 
 // User is a row of the table users.
@@ -64,16 +60,4 @@ func GrantCurator(ctx context.Context, db *gorm.DB, address string) error {
 		return err
 	}
 	return db.WithContext(ctx).Model(&user).Update("is_curator", true).Error
-}
-
-// publicDomainPattern excludes a local host name and an IP address in brackets.
-var publicDomainPattern = regexp.MustCompile(`@[^@\[]+\.[^@]+$`)
-
-// normalizeEmail accepts a bare address only, without a name or a comment.
-func normalizeEmail(text string) (string, error) {
-	email := strings.ToLower(strings.TrimSpace(text))
-	if parsed, err := mail.ParseAddress(email); err != nil || parsed.Address != email || !publicDomainPattern.MatchString(email) {
-		return "", apierror.NewInvalid(apierror.Fields{"email": api.FieldErrorCodeInvalid})
-	}
-	return email, nil
 }

@@ -18,9 +18,9 @@ type faultProxy struct {
 	url string
 
 	mutex sync.Mutex
-	// link is cancelled to close every connection.
-	link context.Context
-	cut  context.CancelFunc
+	// connectionCtx is cancelled to close every connection.
+	connectionCtx     context.Context
+	cancelConnections context.CancelFunc
 }
 
 func startProxy(t *testing.T, serviceURL string) *faultProxy {
@@ -53,26 +53,26 @@ func startProxy(t *testing.T, serviceURL string) *faultProxy {
 func (p *faultProxy) cutConnections() {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
-	p.cut()
+	p.cancelConnections()
 }
 
 func (p *faultProxy) restoreConnections() {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
-	p.link, p.cut = context.WithCancel(context.Background())
+	p.connectionCtx, p.cancelConnections = context.WithCancel(context.Background())
 }
 
 func (p *faultProxy) forward(client net.Conn, target string) {
 	defer func() { _ = client.Close() }()
 	p.mutex.Lock()
-	link := p.link
+	connectionCtx := p.connectionCtx
 	p.mutex.Unlock()
 
-	service, err := new(net.Dialer).DialContext(link, "tcp", target)
+	service, err := new(net.Dialer).DialContext(connectionCtx, "tcp", target)
 	if err != nil {
 		return
 	}
-	context.AfterFunc(link, func() { _ = service.Close() })
+	context.AfterFunc(connectionCtx, func() { _ = service.Close() })
 	go func() {
 		_, _ = io.Copy(service, client)
 		_ = service.Close()

@@ -57,7 +57,7 @@ func (h Handler) DeleteCatalogueRecord(ctx context.Context, request api.DeleteCa
 // and announces the change.
 func (h Handler) writeAsCurator(ctx context.Context, id uuid.UUID, write func(tx *gorm.DB, nextRevision int64) error) error {
 	err := database.Transact(ctx, h.db, func(tx *gorm.DB) error {
-		nextRevision, err := revision.Next(tx, revision.CatalogueScope)
+		nextRevision, err := revision.Advance(tx, revision.CatalogueScope)
 		if err != nil {
 			return err
 		}

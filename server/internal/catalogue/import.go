@@ -40,7 +40,7 @@ func Import(ctx context.Context, db *gorm.DB, snapshot importer.Snapshot) (Impor
 	}
 	var result ImportResult
 	err := database.Transact(ctx, db, func(tx *gorm.DB) error {
-		nextRevision, err := revision.Next(tx, revision.CatalogueScope)
+		nextRevision, err := revision.Advance(tx, revision.CatalogueScope)
 		if err != nil {
 			return err
 		}

@@ -20,7 +20,7 @@ func Lock(tx *gorm.DB, id uuid.UUID) (Record, error) {
 	if len(scopes) == 0 {
 		return Record{}, ErrNotFound
 	}
-	next, err := revision.Next(tx, scopes[0])
+	next, err := revision.Advance(tx, scopes[0])
 	if err != nil {
 		return Record{}, err
 	}

@@ -8,9 +8,9 @@ import (
 
 const (
 	sampleSize = 1000
-	// minFrequentMatches is where, at 100,000 records, filling a page from the
+	// minFrequentMatchCount is where, at 100,000 records, filling a page from the
 	// sort's index reads as many rows as fetching every match.
-	minFrequentMatches = 15
+	minFrequentMatchCount = 15
 )
 
 // selectSearchMatches returns a query for the shared records that match text.
@@ -31,7 +31,7 @@ func selectSearchMatches(tx *gorm.DB, text *string) (*gorm.DB, error) {
 		SELECT count(*)
 		FROM (SELECT search_terms FROM combinations WHERE shared ORDER BY first_shared_at DESC LIMIT ?) AS sample
 		WHERE search_terms @@ ?::tsquery`, sampleSize, terms).Scan(&matchCount).Error
-	if matchCount >= minFrequentMatches {
+	if matchCount >= minFrequentMatchCount {
 		return tx.Where("search_terms @@ ?::tsquery", terms), err
 	}
 	// OFFSET 0 makes PostgreSQL plan the subquery without the outer order and limit.

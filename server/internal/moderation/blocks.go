@@ -9,7 +9,7 @@ import (
 	"wetside/server/internal/identity"
 )
 
-const maxBlocks = 1000
+const maxBlockCount = 1000
 
 // ListBlocks returns the members whom the caller blocked.
 func (h Handler) ListBlocks(ctx context.Context, _ api.ListBlocksRequestObject) (api.ListBlocksResponseObject, error) {
@@ -31,8 +31,8 @@ func (h Handler) BlockUser(ctx context.Context, request api.BlockUserRequestObje
 	if err := db.Table("blocks").Where("user_id = ? AND blocked_id <> ?", userID, request.ID).Count(&otherBlockCount).Error; err != nil {
 		return nil, err
 	}
-	if otherBlockCount >= maxBlocks {
-		return nil, apierror.New(api.ErrorCodeLimitReached, fmt.Sprintf("a user can block at most %d members", maxBlocks))
+	if otherBlockCount >= maxBlockCount {
+		return nil, apierror.New(api.ErrorCodeLimitReached, fmt.Sprintf("a user can block at most %d members", maxBlockCount))
 	}
 	return api.BlockUser204Response{}, db.Exec(`
 		INSERT INTO blocks (user_id, blocked_id) SELECT ?, id FROM users WHERE id = ? FOR KEY SHARE

@@ -29,7 +29,7 @@ const (
 func NotifyCurators(ctx context.Context, db *gorm.DB, queue *jobs.Queue) error {
 	return db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		var pending []report
-		err := whereShared(tx).Where("NOT mailed").Order("created_at").Limit(maxReportsPerMail).
+		err := selectVisibleReports(tx).Where("NOT mailed").Order("created_at").Limit(maxReportsPerMail).
 			Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate, Options: clause.LockingOptionsSkipLocked}).
 			Preload("Combination", combination.SelectWithChildren).Find(&pending).Error
 		if err != nil || len(pending) == 0 {

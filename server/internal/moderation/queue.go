@@ -15,7 +15,7 @@ import (
 	"wetside/server/internal/paging"
 )
 
-var oldestFirst = paging.Order[report]{
+var queueOrder = paging.Order[report]{
 	Column: "created_at", IsTime: true,
 	GetKey: func(row report) (int64, uuid.UUID) { return row.CreatedAt.UnixMicro(), row.ID },
 }
@@ -24,8 +24,8 @@ var oldestFirst = paging.Order[report]{
 func (h Handler) ListReports(ctx context.Context, request api.ListReportsRequestObject) (api.ListReportsResponseObject, error) {
 	var page paging.Page[report]
 	err := database.ReadSnapshot(ctx, h.DB, func(tx *gorm.DB) (err error) {
-		query := whereShared(tx).Preload("Combination", combination.SelectWithChildren)
-		page, err = oldestFirst.FindPage(query, request.Params.Cursor, *request.Params.Limit)
+		query := selectVisibleReports(tx).Preload("Combination", combination.SelectWithChildren)
+		page, err = queueOrder.FindPage(query, request.Params.Cursor, *request.Params.Limit)
 		return err
 	})
 	items := make([]api.Report, len(page.Rows))

@@ -89,8 +89,8 @@ func checkReportable(db *gorm.DB, candidate report) error {
 	return nil
 }
 
-// whereShared leaves out the reports of records that have become private, which
+// selectVisibleReports leaves out the reports of records that have become private, which
 // curators must not see. They return if the record is shared again.
-func whereShared(query *gorm.DB) *gorm.DB {
+func selectVisibleReports(query *gorm.DB) *gorm.DB {
 	return query.Where("EXISTS (SELECT FROM combinations WHERE combinations.id = combination_id AND shared)")
 }

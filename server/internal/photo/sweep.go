@@ -14,8 +14,8 @@ import (
 
 const (
 	sweepInterval = 30 * time.Second
-	// jobLostAfter is the age at which the sweep processes a photo itself.
-	jobLostAfter = time.Minute
+	// lostJobAge is the age at which the sweep processes a photo itself.
+	lostJobAge = time.Minute
 	// orphanDelay is the delay of the cleanup that precedes every write to the
 	// store. If the writer crashes, or the photo is deleted meanwhile, that
 	// cleanup removes the object. It exceeds the duration of any writer.
@@ -46,7 +46,7 @@ func scheduleCleanup(tx *gorm.DB, objectID uuid.UUID, delay time.Duration) error
 func (s *Service) processLostJobs(ctx context.Context) error {
 	var objectIDs []uuid.UUID
 	err := s.db.WithContext(ctx).Model(&storedPhoto{}).
-		Where("status = ? AND created_at < ?", api.PhotoStatusProcessing, database.Now().Add(-jobLostAfter)).
+		Where("status = ? AND created_at < ?", api.PhotoStatusProcessing, database.Now().Add(-lostJobAge)).
 		Order("created_at").Limit(lostJobBatchSize).Pluck("object_id", &objectIDs).Error
 	for _, objectID := range objectIDs {
 		err = errors.Join(err, s.processPhoto(ctx, objectID))

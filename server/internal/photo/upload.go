@@ -1,15 +1,11 @@
 package photo
 
 import (
-	"bufio"
 	"context"
 	"errors"
 	"fmt"
 	"io"
-	"io/fs"
 	"log/slog"
-	"mime/multipart"
-	"net/http"
 	"os"
 	"slices"
 
@@ -25,11 +21,7 @@ import (
 	"wetside/server/internal/photo/picture"
 )
 
-const (
-	maxPhotoCount  = 4
-	fileField      = "file"
-	copyBufferSize = 64 << 10
-)
+const maxPhotoCount = 4
 
 var (
 	errNotShared    = apierror.New(api.ErrorCodeNotShared, "only a shared record can have photos")
@@ -61,35 +53,6 @@ func (s *Service) UploadPhoto(ctx context.Context, request api.UploadPhotoReques
 		return nil, err
 	}
 	return api.UploadPhoto202JSONResponse(photo.ToAPI()), nil
-}
-
-func copyFilePart(file *os.File, form *multipart.Reader) error {
-	part, err := form.NextPart()
-	for err == nil && part.FormName() != fileField {
-		part, err = form.NextPart()
-	}
-	if errors.Is(err, io.EOF) {
-		return apierror.NewInvalid(apierror.Fields{fileField: api.FieldErrorCodeRequired})
-	}
-	if err == nil {
-		err = copyBuffered(file, part)
-	}
-	_, isTooLarge := errors.AsType[*http.MaxBytesError](err)
-	_, isFileError := errors.AsType[*fs.PathError](err)
-	if err == nil || isTooLarge || isFileError {
-		return err
-	}
-	return apierror.NewInvalid(apierror.Fields{fileField: api.FieldErrorCodeInvalid})
-}
-
-// copyBuffered joins the 4 KiB reads of a multipart body into larger writes.
-func copyBuffered(file *os.File, source io.Reader) error {
-	// The struct hides file.ReadFrom, to which the buffer would pass the whole copy.
-	buffer := bufio.NewWriterSize(struct{ io.Writer }{file}, copyBufferSize)
-	if _, err := buffer.ReadFrom(source); err != nil {
-		return err
-	}
-	return buffer.Flush()
 }
 
 func (s *Service) addPhoto(ctx context.Context, combinationID, photoID uuid.UUID, file *os.File) (combination.Photo, error) {

@@ -21,7 +21,7 @@ const mutationRetention = 90 * 24 * time.Hour
 // decideWrite applies last-write-wins to the row id of table, and locks the
 // user's rows until tx ends. If the mutation wins, it returns the version to store.
 func decideWrite(tx *gorm.DB, table string, userID, id uuid.UUID, mutation api.Mutation) (version combination.Version, isWinner bool, err error) {
-	next, err := revision.Next(tx, userID)
+	next, err := revision.Advance(tx, userID)
 	if err != nil {
 		return version, false, fmt.Errorf("take revision: %w", err)
 	}

@@ -19,11 +19,11 @@ import (
 // CatalogueScope is the scope of the rows that have no owner.
 var CatalogueScope = uuid.Nil
 
-// Next locks scope until tx ends and returns its next revision.
+// Advance locks scope until tx ends and returns its next revision.
 //
 // The advisory lock only serves concurrent writers in their order of arrival.
 // At the row lock they would all compete again after each commit.
-func Next(tx *gorm.DB, scope uuid.UUID) (int64, error) {
+func Advance(tx *gorm.DB, scope uuid.UUID) (int64, error) {
 	var next int64
 	err := tx.Raw(`
 		INSERT INTO revision_counters (scope, revision)
@@ -33,7 +33,7 @@ func Next(tx *gorm.DB, scope uuid.UUID) (int64, error) {
 	return next, err
 }
 
-// AdvanceAll is like Next for each existing scope that the subquery scopes
+// AdvanceAll is like Advance for each existing scope that the subquery scopes
 // selects, and returns those scopes. It locks them in order, so two calls cannot
 // deadlock.
 func AdvanceAll(tx, scopes *gorm.DB) ([]uuid.UUID, error) {

@@ -17,7 +17,7 @@ func TestWritersTakeRevisionsInTheirOrderOfArrival(t *testing.T) {
 	revisions := make([]int64, 6)
 	var writers sync.WaitGroup
 	for index := range revisions {
-		writers.Go(func() { revisions[index], _ = revision.Next(server.DB, revision.CatalogueScope) })
+		writers.Go(func() { revisions[index], _ = revision.Advance(server.DB, revision.CatalogueScope) })
 		server.WaitForBlockedQueries(index + 1)
 	}
 

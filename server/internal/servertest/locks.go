@@ -13,7 +13,7 @@ func (s *Server) LockScope(scope uuid.UUID) *gorm.DB {
 	s.t.Helper()
 	tx := s.DB.Begin()
 	s.t.Cleanup(func() { tx.Rollback() })
-	_, err := revision.Next(tx, scope)
+	_, err := revision.Advance(tx, scope)
 	require.NoError(s.t, err)
 	return tx
 }

@@ -46,7 +46,7 @@ type builder struct {
 
 // BuildEmbeddedSnapshot reads the tables that are embedded in the binary.
 func BuildEmbeddedSnapshot() (Snapshot, error) {
-	tables, err := data.CatalogueTables()
+	tables, err := data.OpenCatalogueTables()
 	if err != nil {
 		return Snapshot{}, err
 	}

@@ -20,7 +20,7 @@ const hp5Row = "Ilford,HP5 Plus,roll,400,ID-11,1+1,bw,20,780,ilford,"
 
 func copyTables(t *testing.T) fstest.MapFS {
 	t.Helper()
-	tables, err := data.CatalogueTables()
+	tables, err := data.OpenCatalogueTables()
 	require.NoError(t, err)
 	fileNames, err := fs.Glob(tables, "*.csv")
 	require.NoError(t, err)

@@ -87,7 +87,7 @@ func (b *builder) addPushPullTime(r *row) {
 		AgitationSchemeID: b.getSchemeID(r),
 		SourceID:          b.getSourceID(r),
 	}
-	if r.has("seconds") == r.has("delta_seconds") {
+	if r.hasValue("seconds") == r.hasValue("delta_seconds") {
 		r.failf("exactly one of seconds and delta_seconds is required")
 	}
 	if r.err == nil {

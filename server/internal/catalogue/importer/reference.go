@@ -64,7 +64,7 @@ func (b *builder) addScheme(r *row) {
 		InversionCount:  getInversionCount(r),
 		UpdatedAt:       tablesUpdatedAt,
 	}
-	if r.has("seconds_per_interval") || scheme.InversionCount == nil {
+	if r.hasValue("seconds_per_interval") || scheme.InversionCount == nil {
 		scheme.AgitateSeconds = r.getInt("seconds_per_interval", 0, 60)
 	} else {
 		scheme.AgitateSeconds = int(math.Ceil(float64(*scheme.InversionCount) * secondsPerInversion))

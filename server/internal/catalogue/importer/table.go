@@ -67,12 +67,12 @@ func (r *row) getText(column string) string {
 	return strings.TrimSpace(r.cells[index])
 }
 
-func (r *row) has(column string) bool {
+func (r *row) hasValue(column string) bool {
 	return r.getText(column) != ""
 }
 
 func (r *row) getOptionalText(column string) *string {
-	if !r.has(column) {
+	if !r.hasValue(column) {
 		return nil
 	}
 	return new(r.getText(column))
@@ -116,7 +116,7 @@ func (r *row) getBool(column string) bool {
 
 // getList splits a cell at semicolons. The result is never nil.
 func (r *row) getList(column string) []string {
-	if !r.has(column) {
+	if !r.hasValue(column) {
 		return []string{}
 	}
 	return strings.Split(r.getText(column), ";")
@@ -131,7 +131,7 @@ func (r *row) getInt(column string, minimum, maximum int) int {
 }
 
 func (r *row) getOptionalInt(column string, minimum, maximum int) *int {
-	if !r.has(column) {
+	if !r.hasValue(column) {
 		return nil
 	}
 	return new(r.getInt(column, minimum, maximum))
@@ -147,7 +147,7 @@ func (r *row) getTempC(column string) float64 {
 }
 
 func (r *row) getOptionalTempC(column string) *float64 {
-	if !r.has(column) {
+	if !r.hasValue(column) {
 		return nil
 	}
 	return new(r.getTempC(column))
