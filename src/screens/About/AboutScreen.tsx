@@ -11,6 +11,7 @@ import { LinkRow, Row } from '../../components/rows/Row';
 import { ScrollScreen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useEnvironment } from '../../hooks/useEnvironment';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import type { StackScreenProps } from '../../navigation/routes';
 import { RADII } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
@@ -19,9 +20,9 @@ import { DataCredits } from './DataCredits';
 export function AboutScreen({ navigation }: StackScreenProps<'About'>) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { config, services } = useEnvironment();
-  const openPage = (path: string) =>
-    services.links.openUrl(config.apiUrl + path);
+  const { config } = useEnvironment();
+  const openUrl = useOpenUrl();
+  const openPage = (path: string) => openUrl(config.apiUrl + path);
 
   return (
     <ScrollScreen header={<StackHeader title={t('settings.about.title')} />}>

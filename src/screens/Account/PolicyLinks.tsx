@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { useEnvironment } from '../../hooks/useEnvironment';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 
 const PAGES = ['terms', 'privacy'] as const;
 
 /** Opens the server's terms and privacy pages in the browser. */
 export function PolicyLinks() {
   const { t } = useTranslation();
-  const { services, config } = useEnvironment();
+  const { config } = useEnvironment();
+  const openUrl = useOpenUrl();
   return (
     <View style={styles.links}>
       {PAGES.map(page => (
@@ -21,7 +23,7 @@ export function PolicyLinks() {
           icon={ExternalLink}
           label={t(`account.signIn.${page}`)}
           style={styles.link}
-          onPress={() => services.links.openUrl(`${config.apiUrl}/${page}`)}
+          onPress={() => openUrl(`${config.apiUrl}/${page}`)}
         />
       ))}
     </View>

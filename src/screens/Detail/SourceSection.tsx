@@ -4,14 +4,13 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 import { RowCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { showToast } from '../../components/overlays/toast';
 import { LinkRow, Row } from '../../components/rows/Row';
 import { Section } from '../../components/Section';
 import type { SourceDocument } from '../../domain/catalogue';
 import type { Combination } from '../../domain/combination';
 import { listCitedPages } from '../../domain/listedTimes';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useEnvironment } from '../../hooks/useEnvironment';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { selectCatalogueReference } from '../../redux/slices/catalogueSlice';
 
 function SourceRow({
@@ -22,7 +21,7 @@ function SourceRow({
   pages: string[];
 }) {
   const { t } = useTranslation();
-  const { links } = useEnvironment().services;
+  const openUrl = useOpenUrl();
   const { publisher, edition, url } = source;
   const citation = [
     publisher,
@@ -42,14 +41,7 @@ function SourceRow({
     <LinkRow
       {...rowProps}
       trailing={<Icon icon={ExternalLink} size={18} color="secondaryText" />}
-      onPress={() =>
-        links.openUrl(url).catch(() =>
-          showToast({
-            message: t('detail.source.openFailed'),
-            isError: true,
-          }),
-        )
-      }
+      onPress={() => openUrl(url)}
     />
   );
 }

@@ -38,6 +38,16 @@ test('a value past its limit gets an inline error and disables Save', async () =
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
+test('an interval of 0 gets an error that names the limit', async () => {
+  await press('New scheme');
+
+  await enterText('Then every', '0');
+
+  expect(
+    screen.getByText('Enter 1 to 600 seconds, or choose Continuous'),
+  ).toBeOnTheScreen();
+});
+
 test('an interval over 600 s becomes custom events that keep the first agitation', async () => {
   await press('New scheme');
   await enterText('Then every', '900');

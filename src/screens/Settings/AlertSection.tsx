@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RowCard } from '../../components/Card';
 import { Chip, ChipGroup } from '../../components/Chip';
+import { showToast } from '../../components/overlays/toast';
 import { PickerRow } from '../../components/rows/PickerRow';
 import { SliderRow } from '../../components/rows/SliderRow';
 import { StepperRow } from '../../components/rows/StepperRow';
@@ -41,9 +42,15 @@ export function AlertSection() {
   const change = (changes: Partial<Preferences>) =>
     dispatch(preferencesChanged(changes));
 
+  function previewCue(kind: (typeof PREVIEWED_CUES)[number]): void {
+    dispatch(previewAlertSound(kind)).catch(() =>
+      showToast({ isError: true, message: t('settings.alerts.playFailed') }),
+    );
+  }
+
   function changeAndPreview(changes: Partial<Preferences>): void {
     change(changes);
-    dispatch(previewAlertSound('agitationStart'));
+    previewCue('agitationStart');
   }
 
   const formatLeadTime = (seconds: number) =>
@@ -72,7 +79,7 @@ export function AlertSection() {
                   icon={Play}
                   label={cue}
                   aria-label={t('settings.alerts.playCue', { cue })}
-                  onPress={() => dispatch(previewAlertSound(kind))}
+                  onPress={() => previewCue(kind)}
                 />
               );
             })}

@@ -75,3 +75,24 @@ test('a setting that failed to save is stored by the retry', async () => {
   expect(services.storage.values.get('preferences')).toContain('"unit":"F"');
   expect(screen.queryByText(/Could not save/)).not.toBeOnTheScreen();
 });
+
+test('a sound that cannot be played is reported', async () => {
+  const services = await openSettings();
+  services.soundPlayer.load.mockRejectedValueOnce(new Error('Busy'));
+
+  await press(/^Play sound: .*step/i);
+
+  expect(screen.getByText('The sound could not be played.')).toBeOnTheScreen();
+});
+
+test('a page that the phone cannot open is reported', async () => {
+  const services = await openSettings();
+  services.links.openUrl.mockRejectedValueOnce(new Error('No browser'));
+  await press('About Wetside');
+
+  await press(/^Privacy/);
+
+  expect(
+    screen.getByText('The document could not be opened.'),
+  ).toBeOnTheScreen();
+});

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import type { Combination } from '../../domain/combination';
 import type { Preferences } from '../../domain/preferences';
+import { NO_ADJUSTMENTS } from '../../domain/setup/runSettings';
 import { buildCombination, buildScheme } from '../../testing/builders';
 import { enterText, press, relaunchApp } from '../../testing/renderApp';
 import { renderSetup } from '../../testing/renderSetup';
@@ -346,4 +347,26 @@ describe('adjustments', () => {
 
     expect(getButton(/ID-11 1\+1, EI 400, 10:24.*Mine/)).toBeOnTheScreen();
   });
+});
+
+test('a develop time under 5:00 brings a warning', async () => {
+  await renderPersonalSetup({ baseSeconds: 240 });
+
+  expect(screen.getByText(/^Under 5:00, development/)).toBeOnTheScreen();
+});
+
+test('a develop time past the limit is not saved as a combination', async () => {
+  const combination = buildCombination({ baseSeconds: 7200 });
+  const adjustments = { ...NO_ADJUSTMENTS, percent: 10 };
+  await renderSetup({
+    combinations: [combination],
+    schemes: [buildScheme()],
+    entries: [buildSetupEntry(combination.id, { adjustments })],
+  });
+
+  await press('Save as my combination');
+
+  expect(
+    screen.getByText(/from 0:10 to 2:00:00 and an EI up to 12800/),
+  ).toBeOnTheScreen();
 });
