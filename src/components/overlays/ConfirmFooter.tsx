@@ -4,7 +4,7 @@ import { useEnvironment } from '../../hooks/useEnvironment';
 import { yieldToEventLoop } from '../../services/yieldToEventLoop';
 import { Banner } from '../Banner';
 import { Button, type ButtonVariant } from '../Button';
-import { showToast } from './toast';
+import { showErrorToast } from './showErrorToast';
 
 interface ConfirmFooterProps {
   label: string;
@@ -30,11 +30,11 @@ export function ConfirmFooter({
     [],
   );
 
-  function reportFailure(): void {
+  function reportFailure(error: unknown): void {
     if (isMountedRef.current) {
       setStatus('failed');
     } else {
-      showToast({ message: t('common.storage.saveFailed'), isError: true });
+      showErrorToast(error, t);
     }
   }
 

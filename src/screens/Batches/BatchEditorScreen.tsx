@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useDiscardGuard } from '../../components/overlays/DiscardGuard';
+import { showErrorToast } from '../../components/overlays/showErrorToast';
 import { showToast } from '../../components/overlays/toast';
 import { type Batch, isBatchUsableFor } from '../../domain/chemistry/batch';
 import type { BatchInput } from '../../domain/chemistry/batchInput';
@@ -70,11 +71,8 @@ export function BatchEditorScreen({
       action: {
         label: t('common.undo'),
         onPress: () =>
-          dispatch(storeBatches([deleted])).catch(() =>
-            showToast({
-              isError: true,
-              message: t('common.storage.saveFailed'),
-            }),
+          dispatch(storeBatches([deleted])).catch(error =>
+            showErrorToast(error, t),
           ),
       },
     });

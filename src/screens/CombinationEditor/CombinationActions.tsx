@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { IconButton } from '../../components/IconButton';
 import { ConfirmDialog } from '../../components/overlays/Dialog';
+import { showErrorToast } from '../../components/overlays/showErrorToast';
 import { showToast } from '../../components/overlays/toast';
 import type { Combination } from '../../domain/combination';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
@@ -18,7 +19,10 @@ import { selectIsCurator } from '../../redux/slices/accountSlice';
 /** Saves a copy, shows its Detail and then calls `onDuplicated`. */
 function useDuplication(
   combination: Combination,
-  handlers: { onDuplicated: (copyId: string) => void; onFailed: () => void },
+  handlers: {
+    onDuplicated: (copyId: string) => void;
+    onFailed: (error: unknown) => void;
+  },
 ) {
   const dispatch = useAppDispatch();
   const navigation =
@@ -31,8 +35,8 @@ function useDuplication(
       const combinationId = await dispatch(duplicateToMine(combination));
       navigation.push('Detail', { combinationId });
       handlers.onDuplicated(combinationId);
-    } catch {
-      handlers.onFailed();
+    } catch (error) {
+      handlers.onFailed(error);
     } finally {
       setIsBusy(false);
     }
@@ -93,8 +97,7 @@ export function CombinationActions({ combination }: CombinationProps) {
   const [isPromptOpen, setIsPromptOpen] = useState(false);
   const { isBusy, duplicate } = useDuplication(combination, {
     onDuplicated: () => showToast({ message: t('editor.duplicate.done') }),
-    onFailed: () =>
-      showToast({ isError: true, message: t('common.storage.saveFailed') }),
+    onFailed: error => showErrorToast(error, t),
   });
 
   function edit(): void {

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/overlays/Dialog';
+import { showErrorToast } from '../../components/overlays/showErrorToast';
 import { showToast } from '../../components/overlays/toast';
 import type { Combination } from '../../domain/combination';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
@@ -31,15 +32,8 @@ export function DeleteCombinationButton({
   async function restoreRecord(record: Combination): Promise<void> {
     try {
       await dispatch(restoreCombination(record));
-    } catch {
-      showToast({
-        isError: true,
-        message: t('common.storage.saveFailed'),
-        action: {
-          label: t('common.retry'),
-          onPress: () => restoreRecord(record),
-        },
-      });
+    } catch (error) {
+      showErrorToast(error, t, () => restoreRecord(record));
     }
   }
 
@@ -48,9 +42,9 @@ export function DeleteCombinationButton({
     setIsDeleting(true);
     try {
       await dispatch(deleteCombination(record));
-    } catch {
+    } catch (error) {
       setIsDeleting(false);
-      showToast({ isError: true, message: t('common.storage.saveFailed') });
+      showErrorToast(error, t);
       return;
     }
     navigation.goBack();

@@ -3,6 +3,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
+import { showErrorToast } from '../../components/overlays/showErrorToast';
 import { showToast } from '../../components/overlays/toast';
 import type { Combination } from '../../domain/combination';
 import { formatCombinationTitle } from '../../domain/combinationLabels';
@@ -43,8 +44,7 @@ function UpdateNotice({ saved, update }: { saved: Recipe; update: Recipe }) {
   function acceptUpdate(): void {
     dispatch(acceptAuthorUpdate(saved.combination.id)).then(
       () => showToast({ message: t('community.update.accepted') }),
-      () =>
-        showToast({ message: t('common.storage.saveFailed'), isError: true }),
+      error => showErrorToast(error, t),
     );
   }
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
+import { showErrorToast } from '../../components/overlays/showErrorToast';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { discardEntry } from '../../redux/sync/queueThunks';
 import {
@@ -9,7 +10,6 @@ import {
   selectSyncStatus,
 } from '../../redux/sync/syncSelectors';
 import { describeRejection } from '../Account/describeRejection';
-import { showErrorToast } from './showErrorToast';
 
 interface QueueStatusProps {
   kind: 'share' | 'rating';

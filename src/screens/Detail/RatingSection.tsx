@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { showErrorToast } from '../../components/overlays/showErrorToast';
 import { Section } from '../../components/Section';
 import { Touchable } from '../../components/Touchable';
 import type { Combination } from '../../domain/combination';
@@ -15,7 +16,6 @@ import { rateCombination } from '../../redux/sync/queueThunks';
 import { selectPendingStars } from '../../redux/sync/syncSelectors';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { QueueStatus } from './QueueStatus';
-import { showErrorToast } from './showErrorToast';
 
 const STAR_COUNTS = [1, 2, 3, 4, 5];
 

@@ -1,6 +1,7 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
+import { showErrorToast } from '../../components/overlays/showErrorToast';
 import { showToast } from '../../components/overlays/toast';
 import type { Combination } from '../../domain/combination';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
@@ -9,7 +10,6 @@ import {
   saveToLibrary,
 } from '../../redux/library/libraryThunks';
 import { selectIsSaved } from '../../redux/library/selectors';
-import { showErrorToast } from './showErrorToast';
 
 /** Renders nothing for the user's own record, which is always in Library. */
 export function SaveButton({ combination }: { combination: Combination }) {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { showErrorToast } from '../../components/overlays/showErrorToast';
 import { Row } from '../../components/rows/Row';
 import { Section } from '../../components/Section';
 import type { Combination } from '../../domain/combination';
@@ -12,7 +13,6 @@ import { requireSignIn } from '../../redux/account/accountThunks';
 import { setCombinationShared } from '../../redux/sync/queueThunks';
 import { selectPendingShare } from '../../redux/sync/syncSelectors';
 import { QueueStatus } from './QueueStatus';
-import { showErrorToast } from './showErrorToast';
 
 /** Renders nothing unless the record is the user's own. */
 export function SharingSection({ combination }: { combination: Combination }) {

@@ -13,6 +13,7 @@ import { TextField } from '../../components/fields/TextField';
 import { StackHeader } from '../../components/Headers';
 import { IconButton } from '../../components/IconButton';
 import { useDiscardGuard } from '../../components/overlays/DiscardGuard';
+import { showErrorToast } from '../../components/overlays/showErrorToast';
 import { showToast } from '../../components/overlays/toast';
 import { ScrollScreen } from '../../components/Screen';
 import type { LogEntry } from '../../domain/log/logEntry';
@@ -55,8 +56,8 @@ export function LogEntryForm({ entry }: { entry: LogEntry }) {
     try {
       await dispatch(saveLogEntry(changedEntry));
       return true;
-    } catch {
-      showToast({ message: t('common.storage.saveFailed'), isError: true });
+    } catch (error) {
+      showErrorToast(error, t);
       return false;
     }
   }
@@ -69,12 +70,8 @@ export function LogEntryForm({ entry }: { entry: LogEntry }) {
   }
 
   async function restoreEntry(): Promise<void> {
-    await dispatch(saveLogEntry({ ...entry, deleted: false })).catch(() =>
-      showToast({
-        isError: true,
-        message: t('common.storage.saveFailed'),
-        action: { label: t('common.retry'), onPress: restoreEntry },
-      }),
+    await dispatch(saveLogEntry({ ...entry, deleted: false })).catch(error =>
+      showErrorToast(error, t, restoreEntry),
     );
   }
 

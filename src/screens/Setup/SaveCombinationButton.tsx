@@ -3,6 +3,7 @@ import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { showErrorToast } from '../../components/overlays/showErrorToast';
 import { showToast } from '../../components/overlays/toast';
 import { formatDuration } from '../../domain/duration';
 import { INPUT_LIMITS } from '../../domain/editing/limits';
@@ -45,8 +46,8 @@ export function SaveCombinationButton({ run }: { run: PreparedRun }) {
           onPress: () => navigation.navigate('Detail', { combinationId }),
         },
       });
-    } catch {
-      showToast({ isError: true, message: t('common.storage.saveFailed') });
+    } catch (error) {
+      showErrorToast(error, t);
     } finally {
       setIsSaving(false);
     }
