@@ -9,7 +9,7 @@ import { ToastHost } from '../components/overlays/toast';
 import { DarkroomThemeProvider } from '../components/ThemeProviders';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useEnvironment } from '../hooks/useEnvironment';
-import { selectSession } from '../redux/slices/timerSlice';
+import { selectTimerSession } from '../redux/slices/timerSlice';
 import { SignInSheet } from '../screens/Account/SignInSheet';
 import { useTheme } from '../theme/theme';
 import { RootNavigator } from './RootNavigator';
@@ -22,7 +22,9 @@ const RUN_STATE = { index: 1, routes: [{ name: 'Tabs' }, { name: 'Run' }] };
 export function AppNavigation() {
   const { colors, scheme } = useTheme();
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
-  const hasSession = useAppSelector(state => selectSession(state) !== null);
+  const hasSession = useAppSelector(
+    state => selectTimerSession(state) !== null,
+  );
   // A relaunch opens Run at once: a bright screen must not show first.
   const [initialState] = useState(hasSession ? RUN_STATE : undefined);
   // Undefined until the navigator is ready.

@@ -1,7 +1,7 @@
 import type { Preferences } from '../domain/preferences';
 import type { TimerCommand } from '../domain/timer/commands';
 import type { RunPlan } from '../domain/timer/runPlan';
-import { selectSession } from '../redux/slices/timerSlice';
+import { selectTimerSession } from '../redux/slices/timerSlice';
 import { commandRequested } from '../redux/timer/timerLoop';
 import { startRun } from '../redux/timer/timerThunks';
 import type { CueKind } from '../services/device/types';
@@ -37,7 +37,7 @@ export async function startTimer({
     services,
     startMs,
     getStore: () => runtime.store,
-    getSession: () => selectSession(runtime.store.getState()),
+    getSession: () => selectTimerSession(runtime.store.getState()),
     advance: (seconds: number) => clock.advance(Math.round(seconds * 1000)),
     async send(command: TimerCommand) {
       runtime.store.dispatch(commandRequested(command));

@@ -61,7 +61,7 @@ export const timerSlice = createSlice({
     },
   },
   selectors: {
-    selectSession: state => state.session,
+    selectTimerSession: state => state.session,
     selectIsRunInProgress: state => isActiveSession(state.session),
     selectNotificationPermission: state => state.permission,
     selectHasSchedulingFailed: state => state.hasSchedulingFailed,
@@ -81,7 +81,7 @@ export const {
 } = timerSlice.actions;
 
 export const {
-  selectSession,
+  selectTimerSession,
   selectIsRunInProgress,
   selectNotificationPermission,
   selectHasSchedulingFailed,

@@ -9,7 +9,7 @@ import { timerSessionRecord } from '../../services/storage/timerSessionRecord';
 import { persistDocument } from '../persistDocument';
 import {
   selectIsRunInProgress,
-  selectSession,
+  selectTimerSession,
   sessionRestored,
 } from '../slices/timerSlice';
 import type { AppThunk, Feature, FeatureContext, RootState } from '../types';
@@ -91,7 +91,7 @@ function keepScreenAwake(context: FeatureContext): void {
  */
 function announceFinishedRuns(context: FeatureContext): void {
   const selectFinalRun = (state: RootState) => {
-    const session = selectSession(state);
+    const session = selectTimerSession(state);
     return state.app.startupStatus === 'ready' && session?.undo === null
       ? summarizeSession(session)
       : null;

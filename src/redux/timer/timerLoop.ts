@@ -6,7 +6,7 @@ import { getPhaseStartMs, isActiveSession } from '../../domain/timer/session';
 import { advanceSession } from '../../domain/timer/transitions';
 import {
   commandApplied,
-  selectSession,
+  selectTimerSession,
   sessionStarted,
   systemTimeChanged,
   timeReached,
@@ -31,7 +31,7 @@ export const commandRequested = createAction<TimerCommand>(
 
 const selectCues = createSelector(
   [
-    selectSession,
+    selectTimerSession,
     (state: RootState) => state.preferences.leadInSeconds,
     (state: RootState) => state.preferences.inversionTicks,
   ],
@@ -45,7 +45,7 @@ function getMaxDelayMs({ kind }: Cue): number {
 
 /** Returns the index of the step that starts running exactly at `atMs`. */
 function findStepStartingAt(state: RootState, atMs: number): number | null {
-  const progress = selectSession(state)?.progress;
+  const progress = selectTimerSession(state)?.progress;
   return progress?.state === 'running' &&
     progress.phase === 'step' &&
     getPhaseStartMs(progress) === atMs
@@ -93,7 +93,7 @@ export function startTimerLoop(context: FeatureContext): void {
   }
 
   function applyDueTransitions(nowMs: number): void {
-    const session = selectSession(getState());
+    const session = selectTimerSession(getState());
     if (session && advanceSession(session, nowMs) !== session) {
       dispatch(timeReached({ nowMs }));
     }
@@ -113,7 +113,7 @@ export function startTimerLoop(context: FeatureContext): void {
   function scheduleWakeUp(): void {
     cancelWakeUp();
     const state = getState();
-    const session = selectSession(state);
+    const session = selectTimerSession(state);
     const undoExpiresAtMs = session?.undo?.expiresAtMs;
     if (!state.app.isActive || !(undoExpiresAtMs || isActiveSession(session))) {
       return;

@@ -6,7 +6,7 @@ import { createId } from '../../services/ids';
 import { runNoteChanged } from '../log/logEvents';
 import {
   permissionRead,
-  selectSession,
+  selectTimerSession,
   sessionClosed,
   sessionStarted,
   timeReached,
@@ -18,7 +18,7 @@ import { runFinished } from './runEvents';
 export function closeRun(): AppThunk {
   return (dispatch, getState, { services }) => {
     dispatch(timeReached({ nowMs: services.clock.getNowMs() }));
-    const session = selectSession(getState());
+    const session = selectTimerSession(getState());
     const run = session && summarizeSession(session);
     if (run) {
       // Without an undo, `runFinished` has been dispatched already.
@@ -37,7 +37,7 @@ export function closeRun(): AppThunk {
 /** Replaces any run. Screens use `useRunStarter`, which asks first. */
 export function startRun(plan: RunPlan): AppThunk {
   return (dispatch, getState, { services }) => {
-    if (selectSession(getState())) {
+    if (selectTimerSession(getState())) {
       dispatch(closeRun());
     }
     dispatch(

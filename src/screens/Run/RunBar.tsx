@@ -21,7 +21,7 @@ import {
 } from '../../domain/timer/session';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { translateStepName } from '../../i18n/labels';
-import { selectSession } from '../../redux/slices/timerSlice';
+import { selectTimerSession } from '../../redux/slices/timerSlice';
 import { BUTTON_HEIGHT, RADII, SHADOWS } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 import { describeInstruction } from './describeInstruction';
@@ -92,7 +92,7 @@ function ActiveBar({ session }: { session: ActiveSession }) {
 /** Leads from the tabs back to the run in progress, or to its Done screen. */
 export function RunBar() {
   const { t } = useTranslation();
-  const session = useAppSelector(selectSession);
+  const session = useAppSelector(selectTimerSession);
   if (session === null) {
     return null;
   }

@@ -6,7 +6,7 @@ import { isActiveSession, summarizeSession } from '../../domain/timer/session';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { selectIsActive } from '../../redux/slices/appSlice';
-import { selectSession } from '../../redux/slices/timerSlice';
+import { selectTimerSession } from '../../redux/slices/timerSlice';
 import { ActiveRun } from './ActiveRun';
 import { Done } from './Done';
 
@@ -29,7 +29,7 @@ function useHiddenSystemBars(): void {
 }
 
 export function RunScreen() {
-  const session = useAppSelector(selectSession);
+  const session = useAppSelector(selectTimerSession);
   const finishedRun = session && summarizeSession(session);
   useHiddenSystemBars();
   return (

@@ -3,12 +3,14 @@ import { Component, Fragment, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DarkroomThemeProvider } from '../../components/ThemeProviders';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { selectSession } from '../../redux/slices/timerSlice';
+import { selectTimerSession } from '../../redux/slices/timerSlice';
 import { FailureScreen } from './FailureScreen';
 
 function RenderFailure({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
-  const hasSession = useAppSelector(state => selectSession(state) !== null);
+  const hasSession = useAppSelector(
+    state => selectTimerSession(state) !== null,
+  );
   const ThemeProvider = hasSession ? DarkroomThemeProvider : Fragment;
   return (
     <ThemeProvider>
