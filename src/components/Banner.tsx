@@ -13,6 +13,8 @@ interface BannerProps {
   tone?: 'info' | 'error';
   icon?: IconComponent;
   action?: { label: string; onPress: () => void };
+  /** For a text of a few words, which leaves room for `action` beside it. */
+  isBrief?: boolean;
 }
 
 export function Banner({
@@ -21,6 +23,7 @@ export function Banner({
   tone = 'info',
   icon,
   action,
+  isBrief = false,
 }: BannerProps) {
   const styles = useStyles();
   const { isLargeText } = useTheme();
@@ -31,7 +34,13 @@ export function Banner({
       role={isError ? 'alert' : undefined}
       style={[styles.banner, isError && styles.error]}
     >
-      <View style={[styles.content, title !== undefined && styles.fullWidth]}>
+      <View
+        style={[
+          styles.content,
+          title !== undefined && styles.fullWidth,
+          isBrief && styles.brief,
+        ]}
+      >
         {!isLargeText && (
           <Icon
             icon={icon ?? (isError ? CircleAlert : Info)}
@@ -60,7 +69,7 @@ export function Banner({
   );
 }
 
-const useStyles = createStylesHook(({ colors }) =>
+const useStyles = createStylesHook(({ colors, fontScale }) =>
   StyleSheet.create({
     banner: {
       flexDirection: 'row',
@@ -81,6 +90,7 @@ const useStyles = createStylesHook(({ colors }) =>
       gap: 10,
     },
     fullWidth: { flexBasis: '100%' },
+    brief: { flexBasis: 140 * fontScale },
     texts: { flex: 1, gap: 2, justifyContent: 'center' },
     action: { flexShrink: 1, marginVertical: -6, marginRight: -10 },
   }),

@@ -92,11 +92,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
-    paddingHorizontal: 20,
+    paddingHorizontal: 16,
     paddingVertical: 8,
     borderRadius: RADII.pill,
   },
-  compact: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 16, gap: 6 },
+  compact: { minHeight: MIN_TOUCH_SIZE, gap: 6 },
   darkroom: { minHeight: 64, borderWidth: 2 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

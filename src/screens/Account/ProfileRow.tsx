@@ -43,13 +43,22 @@ export function ProfileRow({ user }: { user: User }) {
           </View>
         )}
         <View style={styles.texts}>
-          <AppText variant="subheading">{user.displayName}</AppText>
-          <AppText variant="caption" color="secondaryText">
+          <View style={styles.nameLine}>
+            <AppText variant="subheading" style={styles.name}>
+              {user.displayName}
+            </AppText>
+            <Icon icon={Pencil} size={16} color="secondaryText" />
+          </View>
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            numberOfLines={isLargeText ? undefined : 1}
+            ellipsizeMode="middle"
+          >
             {user.email}
           </AppText>
           {user.isCurator && <TagList labels={[t('account.curator')]} />}
         </View>
-        <Icon icon={Pencil} size={18} color="secondaryText" />
       </Touchable>
       {isEditing && (
         <Sheet
@@ -85,5 +94,7 @@ const useStyles = createStylesHook(({ colors }) =>
       backgroundColor: colors.accent,
     },
     texts: { flex: 1, gap: 2 },
+    nameLine: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+    name: { flex: 1 },
   }),
 );

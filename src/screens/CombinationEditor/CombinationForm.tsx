@@ -104,6 +104,7 @@ export function CombinationForm<SaveResult>({
     >
       {isDraftShown && (
         <Banner
+          isBrief
           icon={FileClock}
           message={t('editor.draft.restored')}
           action={{ label: t('editor.discard.confirm'), onPress: discardDraft }}

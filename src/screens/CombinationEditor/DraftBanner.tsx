@@ -28,6 +28,7 @@ export function DraftBanner() {
   return (
     <View style={styles.banner}>
       <Banner
+        isBrief
         icon={FileClock}
         title={t('editor.draft.title')}
         message={draft.changes.film || storedFilm || t('editor.newTitle')}

@@ -62,7 +62,7 @@ export function ExpandableRow({
               isCompact
               variant="secondary"
               label={t('common.done')}
-              style={styles.done}
+              style={isLargeText ? styles.wideDone : styles.done}
               onPress={onToggle}
             />
           </View>
@@ -81,4 +81,5 @@ const styles = StyleSheet.create({
   editor: { gap: 12, paddingBottom: 14 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   done: { marginLeft: 'auto' },
+  wideDone: { flexGrow: 1 },
 });

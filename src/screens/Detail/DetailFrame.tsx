@@ -5,6 +5,7 @@ import { BackButton, HeroHeader } from '../../components/Headers';
 import { ScrollScreen } from '../../components/Screen';
 import type { Combination } from '../../domain/combination';
 import { formatDeveloperWithLetter } from '../../domain/combinationTraits';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useTheme } from '../../theme/theme';
 import { DetailHero } from './DetailHero';
 import { useStyles } from './DetailHero.styles';
@@ -28,13 +29,14 @@ export function DetailFrame({
 }: PropsWithChildren<DetailFrameProps>) {
   const styles = useStyles();
   const { isLargeText } = useTheme();
+  const hasRoomForTitle = !useIsNarrowWindow() && !isLargeText;
   const [isScrolled, setIsScrolled] = useState(false);
   return (
     <ScrollScreen
       header={
         <HeroHeader style={styles.toolbar}>
           <BackButton variant="hero" />
-          {isScrolled && !isLargeText && (
+          {isScrolled && hasRoomForTitle && (
             <View aria-hidden style={styles.toolbarTitle}>
               <AppText variant="control" color="onHero" numberOfLines={1}>
                 {combination.film}

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { GUTTER, RADII } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
+import { FONTS } from '../../theme/typography';
 
 export const useStyles = createStylesHook(({ colors, isLargeText }) =>
   StyleSheet.create({
@@ -32,6 +33,7 @@ export const useStyles = createStylesHook(({ colors, isLargeText }) =>
       height: 1000,
       backgroundColor: colors.hero,
     },
+    subtitle: { marginTop: 2, fontFamily: FONTS.medium },
     statistics: {
       flexDirection: 'row',
       flexWrap: 'wrap',

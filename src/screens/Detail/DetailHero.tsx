@@ -48,7 +48,7 @@ export function DetailHero({ combination }: { combination: Combination }) {
       >
         {combination.film}
       </AppText>
-      <AppText variant="label" color="onHero">
+      <AppText variant="label" color="onHero" style={styles.subtitle}>
         {subtitle.join(' · ')}
       </AppText>
       <View style={styles.statistics}>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildCombination, buildStoredValues } from '../../testing/builders';
 import { buildSavedEntry } from '../../testing/buildSavedEntry';
 import { openCatalogueRecord } from '../../testing/catalogueActions';
@@ -66,6 +66,20 @@ describe('content', () => {
   it('totals the default steps of a record without steps', async () => {
     await renderDetail();
     expect(screen.getByText('28:30')).toBeVisible();
+  });
+
+  it('names the developer in the toolbar after a scroll', async () => {
+    await renderDetail();
+    const countNames = () =>
+      screen.queryAllByText('ID-11 1+1', { includeHiddenElements: true })
+        .length;
+    const countBeforeScroll = countNames();
+
+    await fireEvent.scroll(screen.getByText('Time and temperature'), {
+      nativeEvent: { contentOffset: { y: 200 } },
+    });
+
+    expect(countNames()).toBe(countBeforeScroll + 1);
   });
 
   it('cites the source document and its page', async () => {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import type { IconComponent } from '../../components/Icon';
@@ -15,9 +16,10 @@ interface FailureScreenProps {
 /** Takes the place of the whole app. */
 export function FailureScreen({ onRetry, ...content }: FailureScreenProps) {
   const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
   return (
     <ScrollScreen>
-      <View style={styles.centered}>
+      <View style={[styles.centered, { paddingTop: top }]}>
         <EmptyState {...content}>
           <Button label={t('common.retry')} onPress={onRetry} />
         </EmptyState>
