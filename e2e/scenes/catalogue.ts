@@ -15,7 +15,7 @@ export const catalogueScenes: Scene[] = [
     async open(phone) {
       await phone.launch();
       await searchCatalogue(phone, 'trix 1600');
-      await phone.page.getByText('HC-110 B (1+31)').first().waitFor();
+      await phone.page.getByText('9:30').first().waitFor();
     },
   },
   {

@@ -6,6 +6,11 @@ import { LONGEST_NAMES } from './library';
 import type { Scene } from './scene';
 
 export async function scrollToText(phone: Phone, text: string) {
+  // The page cannot scroll until its deferred sections are mounted.
+  await phone.page
+    .getByText(phone.t('detail.steps.total'), { exact: true })
+    .last()
+    .waitFor();
   await phone.page
     .getByText(text, { exact: true })
     .last()

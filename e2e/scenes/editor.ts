@@ -5,7 +5,9 @@ import {
   openCatalogueRecord,
   SNAPSHOT_URL_PATTERN,
 } from '../support/catalogue';
+import { expect } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
+import { interceptRenderQueue } from '../support/renderQueue';
 import type { Scene } from './scene';
 
 const RECORD = buildCombination({
@@ -49,6 +51,14 @@ async function scrollToDone(phone: Phone) {
     .scrollIntoViewIfNeeded();
 }
 
+function readAllStoredValues({ page }: Phone): Promise<string> {
+  return page.evaluate(async () => {
+    const { storage } = window.previewServices;
+    const values = await storage.getMany(await storage.getAllKeys());
+    return Object.values(values).join();
+  });
+}
+
 export const editorScenes: Scene[] = [
   { name: 'editor-new', open: openNewEditor },
   { name: 'editor-existing', open: openOwnEditor },
@@ -60,6 +70,26 @@ export const editorScenes: Scene[] = [
       await phone.search('delta xtol');
       await phone.pressRow(phone.t('catalogue.noResults.create'));
       await phone.page.getByRole('progressbar').last().waitFor();
+    },
+  },
+  {
+    // The record is deleted before the editor's first render.
+    name: 'editor-not-found',
+    async open(phone) {
+      const renderQueue = await interceptRenderQueue(phone.page);
+      await openOwnDetail(phone);
+      await phone.page.getByText(phone.t('common.delete')).hover();
+      await renderQueue.pause();
+      await phone.press(phone.t('common.delete'));
+      await expect
+        .poll(() => readAllStoredValues(phone))
+        .toContain('"deleted":true');
+      await phone.press(phone.t('common.edit'));
+      await renderQueue.resume();
+      await phone.page.getByText(phone.t('editor.notFoundTitle')).waitFor();
+      await phone.page
+        .getByText(phone.t('common.undo'))
+        .waitFor({ state: 'hidden' });
     },
   },
   {

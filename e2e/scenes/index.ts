@@ -14,6 +14,7 @@ import { runScenes } from './run';
 import { schemesScenes } from './schemes';
 import { settingsScenes } from './settings';
 import { setupScenes } from './setup';
+import { startupScenes } from './startup';
 
 export const SCENES = [
   ...accountScenes,
@@ -32,4 +33,5 @@ export const SCENES = [
   ...schemesScenes,
   ...settingsScenes,
   ...setupScenes,
+  ...startupScenes,
 ];
