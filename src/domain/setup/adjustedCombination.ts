@@ -4,8 +4,8 @@ import { hasCause } from './deriveTime';
 import { getDevelopStep, type PreparedRun, prepareRun } from './prepareRun';
 
 /** An override of a step that the batch extends stands for used chemistry. */
-function prepareFreshRun({ input, steps }: PreparedRun): PreparedRun {
-  const stepOverrides = input.settings.stepOverrides.filter(({ stepIndex }) => {
+function prepareFreshRun({ input, plan, steps }: PreparedRun): PreparedRun {
+  const stepOverrides = plan.settings.stepOverrides.filter(({ stepIndex }) => {
     const step = steps[stepIndex];
     return step && !hasCause(step, 'batch');
   });

@@ -90,6 +90,16 @@ test('ignores a typed time once another step has its index', () => {
   expect(getDevelopStep(run).seconds).toBe(780);
 });
 
+test('ignores the typed time of a moved step whose name is ambiguous', () => {
+  const { steps } = buildCombination();
+  const fix = steps.filter(({ kind }) => kind === 'fix');
+  const run = prepareSetup(buildCombination({ steps: [...steps, ...fix] }), {
+    stepOverrides: [{ stepIndex: 1, stepName: 'Fix', seconds: 60 }],
+  });
+
+  expect(run.plan.settings.stepOverrides).toEqual([]);
+});
+
 test('replaces the agitation cues of a rotary run with a label', () => {
   const { plan } = prepareSetup(buildCombination(), {
     adjustments: { rotary: true },

@@ -75,6 +75,26 @@ function findWashIndex(combination: Combination, steps: StepContent[]): number {
     : -1;
 }
 
+/** An override follows its step to another index, unless its name is ambiguous. */
+function matchStepOverrides(
+  overrides: RunSettings['stepOverrides'],
+  steps: StepContent[],
+): RunSettings['stepOverrides'] {
+  const stepNames = steps.map(step => step.name);
+  return overrides.flatMap(override => {
+    const { stepIndex, stepName } = override;
+    if (stepNames[stepIndex] === stepName) {
+      return override;
+    }
+    const isNameUnique =
+      stepNames.filter(name => name === stepName).length === 1 &&
+      overrides.filter(other => other.stepName === stepName).length === 1;
+    return isNameUnique
+      ? { ...override, stepIndex: stepNames.indexOf(stepName) }
+      : [];
+  });
+}
+
 function buildRunStep(
   {
     name,
@@ -139,9 +159,7 @@ export function prepareRun(input: SetupInput): PreparedRun {
   const settings: RunSettings = {
     ...chosen,
     tempC,
-    stepOverrides: chosen.stepOverrides.filter(
-      ({ stepIndex, stepName }) => sourceSteps[stepIndex]?.name === stepName,
-    ),
+    stepOverrides: matchStepOverrides(chosen.stepOverrides, sourceSteps),
     batch: batch ? { id: batch.id, name: batch.name } : null,
     adjustments: {
       rotary,

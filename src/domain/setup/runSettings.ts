@@ -11,7 +11,8 @@ export const runSettingsSchema = z.object({
   tempC: z.number(),
   /**
    * Times typed by the user, which replace every calculation. An override
-   * applies while the step at `stepIndex` still has `stepName`.
+   * applies to the step at `stepIndex` while that has `stepName`, and otherwise
+   * to the only step with `stepName`.
    */
   stepOverrides: z.array(
     z.object({

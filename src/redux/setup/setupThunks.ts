@@ -79,12 +79,15 @@ export function overrideStepTime(
  */
 function changeConditions(changes: Partial<SetupDraft>): AppThunk {
   return (dispatch, getState) => {
-    const listCalculatedSeconds = () =>
-      selectPreparedRun(getState())?.steps.map(getCalculatedSeconds) ?? [];
-    const previousSeconds = listCalculatedSeconds();
+    const previousRun = selectPreparedRun(getState());
     dispatch(setupChanged(changes));
-    const currentSeconds = listCalculatedSeconds();
-    const stepOverrides = selectSetupDraft(getState())?.stepOverrides.filter(
+    const run = selectPreparedRun(getState());
+    if (!previousRun || !run) {
+      return;
+    }
+    const previousSeconds = previousRun.steps.map(getCalculatedSeconds);
+    const currentSeconds = run.steps.map(getCalculatedSeconds);
+    const stepOverrides = run.plan.settings.stepOverrides.filter(
       ({ stepIndex }) =>
         currentSeconds[stepIndex] === previousSeconds[stepIndex],
     );
