@@ -171,6 +171,18 @@ describe('the session', () => {
     expect(phone.getState().app.startupStatus).toBe('ready');
     expect(selectUser(phone.getState())).toBeUndefined();
   });
+
+  test('is restored by the launch after one failed keychain read', async () => {
+    const phone = await testbed.addPhone();
+    jest
+      .spyOn(phone.services.secureStorage, 'readToken')
+      .mockRejectedValueOnce(new Error('The keychain is locked'));
+    await phone.restartApp();
+
+    await phone.restartApp();
+
+    expect(selectUser(phone.getState())).toEqual(FIXED_USER);
+  });
 });
 
 describe('a 401', () => {

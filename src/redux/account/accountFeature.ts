@@ -1,11 +1,7 @@
 import { selectUser } from '../slices/accountSlice';
 import { hasComeOnline, selectIsOnline } from '../sync/onlineState';
 import type { Feature } from '../types';
-import {
-  renewSession,
-  restoreSession,
-  revokeOrphanedToken,
-} from './sessionThunks';
+import { renewSession, restoreSession, retryRevocation } from './sessionThunks';
 
 export const accountFeature: Feature = {
   restore: restoreSession,
@@ -19,7 +15,7 @@ export const accountFeature: Feature = {
         // The old token stays valid, and the next return to the app retries.
         dispatch(renewSession()).catch(() => undefined);
       } else {
-        dispatch(revokeOrphanedToken());
+        dispatch(retryRevocation());
       }
     }
 

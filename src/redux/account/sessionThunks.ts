@@ -113,6 +113,22 @@ export function revokeOrphanedToken(): AppThunk<Promise<void>> {
   };
 }
 
+/**
+ * Retries the revocation of an earlier sign-out. A stored user means that there
+ * was none: `restoreSession` failed to read the token. Never rejects.
+ */
+export function retryRevocation(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { database }) => {
+    const isSignedOut = await database.readDocument(userRecord).then(
+      user => user === null,
+      () => false,
+    );
+    if (isSignedOut) {
+      await dispatch(revokeOrphanedToken());
+    }
+  };
+}
+
 /** The one reaction to a 401. */
 export function expireSession(error: unknown): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
