@@ -200,6 +200,16 @@ describe('leaving', () => {
     expect(systemBars.setHidden.mock.calls).toEqual([[false], [true]]);
   });
 
+  test("the finish time follows a change of the phone's clock format", async () => {
+    const { locale, appLifecycle } = await renderRun();
+    await act(async () => appLifecycle.setActive(false));
+
+    locale.uses24HourClock.mockReturnValue(false);
+    await act(async () => appLifecycle.setActive(true));
+
+    expect(screen.getByText(/\d:\d\d [AP]M/)).toBeOnTheScreen();
+  });
+
   test('End run can be cancelled', async () => {
     await renderRun();
     await press('End run');

@@ -62,7 +62,7 @@ export function createFakeServices({
     },
     locale: {
       getLanguageCodes: () => languageCodes,
-      uses24HourClock: () => true,
+      uses24HourClock: jest.fn(() => true),
     },
     files: {
       pickFile: mockFunction<Files['pickFile']>(async () => null),
