@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/overlays/Dialog';
+import { showErrorToast } from '../../components/overlays/showErrorToast';
 import { showToast } from '../../components/overlays/toast';
 import type { Combination } from '../../domain/combination';
 import { formatCombinationTitle } from '../../domain/combinationLabels';
@@ -13,7 +14,6 @@ import {
   restoreCatalogueRecord,
   retireCatalogueRecord,
 } from '../../redux/curation/catalogueAdminThunks';
-import { describeError } from '../../services/api/describeError';
 
 interface RetireButtonProps {
   record: Combination;
@@ -30,14 +30,7 @@ export function RetireButton({ record, onRetired }: RetireButtonProps) {
       await dispatch(restoreCatalogueRecord(retired));
       showToast({ message: t('curation.retire.restored') });
     } catch (error) {
-      showToast({
-        isError: true,
-        message: describeError(error, t),
-        action: {
-          label: t('common.retry'),
-          onPress: () => restoreRecord(retired),
-        },
-      });
+      showErrorToast(error, t, () => restoreRecord(retired));
     }
   }
 
