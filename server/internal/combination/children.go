@@ -9,9 +9,17 @@ import (
 // childColumns replaces GORM's Preload, which costs a query for each kind of
 // child and more processor time than the rest of a request.
 const childColumns = `
-	(SELECT json_agg(variations ORDER BY position) FROM variations WHERE combination_id = combinations.id) AS variations,
-	(SELECT json_agg(steps ORDER BY position) FROM steps WHERE combination_id = combinations.id) AS steps,
-	(SELECT json_agg(photos ORDER BY created_at) FROM photos WHERE combination_id = combinations.id) AS photos,
+	(SELECT json_agg(variation ORDER BY position) FROM (
+		SELECT id, position, temp_c, seconds, computed, published
+		FROM variations WHERE combination_id = combinations.id
+	) AS variation) AS variations,
+	(SELECT json_agg(step ORDER BY position) FROM (
+		SELECT id, position, name, kind, seconds, use_agitation, agitation_scheme_id, temp_c, temp_c_max, note
+		FROM steps WHERE combination_id = combinations.id
+	) AS step) AS steps,
+	(SELECT json_agg(json_build_object('id', id, 'status', status, 'width', width, 'height', height) ORDER BY created_at)
+		FROM photos WHERE combination_id = combinations.id
+	) AS photos,
 	(SELECT display_name FROM users WHERE users.id = owner_id) AS author_name`
 
 // Children is a list that childColumns selects as JSON.
