@@ -6,4 +6,8 @@ const ANIMATION_MS = 350;
 export async function waitForAnimations(page: Page): Promise<void> {
   await page.evaluate(() => document.fonts.ready);
   await page.waitForTimeout(ANIMATION_MS);
+  // `BelowFold` may still be mounting on a busy machine.
+  await page.evaluate(
+    () => new Promise(resolve => requestIdleCallback(resolve)),
+  );
 }
