@@ -8,6 +8,9 @@ import { Keyboard } from 'react-native';
 
 const DRAW_DISTANCE = 250;
 
+/** A pooled row stays mounted, and renders again when `data` changes. */
+const MAX_POOLED_ROW_COUNT = 3;
+
 /** About one screen of rows. FlashList's default of 2 takes a layout pass each. */
 const OVERRIDE_PROPS = { initialDrawBatchSize: 6 };
 
@@ -25,8 +28,7 @@ export function VirtualList<Item>({
   return (
     <FlashList
       drawDistance={isSearching ? 0 : DRAW_DISTANCE}
-      // A pooled row stays mounted, and renders again when `data` changes.
-      maxItemsInRecyclePool={1}
+      maxItemsInRecyclePool={MAX_POOLED_ROW_COUNT}
       overrideProps={OVERRIDE_PROPS}
       onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
