@@ -15,16 +15,9 @@ import (
 
 // DeleteMe deletes the user's row; foreign keys cascade to everything that it
 // owns. No tombstones remain, so the user's phones keep their local records.
-//
-// Most votes go in a transaction of their own, so that the rated records' owners
-// do not wait for the cascades. A request that fails after it can be repeated.
 func (h Handler) DeleteMe(ctx context.Context, _ api.DeleteMeRequestObject) (api.DeleteMeResponseObject, error) {
 	userID := identity.FromContext(ctx).UserID
-	err := database.Transact(ctx, h.DB, func(tx *gorm.DB) error { return community.RemoveUnlockedRatings(tx, userID) })
-	if err != nil {
-		return nil, fmt.Errorf("remove unlocked ratings: %w", err)
-	}
-	err = database.Transact(ctx, h.DB, func(tx *gorm.DB) error {
+	err := database.Transact(ctx, h.DB, func(tx *gorm.DB) error {
 		if err := community.RemoveRatings(tx, userID); err != nil {
 			return fmt.Errorf("remove ratings: %w", err)
 		}

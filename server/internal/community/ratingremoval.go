@@ -8,16 +8,6 @@ import (
 	"wetside/server/internal/revision"
 )
 
-// RemoveUnlockedRatings deletes the votes of userID whose records it can lock
-// without waiting, and corrects the averages.
-func RemoveUnlockedRatings(tx *gorm.DB, userID uuid.UUID) error {
-	lockedScopes, err := revision.AdvanceUnlocked(tx, selectRatedScopes(tx, userID))
-	if err != nil {
-		return err
-	}
-	return deleteVotes(tx, userID, lockedScopes)
-}
-
 // RemoveRatings deletes every vote of userID and corrects the averages. Until tx
 // ends, it blocks the user's writes, so that no new vote follows.
 func RemoveRatings(tx *gorm.DB, userID uuid.UUID) error {

@@ -35,23 +35,12 @@ func Advance(tx *gorm.DB, scope uuid.UUID) (int64, error) {
 
 // AdvanceAll is like Advance for each existing scope that the subquery scopes
 // selects, and returns those scopes. It locks them in order, so two calls cannot
-// deadlock.
+// deadlock. It compares with arrays, because IN would scan every counter.
 func AdvanceAll(tx, scopes *gorm.DB) ([]uuid.UUID, error) {
-	return advanceScopes(tx, scopes, "FOR UPDATE")
-}
-
-// AdvanceUnlocked is like AdvanceAll, but skips the scopes that another
-// transaction has locked.
-func AdvanceUnlocked(tx, scopes *gorm.DB) ([]uuid.UUID, error) {
-	return advanceScopes(tx, scopes, "FOR UPDATE SKIP LOCKED")
-}
-
-// advanceScopes compares with arrays, because IN would scan every counter.
-func advanceScopes(tx, scopes *gorm.DB, lockingClause string) ([]uuid.UUID, error) {
 	var advanced []uuid.UUID
 	err := tx.Raw(`
 		UPDATE revision_counters SET revision = revision + 1
-		WHERE scope = ANY(ARRAY(SELECT scope FROM revision_counters WHERE scope = ANY(ARRAY(?)) ORDER BY scope `+lockingClause+`))
+		WHERE scope = ANY(ARRAY(SELECT scope FROM revision_counters WHERE scope = ANY(ARRAY(?)) ORDER BY scope FOR UPDATE))
 		RETURNING scope`, scopes).Scan(&advanced).Error
 	return advanced, err
 }
