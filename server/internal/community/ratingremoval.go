@@ -4,7 +4,6 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"wetside/server/internal/database"
 	"wetside/server/internal/revision"
 )
 
@@ -13,18 +12,17 @@ import (
 func RemoveRatings(tx *gorm.DB, userID uuid.UUID) error {
 	scopes := tx.Raw(`? UNION SELECT ?`, selectRatedScopes(tx, userID), userID)
 	// Every write locks its scope before its user, so the other order would deadlock.
-	if _, err := revision.AdvanceAll(tx, scopes); err != nil {
+	if err := revision.AdvanceAll(tx, scopes); err != nil {
 		return err
 	}
 	if err := tx.Exec(`SELECT FROM users WHERE id = ? FOR UPDATE`, userID).Error; err != nil {
 		return err
 	}
 	// A vote that came just before that lock can belong to another scope.
-	lockedScopes, err := revision.AdvanceAll(tx, selectRatedScopes(tx, userID))
-	if err != nil {
+	if err := revision.AdvanceAll(tx, selectRatedScopes(tx, userID)); err != nil {
 		return err
 	}
-	return deleteVotes(tx, userID, lockedScopes)
+	return deleteVotes(tx, userID)
 }
 
 func selectRatedScopes(tx *gorm.DB, userID uuid.UUID) *gorm.DB {
@@ -33,22 +31,14 @@ func selectRatedScopes(tx *gorm.DB, userID uuid.UUID) *gorm.DB {
 		WHERE user_id = ?`, revision.CatalogueScope, userID)
 }
 
-// deleteVotes deletes the votes of userID on the records of lockedScopes.
-func deleteVotes(tx *gorm.DB, userID uuid.UUID, lockedScopes []uuid.UUID) error {
-	if len(lockedScopes) == 0 {
-		return nil
-	}
+// deleteVotes requires tx to have advanced the scopes of the rated records.
+func deleteVotes(tx *gorm.DB, userID uuid.UUID) error {
 	return tx.Exec(`
-		WITH removed AS (
-			DELETE FROM ratings
-			WHERE user_id = @user
-				AND (SELECT coalesce(owner_id, @catalogue) FROM combinations WHERE id = combination_id) = ANY(@scopes)
-			RETURNING combination_id, stars
-		)
+		WITH removed AS (DELETE FROM ratings WHERE user_id = @user RETURNING combination_id, stars)
 		UPDATE combinations SET
 			rating_sum = rating_sum - stars,
 			rating_count = rating_count - 1,
 			revision = (SELECT revision FROM revision_counters WHERE scope = coalesce(owner_id, @catalogue))
 		FROM removed WHERE id = combination_id`,
-		map[string]any{"user": userID, "catalogue": revision.CatalogueScope, "scopes": database.NewArray(lockedScopes)}).Error
+		map[string]any{"user": userID, "catalogue": revision.CatalogueScope}).Error
 }

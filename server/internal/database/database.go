@@ -6,7 +6,6 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
@@ -58,10 +57,4 @@ func Close(db *gorm.DB) error {
 // Now returns the time at the API's precision of one millisecond.
 func Now() time.Time {
 	return time.Now().UTC().Truncate(time.Millisecond)
-}
-
-// NewArray makes values one query parameter. GORM would expand a slice to one
-// parameter per value, and PostgreSQL would plan each length separately.
-func NewArray[Value any](values []Value) pgtype.Array[Value] {
-	return pgtype.Array[Value]{Elements: values, Dims: []pgtype.ArrayDimension{{Length: int32(len(values)), LowerBound: 1}}, Valid: true}
 }

@@ -34,15 +34,12 @@ func Advance(tx *gorm.DB, scope uuid.UUID) (int64, error) {
 }
 
 // AdvanceAll is like Advance for each existing scope that the subquery scopes
-// selects, and returns those scopes. It locks them in order, so two calls cannot
-// deadlock. It compares with arrays, because IN would scan every counter.
-func AdvanceAll(tx, scopes *gorm.DB) ([]uuid.UUID, error) {
-	var advanced []uuid.UUID
-	err := tx.Raw(`
+// selects. It locks them in order, so two calls cannot deadlock. It compares
+// with arrays, because IN would scan every counter.
+func AdvanceAll(tx, scopes *gorm.DB) error {
+	return tx.Exec(`
 		UPDATE revision_counters SET revision = revision + 1
-		WHERE scope = ANY(ARRAY(SELECT scope FROM revision_counters WHERE scope = ANY(ARRAY(?)) ORDER BY scope FOR UPDATE))
-		RETURNING scope`, scopes).Scan(&advanced).Error
-	return advanced, err
+		WHERE scope = ANY(ARRAY(SELECT scope FROM revision_counters WHERE scope = ANY(ARRAY(?)) ORDER BY scope FOR UPDATE))`, scopes).Error
 }
 
 // GetCurrent returns the latest committed revision of scope, or 0. Call it in
