@@ -16,7 +16,7 @@ const OVERRIDE_PROPS = { initialDrawBatchSize: 6 };
 
 interface VirtualListProps<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
-  /** Keeps no rows off screen, where each keystroke would render them too. */
+  /** Draws no rows ahead, because each keystroke would render them too. */
   isSearching?: boolean;
 }
 
